@@ -1,0 +1,91 @@
+#pragma once
+
+#include <cstdint>
+#include <cstring>
+
+/// Everything that a vectorised kernel calls with vector arguments must be inlined into it, so that
+/// it is compiled for the kernel's instruction set.
+#define NILAS_INLINE __attribute__((always_inline))
+
+#if defined(__x86_64__) && !defined(NILAS_DISABLE_AVX2)
+#define NILAS_DISPATCH_AVX2 1
+#endif
+
+/// Compiler vector extensions: one source for SSE2, NEON and wasm (4 lanes) and AVX2 (8 lanes).
+namespace nilas::simd {
+
+using Float4 = float __attribute__((vector_size(16)));
+using Float8 = float __attribute__((vector_size(32)));
+
+inline constexpr int kMaxLaneCount = 8;
+
+template <typename V>
+inline constexpr int kLaneCount = sizeof(V) / sizeof(float);
+
+/// The 32-bit integer vector with as many lanes as V. Comparisons return it as a mask.
+template <typename V>
+using IntOf = decltype(V{} < V{});
+
+template <typename V, typename Element>
+NILAS_INLINE inline V load(const Element* source) {
+  V vector;
+  std::memcpy(&vector, source, sizeof vector);
+  return vector;
+}
+
+template <typename V, typename Element>
+NILAS_INLINE inline void store(Element* destination, V vector) {
+  std::memcpy(destination, &vector, sizeof vector);
+}
+
+template <typename V>
+NILAS_INLINE inline V broadcast(float value) {
+  return value - V{};
+}
+
+template <typename V>
+NILAS_INLINE inline V min(V first, V second) {
+  return second < first ? second : first;
+}
+
+template <typename V>
+NILAS_INLINE inline V max(V first, V second) {
+  return first < second ? second : first;
+}
+
+template <typename V>
+NILAS_INLINE inline V abs(V vector) {
+  return reinterpret_cast<V>(reinterpret_cast<IntOf<V>>(vector) & INT32_MAX);
+}
+
+template <typename V>
+NILAS_INLINE inline float sumLanes(V vector) {
+  float sum = 0.0f;
+  for (int lane = 0; lane < kLaneCount<V>; ++lane) sum += vector[lane];
+  return sum;
+}
+
+template <typename V>
+NILAS_INLINE inline float findMaxLane(V vector) {
+  float maximum = vector[0];
+  for (int lane = 1; lane < kLaneCount<V>; ++lane) maximum = max<float>(maximum, vector[lane]);
+  return maximum;
+}
+
+#ifdef NILAS_DISPATCH_AVX2
+template <typename Kernel>
+__attribute__((target("avx2,fma"))) auto runWithAvx2(const Kernel& kernel) {
+  return kernel.template operator()<Float8>();
+}
+#endif
+
+/// Runs `kernel`, a lambda `[&]<typename V>() NILAS_INLINE {...}`, with the CPU's widest vector.
+template <typename Kernel>
+auto vectorize(const Kernel& kernel) {
+#ifdef NILAS_DISPATCH_AVX2
+  if (__builtin_cpu_supports("avx2") && __builtin_cpu_supports("fma")) return runWithAvx2(kernel);
+#endif
+  return kernel.template operator()<Float4>();
+}
+
+}  // namespace nilas::simd

@@ -1,0 +1,6 @@
+import { formatParameterHeader } from './parameterHeader';
+
+/** Each committed generated file, by its path from the project root. */
+export const GENERATED_FILES: Readonly<Record<string, () => string>> = {
+  'cpp/effect/generated/ParameterTable.h': formatParameterHeader,
+};
