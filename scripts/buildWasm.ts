@@ -1,0 +1,42 @@
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { dirname } from 'node:path';
+import { parseArgs } from 'node:util';
+import createLimiter from 'p-limit';
+import { compileObject } from './buildWasm/compileObject';
+import {
+  C_FLAGS,
+  COMPILER,
+  CXX_FLAGS,
+  HASH_PATH,
+  isTranslationUnit,
+  LINK_FLAGS,
+  listInputFiles,
+  WASM_PATH,
+} from './buildWasm/configuration';
+import { hashInputs, readOptionalText } from './buildWasm/hashing';
+import { runCommand } from './process/runCommand';
+import { runMain } from './process/runMain';
+
+async function buildModule(sourcePaths: readonly string[]): Promise<void> {
+  const limitConcurrency = createLimiter(availableParallelism());
+  const objectPaths = await Promise.all(
+    sourcePaths.map((path) => limitConcurrency(compileObject, path)),
+  );
+  mkdirSync(dirname(WASM_PATH), { recursive: true });
+  await runCommand(COMPILER, [...LINK_FLAGS, ...objectPaths, '-o', WASM_PATH]);
+}
+
+runMain(async () => {
+  const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
+  const inputPaths = listInputFiles();
+  const sourceHash = hashInputs([...C_FLAGS, ...CXX_FLAGS, ...LINK_FLAGS], inputPaths);
+  if (existsSync(WASM_PATH) && readOptionalText(HASH_PATH).trim() === sourceHash) return;
+
+  if (options.check) {
+    throw new Error(`${WASM_PATH} is stale. Run "npm run build:wasm" and commit the result.`);
+  }
+  console.error(`The C++ sources have changed. Building ${WASM_PATH} with ${COMPILER}.`);
+  await buildModule(inputPaths.filter(isTranslationUnit));
+  writeFileSync(HASH_PATH, `${sourceHash}\n`);
+});
