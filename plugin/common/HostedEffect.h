@@ -1,0 +1,94 @@
+#pragma once
+
+#include <array>
+#include <atomic>
+#include <cstdint>
+#include <mutex>
+#include <string>
+
+#include "common/AudioBlock.h"
+#include "common/HostState.h"
+#include "common/MpscQueue.h"
+#include "effect/Effect.h"
+#include "effect/threading/TripleBuffer.h"
+
+namespace nilas {
+
+/// The effect as a plugin host drives it, independent of any plugin framework.
+class HostedEffect {
+ public:
+  explicit HostedEffect(double sampleRate);
+
+  // Any thread, lock-free.
+
+  /// A live change. A rising edge of Freeze, Clear or Undo acts once, with the parameters that were
+  /// set before it, even if it falls again before the next block. Freeze's falling edge releases.
+  void setParameter(ParameterId id, float value);
+  /// A change from stored data: a trigger takes `value` without firing.
+  void restoreParameter(ParameterId id, float value);
+  float getParameter(ParameterId id) const;
+  Parameters getParameters() const;
+  double getSampleRate() const { return sampleRate_.load(); }
+
+  // Any thread but the audio thread. None of these fires a trigger or changes the hold.
+
+  HostState saveState() const;
+  void restoreState(const HostState& state);
+  /// Leaves the host-only rows, such as Bypass, as they are.
+  void loadFactoryPreset(const FactoryPreset& preset);
+  std::string getPresetId() const;
+  void setPresetId(std::string presetId);
+
+  // While the host is not processing.
+
+  /// Allocates. The hold survives at its pitch, unless Clear on Start is on.
+  void activate(double sampleRate);
+
+  // Audio thread. For sample accuracy, split a block at its events with `AudioBlock::getRange`.
+
+  /// Call before each block. With Clear on Start on, a starting transport resets the effect.
+  void setTransportPlaying(bool isPlaying);
+  void handleMidi(std::uint8_t status, std::uint8_t data1, std::uint8_t data2);
+  void process(const AudioBlock& block);
+
+  // The editor's thread. A returned reference stays valid until the next call of that function.
+
+  const EffectStatus& readStatus() { return status_.readLatest(); }
+  /// Returns the latest spectrum and requests the next, so it is computed only while it is polled.
+  const DisplaySpectrum& readSpectrum();
+
+ private:
+  struct TriggerEdge {
+    ParameterId id{};
+    bool isRising = false;
+    Parameters parameters;
+  };
+
+  static constexpr std::size_t kMaxPendingEdgeCount = 64;
+
+  void applyPendingChanges();
+  void applyParameters(const Parameters& parameters);
+  void applyEdge(const TriggerEdge& edge);
+  void setFreezePressed(bool isPressed);
+  void resetEffect();
+  void processToMono(const AudioBlock& block);
+  void publishSnapshots();
+
+  // Shared between threads.
+  std::array<std::atomic<float>, kParameterCount> values_;
+  MpscQueue<TriggerEdge, kMaxPendingEdgeCount> pendingEdges_;
+  std::atomic<bool> hasPendingChanges_{false};
+  std::atomic<double> sampleRate_;
+  TripleBuffer<EffectStatus> status_;
+  TripleBuffer<DisplaySpectrum> spectrum_;
+  std::atomic<bool> isSpectrumRequested_{false};
+  mutable std::mutex presetIdMutex_;
+  std::string presetId_;
+
+  // Owned by the audio thread.
+  Effect effect_;
+  bool isFreezePressed_ = false;
+  bool isTransportPlaying_ = false;
+};
+
+}  // namespace nilas
