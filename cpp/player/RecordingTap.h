@@ -1,0 +1,36 @@
+#pragma once
+
+#include <atomic>
+
+#include "effect/dsp/StereoChunk.h"
+#include "effect/threading/SpscQueue.h"
+
+namespace nilas {
+
+/// Carries the performance from the audio thread to a file writer. It buffers 2.7 s at 48 kHz.
+class RecordingTap {
+ public:
+  /// Writer thread. Discards what an earlier recording left unread.
+  void start();
+  /// Any thread. What is already buffered can still be read.
+  void stop() { enabled_.store(false); }
+  /// Writer thread. Moves up to `maxFrameCount` stereo frames out and returns their number.
+  int read(float* interleaved, int maxFrameCount);
+  /// Writer thread. Frames were lost because the writer fell behind: treat it as a write failure.
+  bool hasOverflowed() const { return overflowed_.load(); }
+
+  /// Audio thread.
+  void write(const StereoChunk& chunk, int frameCount);
+
+ private:
+  struct Frame {
+    float left;
+    float right;
+  };
+
+  SpscQueue<Frame, 1U << 17U> frames_;
+  std::atomic<bool> enabled_{false};
+  std::atomic<bool> overflowed_{false};
+};
+
+}  // namespace nilas

@@ -1,0 +1,74 @@
+/**
+ * What TypeScript and cpp/player exchange, as plain numbers that a driver forwards unread.
+ * `npm run generate` derives cpp/player/generated/PlayerProtocol.h from this file.
+ */
+
+/** Each command's arguments. Switches are 0 or 1, and choices are indices into the lists below. */
+export const COMMAND_ARGUMENTS = {
+  setParameter: ['index', 'value'],
+  pressPad: [],
+  pressPedal: [],
+  releaseFreeze: [],
+  clear: [],
+  undo: [],
+  sendMidi: ['status', 'data1', 'data2'],
+  setSource: ['source'],
+  setPlaying: ['playing'],
+  setMuted: ['muted'],
+  setMonitor: ['monitor'],
+  setInputChannel: ['channel'],
+  setLoop: ['loop'],
+  loadSong: ['generation'],
+  seekSong: ['generation', 'timeSec'],
+  markPassHold: ['passIndex'],
+} as const;
+
+export type CommandName = keyof typeof COMMAND_ARGUMENTS;
+type NumbersFor<Names> = { [Index in keyof Names]: number };
+export type CommandArguments<Name extends CommandName> = NumbersFor<
+  (typeof COMMAND_ARGUMENTS)[Name]
+> &
+  readonly number[];
+export type Command = readonly [type: number, first: number, second: number, third: number];
+
+export const COMMAND_NAMES = Object.keys(COMMAND_ARGUMENTS) as readonly CommandName[];
+export const SOURCES = ['demo', 'mic', 'song'] as const;
+export const GESTURE_ACTIONS = ['freeze', 'press', 'release', 'clear', 'undo'] as const;
+/** `marked` is the hold that the markers' pass began with. */
+export const HOLD_KINDS = ['current', 'marked'] as const;
+
+/** Fields named `...Count` are running totals, except `layerCount`, so polling misses no event. */
+export const STATUS_FIELDS = [
+  'frozen',
+  'clearing',
+  'canUndo',
+  'layerCount',
+  'silentCaptureCount',
+  'inputPeak',
+  'outputPeak',
+  'feedbackDucked',
+  'songGeneration',
+  'songPositionSec',
+  'songEndCount',
+  'gestureCount',
+] as const;
+
+/** The status ends with a ring of GESTURE_LOG_SIZE records of these fields. */
+export const GESTURE_FIELDS = ['action', 'timeSec', 'layer', 'passIndex', 'generation'] as const;
+export const GESTURE_LOG_SIZE = 16;
+export const STATUS_LENGTH = STATUS_FIELDS.length + GESTURE_LOG_SIZE * GESTURE_FIELDS.length;
+
+/** An export plan is these fields, then rows of a time in seconds and a Command, in time order. */
+export const EXPORT_HEADER_FIELDS = ['source', 'lengthSec', 'tailSec'] as const;
+export const EXPORT_SAMPLE_RATE = 48000;
+
+/** The `setInputChannel` argument that selects every channel. */
+export const ALL_INPUT_CHANNELS = -1;
+
+export function encodeCommand<Name extends CommandName>(
+  name: Name,
+  ...values: CommandArguments<Name>
+): Command {
+  const [first = 0, second = 0, third = 0]: readonly number[] = values;
+  return [COMMAND_NAMES.indexOf(name), first, second, third];
+}
