@@ -1,0 +1,43 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { addAlpha, COLORS, DISABLED_OPACITY, TOUCH_TARGET } from '../constants/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children?: ReactNode;
+}
+
+/** The base of every pressable control: a 44-point target with hover, pressed and disabled states. */
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  const [hovered, setHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      style={({ pressed }) => [
+        styles.target,
+        hovered && !disabled && styles.hovered,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, userSelect: 'none' },
+  hovered: { backgroundColor: addAlpha(COLORS.text, 0.05) },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: DISABLED_OPACITY },
+});
