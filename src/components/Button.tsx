@@ -14,7 +14,7 @@ const CONTENT_COLORS = {
   danger: COLORS.danger,
 } as const;
 
-interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   readonly label: string;
   /** `primary` is a screen's one main action. */
   readonly variant?: keyof typeof CONTENT_COLORS;

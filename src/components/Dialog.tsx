@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog as PaperDialog } from 'react-native-paper';
+
+import { COLORS, SPACING } from '../constants/theme';
+import { Button, type ButtonProps } from './Button';
+import { MaxFontScaleContext, Text } from './Text';
+
+interface DialogProps {
+  readonly visible: boolean;
+  readonly title: string;
+  readonly message?: string;
+  readonly children?: ReactNode;
+  readonly actions: readonly ButtonProps[];
+  readonly onDismiss: () => void;
+}
+
+/** Paper's dialog inside a native modal, which traps focus and closes on Escape or Back. */
+export function Dialog(props: DialogProps): ReactElement | null {
+  const { visible, title, message, children, actions, onDismiss } = props;
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <MaxFontScaleContext value={undefined}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+              <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.body}
+                contentContainerStyle={styles.content}
+              >
+                {message !== undefined && <Text color={COLORS.secondary}>{message}</Text>}
+                {children}
+              </ScrollView>
+              <View style={styles.actions}>
+                {actions.map((action) => (
+                  <Button key={action.label} variant="plain" {...action} />
+                ))}
+              </View>
+            </PaperDialog>
+          </View>
+        </KeyboardAvoidingView>
+      </MaxFontScaleContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderColor: COLORS.track,
+    borderWidth: 1,
+  },
+  title: { paddingHorizontal: SPACING.xl },
+  body: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+});
