@@ -1,0 +1,3 @@
+export default async function stopAppServer() {
+  await globalThis.appServer.close();
+}

@@ -1,0 +1,65 @@
+import {
+  chromium,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from 'playwright-core';
+
+import { getLaunchOptions } from './chromium';
+import { installOutputTap } from './outputTap';
+
+export const DESKTOP = { viewport: { width: 1440, height: 900 } };
+export const PHONE = { viewport: { width: 390, height: 780 }, hasTouch: true, isMobile: true };
+
+export interface OpenAppOptions extends BrowserContextOptions {
+  /** Runs before the first navigation, for init scripts and listeners. */
+  prepareContext?(context: BrowserContext): Promise<unknown> | unknown;
+}
+
+/** Opens one more window of the app, on the storage of `context`. */
+export async function openWindow(context: BrowserContext): Promise<Page> {
+  const page = await context.newPage();
+  await page.goto('./');
+  await page.getByRole('button', { name: 'Freeze', exact: true }).first().waitFor();
+  return page;
+}
+
+/**
+ * Call it once at the top of a suite. Each `openApp` is a fresh install, closed after its test.
+ * An uncaught exception or a `console.error` in any window fails that test.
+ */
+export function setUpApp({ microphoneFile }: { microphoneFile?: string } = {}) {
+  let browser: Browser;
+  const pageErrors: string[] = [];
+
+  beforeAll(async () => {
+    browser = await chromium.launch(getLaunchOptions(microphoneFile));
+  });
+
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(takePageErrors()).toEqual([]);
+  });
+
+  afterAll(() => browser.close());
+
+  async function openApp({ prepareContext, ...options }: OpenAppOptions = {}): Promise<Page> {
+    const baseURL = process.env.NILAS_APP_URL;
+    const context = await browser.newContext({ baseURL, ...DESKTOP, ...options });
+    context.on('weberror', (webError) => pageErrors.push(String(webError.error().stack)));
+    context.on('console', (message) => {
+      if (message.type() === 'error') pageErrors.push(message.text());
+    });
+    await context.addInitScript(installOutputTap);
+    await prepareContext?.(context);
+    return openWindow(context);
+  }
+
+  /** Returns and forgets the errors so far, for a test that provokes one. */
+  function takePageErrors(): string[] {
+    return pageErrors.splice(0);
+  }
+
+  return { openApp, takePageErrors };
+}
