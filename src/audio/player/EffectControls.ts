@@ -1,0 +1,82 @@
+import { DEFAULT_PARAMS, type ParameterSet } from '../../constants/parameters';
+import type { PlaybackState } from '../AudioEngine';
+import type { FreezeControl, HoldState } from '../EffectEngine';
+import { Emitter } from '../Emitter';
+import { encodeParams } from '../parameterEncoding';
+import type { CommandSender } from './CommandSender';
+import { ObservableState } from './ObservableState';
+import type { PlayerStatus } from './status';
+
+const MIDI_NOTE_ON = 0x90;
+const MIDI_CONTROL_CHANGE = 0xb0;
+const MIDI_SWITCH_ON = 64;
+
+function isMidiPress(status: number, value: number): boolean {
+  const type = status & 0xf0;
+  return (
+    (type === MIDI_NOTE_ON && value > 0) ||
+    (type === MIDI_CONTROL_CHANGE && value >= MIDI_SWITCH_ON)
+  );
+}
+
+/**
+ * The effect's parameters and presses, and the hold state that it reports back. Presses are dropped
+ * during an interruption: a suspended audio thread would apply them on resuming and lose the hold.
+ */
+export class EffectControls {
+  readonly hold = new ObservableState<HoldState>({
+    frozen: false,
+    layerCount: 0,
+    clearing: false,
+    canUndo: false,
+  });
+
+  private readonly silentCapture = new Emitter();
+  readonly onSilentCapture = this.silentCapture.subscribe;
+
+  private params = DEFAULT_PARAMS;
+  private silentCaptureCount = 0;
+
+  constructor(
+    private readonly commands: CommandSender,
+    private readonly playback: ObservableState<PlaybackState>,
+  ) {}
+
+  getParams(): ParameterSet {
+    return this.params;
+  }
+
+  setParams(params: ParameterSet): void {
+    const previous = encodeParams(this.params);
+    this.params = params;
+    encodeParams(params)
+      .filter(({ value }, row) => value !== previous[row].value)
+      .forEach(({ index, value }) => this.commands.send('setParameter', index, value));
+  }
+
+  pressFreeze(control: FreezeControl): void {
+    if (this.playback.get().interrupted) {
+      this.silentCapture.emit();
+      return;
+    }
+    this.commands.send(control === 'pad' ? 'pressPad' : 'pressPedal');
+  }
+
+  sendMidi(status: number, data1: number, data2: number): void {
+    if (this.playback.get().interrupted && isMidiPress(status, data2)) return;
+    this.commands.send('sendMidi', status, data1, data2);
+  }
+
+  handleStatus(status: PlayerStatus): void {
+    this.hold.update({
+      frozen: status.frozen !== 0,
+      layerCount: status.layerCount,
+      clearing: status.clearing !== 0,
+      canUndo: status.canUndo !== 0,
+    });
+    if (status.silentCaptureCount !== this.silentCaptureCount) {
+      this.silentCaptureCount = status.silentCaptureCount;
+      this.silentCapture.emit();
+    }
+  }
+}

@@ -1,0 +1,29 @@
+import type { ImportResult } from '../AudioEngine';
+import type { SongDriver } from './PlayerDriver';
+
+export const MAX_SONG_HOURS = 4;
+const MAX_SONG_DURATION_SEC = MAX_SONG_HOURS * 3600;
+
+/** A header outside these bounds is corrupt, and resampling by it would exhaust memory. */
+const MIN_SAMPLE_RATE = 1000;
+const MAX_SAMPLE_RATE = 768_000;
+const MAX_CHANNEL_COUNT = 64;
+
+const UNREADABLE: ImportResult = { status: 'unreadable' };
+
+/** Describes a file, and refuses one that cannot be played. */
+export async function probeSong(driver: SongDriver, uri: string): Promise<ImportResult> {
+  const result = await driver.probe(uri).catch(() => UNREADABLE);
+  if (result.status !== 'ok') return result;
+  const { durationSec, sampleRate, channels } = result.song;
+  const isRateValid = sampleRate >= MIN_SAMPLE_RATE && sampleRate <= MAX_SAMPLE_RATE;
+  const isChannelCountValid = channels >= 1 && channels <= MAX_CHANNEL_COUNT;
+  if (!(durationSec > 0 && isRateValid && isChannelCountValid)) return UNREADABLE;
+  return durationSec > MAX_SONG_DURATION_SEC ? { status: 'tooLong' } : result;
+}
+
+/** Probes first, so that a refused file is never copied. */
+export async function importSong(driver: SongDriver, uri: string): Promise<ImportResult> {
+  const result = await probeSong(driver, uri);
+  return result.status === 'ok' ? driver.store(result.song) : result;
+}
