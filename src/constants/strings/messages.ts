@@ -1,0 +1,82 @@
+/** Notices and errors that the store reports to the user. */
+
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export const STORAGE_MESSAGES = {
+  presetsReadFailed: "Your saved presets couldn't be read. They haven't been changed.",
+  presetsWriteFailed: "Couldn't save your presets. The change lasts until you close Nilas.",
+  settingsReadFailed: "Your settings couldn't be read. Nilas is using its defaults.",
+  settingsWriteFailed: "Couldn't save your settings. Free some space on this device.",
+  retry: 'Retry',
+} as const;
+
+export const PRESET_NAME_MESSAGES = {
+  empty: 'Enter a name.',
+  tooLong: (maxLength: number): string => `Use ${maxLength} characters or fewer.`,
+  factory: 'A factory preset has this name. Choose another.',
+} as const;
+
+export const PRESET_FILE_MESSAGES = {
+  tooLarge: (megabytes: number): string =>
+    `This file is over ${megabytes} MB, too large to be a preset file.`,
+  empty: 'This file is empty.',
+  notJson: "This isn't a preset file, or it's damaged: it can't be read as JSON.",
+  wrongFormat: "This isn't a Nilas preset file.",
+  newerVersion: 'A newer version of Nilas made this file. Update Nilas to open it.',
+  noPresets: 'This file has no presets in it.',
+  invalidPreset: (position: number, field: string): string =>
+    `Preset ${position} in this file has an invalid ${field}. Nothing was imported.`,
+  openFailed: (cause: string): string => `The file couldn't be opened: ${cause}`,
+  saveFailed: (cause: string): string => `The file couldn't be saved: ${cause}`,
+  imported: (count: number): string => `Imported ${formatCount(count, 'preset')}.`,
+  renamed: (count: number): string => `${count} got a number because the name was taken.`,
+  skipped: (count: number): string => `Skipped ${count} that you already have.`,
+} as const;
+
+export const IMPORT_MESSAGES = {
+  unreadable: "This file can't be opened as audio.",
+  unsupported: (formatName: string): string =>
+    `Nilas can't play ${formatName} files on this device. Convert it to WAV or FLAC.`,
+  tooLong: 'This file is longer than the limit of 4 hours.',
+  missing: "This file can't be found. It may have been moved or deleted.",
+  noSpace: "There isn't enough space to import this file.",
+  failed: (cause: string): string => `The file couldn't be imported: ${cause}`,
+} as const;
+
+export const SOURCE_MESSAGES = {
+  noInput: 'No microphone was found. Switched to Demo.',
+  missing: "Your last song can't be found. Switched to Demo.",
+  unreadable: "Your song can't be opened any more. Switched to Demo.",
+} as const;
+
+export const INTERRUPTION_MESSAGES = {
+  system: 'Audio was interrupted. Press Play to continue.',
+  outputLost: 'The audio output was disconnected. Press Play to continue.',
+  inputLost: 'The microphone was disconnected. Press Play to continue.',
+} as const;
+
+export const ENGINE_ERROR_MESSAGES = {
+  engineFailed: (cause: string): string => `The audio engine failed: ${cause}`,
+  songUnreadable: (): string => "The rest of this song can't be read. The file may be damaged.",
+  recordingWriteFailed: (): string => 'Recording stopped: not enough space. It was kept this far.',
+} as const;
+
+export const RECORDING_MESSAGES = {
+  saved: 'Recording saved. Find it again under Export.',
+  recovered: 'Nilas closed while recording. The recording was kept.',
+  failed: (cause: string): string => `Recording failed: ${cause}`,
+  listFailed: (cause: string): string => `Your recordings couldn't be listed: ${cause}`,
+  deleteFailed: (cause: string): string => `The recording couldn't be deleted: ${cause}`,
+  share: 'Share',
+} as const;
+
+export const SHARE_MESSAGES = {
+  failed: (cause: string): string => `The file couldn't be shared: ${cause}`,
+} as const;
+
+export const MIDI_MESSAGES = {
+  denied: "MIDI access is off. Allow it in your browser's site settings.",
+  learned: (label: string, controller: number): string => `${label} now follows CC ${controller}.`,
+} as const;

@@ -1,0 +1,3 @@
+export * from './hooks';
+export type { Notice } from './noticeStore';
+export { StoreProvider } from './StoreProvider';

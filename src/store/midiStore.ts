@@ -1,0 +1,125 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { convertPositionToValue } from '../constants/parameterCurves';
+import {
+  PARAMETER_BY_ID,
+  PRESET_PARAMETERS,
+  type NumberParameterId,
+} from '../constants/parameters';
+import { MIDI_MESSAGES } from '../constants/strings/messages';
+import type { Services } from '../services/Services';
+import type { NoticeStore } from './noticeStore';
+import type { SettingsStore } from './settings/settingsStore';
+import type { SoundStore } from './soundStore';
+
+const STATUS_TYPE_MASK = 0xf0;
+const CONTROL_CHANGE = 0xb0;
+const SUSTAIN_CONTROLLER = 64;
+const FIRST_CHANNEL_MODE_CONTROLLER = 120;
+const MAX_DATA_VALUE = 127;
+
+const KNOB_PARAMETERS = PRESET_PARAMETERS.filter((parameter) => parameter.kind === 'number');
+
+export interface MidiState {
+  /** False in a shell without MIDI input of its own. */
+  readonly available: boolean;
+  readonly enabled: boolean;
+  /** While true, touching a knob makes it the `learnTarget`. */
+  readonly learning: boolean;
+  /** The knob that the next controller message is bound to. */
+  readonly learnTarget: NumberParameterId | null;
+  setEnabled(enabled: boolean): Promise<void>;
+  setLearning(learning: boolean): void;
+  selectLearnTarget(id: NumberParameterId): void;
+  removeBinding(controller: number): void;
+}
+
+export type MidiStore = StoreApi<MidiState>;
+
+interface Dependencies {
+  readonly settings: SettingsStore;
+  readonly notices: NoticeStore;
+  readonly sound: SoundStore;
+}
+
+/** The engine interprets the sustain pedal and the channel mode messages itself. */
+function isAssignableController(status: number, controller: number): boolean {
+  return (
+    (status & STATUS_TYPE_MASK) === CONTROL_CHANGE &&
+    controller !== SUSTAIN_CONTROLLER &&
+    controller < FIRST_CHANNEL_MODE_CONTROLLER
+  );
+}
+
+export function createMidiStore(
+  services: Services,
+  { settings, notices, sound }: Dependencies,
+): MidiStore {
+  const standalone = services.kind === 'standalone' ? services : undefined;
+  const midi = standalone?.midi;
+  const { updateSettings } = settings.getState();
+
+  const store = createStore<MidiState>((set) => ({
+    available: midi !== undefined,
+    enabled: false,
+    learning: false,
+    learnTarget: null,
+
+    async setEnabled(requested) {
+      const enabled = requested && (await midi?.enable()) === 'ok';
+      if (!requested) {
+        midi?.disable();
+      } else if (!enabled) {
+        notices.getState().showError(MIDI_MESSAGES.denied);
+      }
+      set({ enabled, learning: false, learnTarget: null });
+      updateSettings({ midiEnabled: enabled });
+    },
+
+    setLearning: (learning) => set({ learning, learnTarget: null }),
+    selectLearnTarget: (learnTarget) => set({ learnTarget }),
+
+    removeBinding(controller) {
+      const bindings = Object.entries(settings.getState().midiBindings);
+      updateSettings({
+        midiBindings: Object.fromEntries(bindings.filter(([, bound]) => bound !== controller)),
+      });
+    },
+  }));
+
+  function bindController(id: NumberParameterId, controller: number): void {
+    store.getState().removeBinding(controller);
+    updateSettings({ midiBindings: { ...settings.getState().midiBindings, [id]: controller } });
+    notices.getState().showInfo(MIDI_MESSAGES.learned(PARAMETER_BY_ID[id].label, controller));
+  }
+
+  function handleControlChange(controller: number, value: number): void {
+    const { learnTarget } = store.getState();
+    if (learnTarget) {
+      bindController(learnTarget, controller);
+    }
+    const { midiBindings } = settings.getState();
+    const knob = KNOB_PARAMETERS.find(({ id }) => midiBindings[id] === controller);
+    if (knob) {
+      sound.getState().setParam(knob.id, convertPositionToValue(knob, value / MAX_DATA_VALUE));
+      // `setParam` counts as a touch, but a controller must not select a learn target.
+      store.setState({ learnTarget: null });
+    }
+  }
+
+  standalone?.midi?.onMessage(([status, data1, data2]) => {
+    if (isAssignableController(status, data1)) {
+      handleControlChange(data1, data2);
+    } else {
+      standalone.engine.sendMidi(status, data1, data2);
+    }
+  });
+
+  sound.subscribe(({ lastTouch }, previous) => {
+    if (store.getState().learning && lastTouch !== previous.lastTouch) {
+      const knob = KNOB_PARAMETERS.find(({ id }) => id === lastTouch?.id);
+      store.setState({ learnTarget: knob?.id ?? null });
+    }
+  });
+  return store;
+}

@@ -1,0 +1,135 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { DEFAULT_PRESET, FACTORY_PRESETS, type Preset } from '../../constants/factoryPresets';
+import { STORAGE_MESSAGES } from '../../constants/strings/messages';
+import type { ParameterSet } from '../../constants/parameters';
+import type { KeyValueStorage } from '../../services/Services';
+import type { NoticeStore } from '../noticeStore';
+import { WriteQueue } from '../WriteQueue';
+import * as edits from './presetEdits';
+import { normalizeName, sortByName } from './presetNames';
+import {
+  createUserPreset,
+  parseRecords,
+  PRESETS_KEY,
+  readPresets,
+  serializeRecords,
+  type PresetRecords,
+} from './presetRecords';
+
+/** Every change shows in `userPresets` at once, and stays there if it cannot be written. */
+export interface PresetState {
+  /** Sorted by name. */
+  readonly userPresets: readonly Preset[];
+  /** Stored records that this version cannot read. They are kept as they are. */
+  readonly unreadableCount: number;
+  readonly readFailed: boolean;
+  /** Some changes exist only in memory. */
+  readonly writeFailed: boolean;
+  /** Reads the storage again, which another window or plugin instance may have changed. */
+  refreshPresets(): Promise<void>;
+  /** Writes the changes that exist only in memory. */
+  flushPresets(): Promise<void>;
+  createPreset(name: string, params: ParameterSet): Preset;
+  addPresets(presets: readonly Preset[]): void;
+  overwritePreset(preset: Preset, params: ParameterSet): void;
+  renamePreset(id: string, name: string): void;
+  deletePresets(ids: readonly string[]): void;
+}
+
+export type PresetStore = StoreApi<PresetState>;
+
+/** Falls back to Default when the preset has been deleted or could not be read. */
+export function getPresetById(userPresets: readonly Preset[], id: string): Preset {
+  const hasId = (preset: Preset): boolean => preset.id === id;
+  return FACTORY_PRESETS.find(hasId) ?? userPresets.find(hasId) ?? DEFAULT_PRESET;
+}
+
+function getTimestamp(): string {
+  return new Date().toISOString();
+}
+
+export function createPresetStore(storage: KeyValueStorage, notices: NoticeStore): PresetStore {
+  let storedRecords: PresetRecords = [];
+
+  const writeQueue = new WriteQueue<edits.PresetEdit>(async (pendingEdits) => {
+    let editedRecords = storedRecords;
+    await storage.update(PRESETS_KEY, (text) => {
+      editedRecords = edits.applyEdits(parseRecords(text), pendingEdits);
+      return serializeRecords(editedRecords);
+    });
+    storedRecords = editedRecords;
+  });
+
+  return createStore<PresetState>((set, get) => {
+    function publishPresets(): void {
+      const records = edits.applyEdits(storedRecords, writeQueue.getPendingChanges());
+      const userPresets = sortByName(readPresets(records));
+      set({ userPresets, unreadableCount: records.length - userPresets.length });
+    }
+
+    function commitEdit(edit: edits.PresetEdit): void {
+      writeQueue.add(edit);
+      publishPresets();
+      void get().flushPresets();
+    }
+
+    return {
+      userPresets: [],
+      unreadableCount: 0,
+      readFailed: false,
+      writeFailed: false,
+
+      async refreshPresets() {
+        const recordsBeforeRead = storedRecords;
+        try {
+          const text = await storage.read(PRESETS_KEY);
+          // A write that completed during the read holds newer records than `text`.
+          if (storedRecords === recordsBeforeRead) {
+            storedRecords = parseRecords(text);
+          }
+          set({ readFailed: false });
+          publishPresets();
+        } catch {
+          set({ readFailed: true });
+        }
+      },
+
+      async flushPresets() {
+        if (await writeQueue.flush()) {
+          set({ readFailed: false, writeFailed: false });
+          publishPresets();
+        } else {
+          set({ writeFailed: true });
+          notices.getState().showError(STORAGE_MESSAGES.presetsWriteFailed);
+        }
+      },
+
+      createPreset(name, params) {
+        const timestamp = getTimestamp();
+        const preset = createUserPreset({
+          name: normalizeName(name),
+          params,
+          createdAt: timestamp,
+          updatedAt: timestamp,
+        });
+        get().addPresets([preset]);
+        return preset;
+      },
+
+      addPresets: (presets) => commitEdit((records) => edits.addPresets(records, presets)),
+
+      overwritePreset(preset, params) {
+        const updatedPreset = { ...preset, params, updatedAt: getTimestamp() };
+        commitEdit((records) => edits.overwritePreset(records, updatedPreset));
+      },
+
+      renamePreset(id, name) {
+        const changes = { id, name: normalizeName(name), updatedAt: getTimestamp() };
+        commitEdit((records) => edits.renamePreset(records, changes));
+      },
+
+      deletePresets: (ids) => commitEdit((records) => edits.removePresets(records, ids)),
+    };
+  });
+}

@@ -1,0 +1,106 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Recording } from '../audio/AudioEngine';
+import { RECORDING_MESSAGES } from '../constants/strings/messages';
+import type { StandaloneServices } from '../services/Services';
+import { getErrorMessage } from './getErrorMessage';
+import type { NoticeStore } from './noticeStore';
+import type { SettingsStore } from './settings/settingsStore';
+import { shareFile } from './shareFile';
+
+export interface RecordingState {
+  /** `Date.now()` at the start of the running recording, or `null` if there is none. */
+  readonly startedAtMs: number | null;
+  /** Newest first, or `null` until they have been listed. */
+  readonly recordings: readonly Recording[] | null;
+  /** Stopping opens the share sheet. */
+  toggleRecording(): Promise<void>;
+  refreshRecordings(): Promise<void>;
+  shareRecording(uri: string): Promise<void>;
+  deleteRecording(uri: string): Promise<void>;
+  /** Announces the recording that was running when the app last closed, if there was one. */
+  announceRecoveredRecording(): Promise<void>;
+}
+
+export type RecordingStore = StoreApi<RecordingState>;
+
+export function createRecordingStore(
+  services: StandaloneServices,
+  { settings, notices }: { settings: SettingsStore; notices: NoticeStore },
+): RecordingStore {
+  const { engine } = services;
+  const { showError, showInfo } = notices.getState();
+  const { updateSettings } = settings.getState();
+  const runExclusive = pLimit(1);
+
+  /** Resolves with the recording that was stopped, if any. */
+  async function startOrStopRecording(): Promise<Recording | null> {
+    try {
+      if (engine.getPlaybackState().recording) {
+        return await engine.stopRecording();
+      }
+      await engine.startRecording();
+    } catch (error) {
+      showError(RECORDING_MESSAGES.failed(getErrorMessage(error)));
+    }
+    return null;
+  }
+
+  const store = createStore<RecordingState>((set, get) => ({
+    startedAtMs: null,
+    recordings: null,
+
+    async toggleRecording() {
+      const recording = await runExclusive(startOrStopRecording);
+      if (recording) {
+        showInfo(RECORDING_MESSAGES.saved);
+        await Promise.all([get().shareRecording(recording.uri), get().refreshRecordings()]);
+      }
+    },
+
+    async refreshRecordings() {
+      try {
+        set({ recordings: await engine.listRecordings() });
+      } catch (error) {
+        set({ recordings: get().recordings ?? [] });
+        showError(RECORDING_MESSAGES.listFailed(getErrorMessage(error)));
+      }
+    },
+
+    shareRecording: (uri) => shareFile(services, notices, uri),
+
+    async deleteRecording(uri) {
+      try {
+        await engine.deleteRecording(uri);
+      } catch (error) {
+        showError(RECORDING_MESSAGES.deleteFailed(getErrorMessage(error)));
+      }
+      await get().refreshRecordings();
+    },
+
+    async announceRecoveredRecording() {
+      if (!settings.getState().recordingInProgress) {
+        return;
+      }
+      updateSettings({ recordingInProgress: false });
+      await get().refreshRecordings();
+      const recording = get().recordings?.[0];
+      if (recording) {
+        showInfo(RECORDING_MESSAGES.recovered, {
+          label: RECORDING_MESSAGES.share,
+          onPress: () => void get().shareRecording(recording.uri),
+        });
+      }
+    },
+  }));
+
+  engine.onPlaybackChanged(({ recording }) => {
+    const wasRecording = store.getState().startedAtMs !== null;
+    if (recording !== wasRecording) {
+      store.setState({ startedAtMs: recording ? Date.now() : null });
+      updateSettings({ recordingInProgress: recording });
+    }
+  });
+  return store;
+}
