@@ -1,0 +1,199 @@
+#include "effect/output/FeedbackDelayNetwork.h"
+
+#include <cmath>
+#include <numbers>
+
+#include "effect/output/PrimeDelay.h"
+#include "effect/output/Ramp.h"
+
+namespace nilas {
+namespace {
+
+constexpr int kLineCount = FeedbackDelayNetwork::kLineCount;
+constexpr int kPairCount = FeedbackDelayNetwork::kPairCount;
+
+/// The short lines make a small room, and the long ones give a long tail its density of modes.
+constexpr std::array<double, kLineCount> kDelaySeconds{
+    0.0113, 0.0149, 0.0191, 0.0239, 0.0293, 0.0359, 0.0431, 0.0523,
+    0.0631, 0.0757, 0.0907, 0.1087, 0.1297, 0.1543, 0.1831, 0.2179};
+
+/// Enough for a cutoff of 1 kHz.
+constexpr double kMaxTapSpacingSeconds = 0.0004;
+
+/// The RMS bandwidth that a steady partial acquires: under half of the smallest audible change of
+/// frequency, and wide enough that a note passes through a null within about a second.
+constexpr double kSpreadHz = 0.4;
+/// Rotation rates with an RMS of 1 and no simple ratios, so the modulation does not repeat.
+constexpr std::array<double, kPairCount> kRelativeRotationRates{1.171, 0.613, 1.447, 0.857,
+                                                                0.331, 1.303, 0.727, 1.019};
+
+/// Normalises the Hadamard transform: 1 / sqrt(kPairCount).
+constexpr double kHadamardScale = std::numbers::sqrt2 / 4.0;
+
+template <int kStride, typename V>
+NILAS_INLINE inline void applyButterflies(std::array<V, kPairCount>& values) {
+  for (int start = 0; start < kPairCount; start += 2 * kStride) {
+    for (int index = start; index < start + kStride; ++index) {
+      const V difference = values[index] - values[index + kStride];
+      values[index] += values[index + kStride];
+      values[index + kStride] = difference;
+    }
+  }
+}
+
+template <typename V>
+NILAS_INLINE inline void applyHadamard(std::array<V, kPairCount>& values) {
+  applyButterflies<1>(values);
+  applyButterflies<2>(values);
+  applyButterflies<4>(values);
+}
+
+}  // namespace
+
+void FeedbackDelayNetwork::prepare(double sampleRate) {
+  sampleRate_ = sampleRate;
+  maxTapSpacing_ = static_cast<int>(std::ceil(kMaxTapSpacingSeconds * sampleRate));
+  int minDelayFrames = kChunkSize + maxTapSpacing_;
+  for (int index = 0; index < kLineCount; ++index) {
+    Line& line = lines_[index];
+    line.delayFrames = findPrimeDelayFrames(kDelaySeconds[index], sampleRate, minDelayFrames);
+    line.delay.prepare(line.delayFrames + maxTapSpacing_);
+    minDelayFrames = line.delayFrames + 1;
+
+    // In equilibrium, the first-pass power at a time t is proportional to the number of lines
+    // longer than t. Feeding the lines likewise makes the envelope exponential from its start.
+    const int gapIndex = std::max(index, 1);
+    const double gapSeconds = kDelaySeconds[gapIndex] - kDelaySeconds[gapIndex - 1];
+    line.inputGain = static_cast<float>(std::sqrt(gapSeconds * (kLineCount - index)));
+  }
+  reset();
+}
+
+void FeedbackDelayNetwork::reset() {
+  for (Line& line : lines_) {
+    line.delay.reset();
+    line.filter = line.previousFilter = {};
+  }
+  for (int index = 0; index < kPairCount; ++index) {
+    rotations_[index] = {.cosine = std::cos(index + 1.0), .sine = std::sin(index + 1.0)};
+  }
+}
+
+void FeedbackDelayNetwork::setDecay(float decaySeconds, float cutoffRadiansPerFrame) {
+  constexpr float kNepersIn60Db = 3.0f * std::numbers::ln10_v<float>;
+  const float nepersPerFrame = kNepersIn60Db / (decaySeconds * static_cast<float>(sampleRate_));
+  float firstPassPower = 0.0f;
+  float meanLoss = 0.0f;
+  for (int index = 0; index < kLineCount; ++index) {
+    Line& line = lines_[index];
+    const float nepers = nepersPerFrame * static_cast<float>(line.delayFrames);
+    // Four different limits give neighbouring lines different tap spacings.
+    const auto maxDecayRate = static_cast<float>(5 + 3 * (index % 4));
+    const float gain = std::exp(-nepers);
+    const float minGain = gain / (1.0f + (maxDecayRate - 1.0f) * nepers);
+    line.filter = LossFilter::design(gain, minGain, cutoffRadiansPerFrame, maxTapSpacing_);
+    firstPassPower += line.inputGain * line.inputGain * gain * gain;
+    meanLoss += (1.0f - gain * gain) / kLineCount;
+  }
+
+  // The signal makes 1 / meanLoss passes on average. Each one adds power and frequency variance.
+  powerGain_ = firstPassPower / (meanLoss * kLineCount);
+  const double rotationHz = kSpreadHz * std::sqrt(meanLoss);
+  rotationRadiansPerChunk_ = 2.0 * std::numbers::pi * rotationHz * kChunkSize / sampleRate_;
+}
+
+void FeedbackDelayNetwork::process(StereoChunk& chunk) {
+  for (int pairIndex = 0; pairIndex < kPairCount; ++pairIndex) readPair(pairIndex);
+  feedBack(0, chunk.left.data());
+  feedBack(1, chunk.right.data());
+  for (Line& line : lines_) {
+    line.delay.advance();
+    line.previousFilter = line.filter;
+  }
+}
+
+FeedbackDelayNetwork::Phasor FeedbackDelayNetwork::advanceRotation(int pairIndex) {
+  // A small step along the tangent, then one Newton step back to the unit circle.
+  const double step = rotationRadiansPerChunk_ * kRelativeRotationRates[pairIndex];
+  Phasor& rotation = rotations_[pairIndex];
+  const double cosine = rotation.cosine - step * rotation.sine;
+  const double sine = rotation.sine + step * rotation.cosine;
+  const double correction = 1.5 - 0.5 * (cosine * cosine + sine * sine);
+  rotation = {.cosine = cosine * correction, .sine = sine * correction};
+  return rotation;
+}
+
+/// Filters two neighbouring lines and rotates them into each other, into `lineOutputs_`.
+void FeedbackDelayNetwork::readPair(int pairIndex) {
+  const int evenIndex = 2 * pairIndex;
+  const Line& even = lines_[evenIndex];
+  const Line& odd = lines_[evenIndex + 1];
+  const Phasor start = rotations_[pairIndex];
+  const Phasor end = advanceRotation(pairIndex);
+  const auto scale = [](double value) { return static_cast<float>(value * kHadamardScale); };
+
+  simd::vectorize([&]<typename V>() NILAS_INLINE {
+    float* evenOutput = lineOutputs_[evenIndex].data();
+    float* oddOutput = lineOutputs_[evenIndex + 1].data();
+    VectorRamp<V> cosines(scale(start.cosine), scale(end.cosine));
+    VectorRamp<V> sines(scale(start.sine), scale(end.sine));
+    const auto storeRotated = [&](int frame, V evenValue, V oddValue) NILAS_INLINE {
+      const V cosine = cosines.takeNext();
+      const V sine = sines.takeNext();
+      simd::store(evenOutput + frame, cosine * evenValue - sine * oddValue);
+      simd::store(oddOutput + frame, sine * evenValue + cosine * oddValue);
+    };
+
+    const LossFilterReader<V> evenReader(even.filter, even.delay, even.delayFrames);
+    const LossFilterReader<V> oddReader(odd.filter, odd.delay, odd.delayFrames);
+    if (even.filter == even.previousFilter && odd.filter == odd.previousFilter) {
+      for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
+        storeRotated(frame, evenReader.read(frame), oddReader.read(frame));
+      }
+      return;
+    }
+
+    const LossFilterReader<V> previousEven(even.previousFilter, even.delay, even.delayFrames);
+    const LossFilterReader<V> previousOdd(odd.previousFilter, odd.delay, odd.delayFrames);
+    VectorRamp<V> crossfade(0.0f, 1.0f);
+    for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
+      const V fadeIn = crossfade.takeNext();
+      const V fadeOut = 1.0f - fadeIn;
+      storeRotated(frame, fadeIn * evenReader.read(frame) + fadeOut * previousEven.read(frame),
+                   fadeIn * oddReader.read(frame) + fadeOut * previousOdd.read(frame));
+    }
+  });
+}
+
+/// Mixes every second line from `channel` on, adds `samples` and writes the result back to those
+/// lines. One row of the mix replaces `samples` as the channel's output.
+void FeedbackDelayNetwork::feedBack(int channel, float* samples) {
+  simd::vectorize([&]<typename V>() NILAS_INLINE {
+    float* const channelSamples = samples;
+    const auto* const sources = &lineOutputs_[channel];
+    std::array<float*, kPairCount> destinations;
+    std::array<V, kPairCount> inputGains;
+    for (int row = 0; row < kPairCount; ++row) {
+      Line& line = lines_[2 * row + channel];
+      destinations[row] = line.delay.getWritePointer();
+      inputGains[row] = simd::broadcast<V>(line.inputGain);
+    }
+    const bool isLeft = channel == 0;
+
+    for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
+      std::array<V, kPairCount> mixed;
+      for (std::size_t row = 0; row < kPairCount; ++row) {
+        mixed[row] = simd::load<V>(&sources[2 * row][frame]);
+      }
+      applyHadamard(mixed);
+      const V input = simd::load<V>(channelSamples + frame);
+      for (int row = 0; row < kPairCount; ++row) {
+        simd::store(destinations[row] + frame, mixed[row] + inputGains[row] * input);
+      }
+      // Different rows weight the pairs with different signs, which decorrelates the channels.
+      simd::store(channelSamples + frame, isLeft ? mixed[kPairCount - 1] : mixed[kPairCount - 2]);
+    }
+  });
+}
+
+}  // namespace nilas

@@ -1,0 +1,59 @@
+#pragma once
+
+#include <array>
+
+#include "effect/dsp/StereoChunk.h"
+#include "effect/output/DelayLine.h"
+#include "effect/output/LossFilter.h"
+
+namespace nilas {
+
+/// The reverb's tail: sixteen fixed delay lines, mixed by an orthogonal matrix that turns slowly.
+///
+/// The matrix is modulated instead of the delays. That spreads every partial by the same fraction
+/// of a hertz, so a bass note moves off the network's modes as quickly as a treble note, and it
+/// loses no energy to interpolation, however long the decay.
+class FeedbackDelayNetwork {
+ public:
+  static constexpr int kLineCount = 16;
+  static constexpr int kPairCount = kLineCount / 2;
+
+  void prepare(double sampleRate);
+  void reset();
+  /// Takes effect with a crossfade over the next chunk.
+  void setDecay(float decaySeconds, float cutoffRadiansPerFrame);
+  /// Output power over input power in the steady state, well below the cutoff.
+  float getPowerGain() const { return powerGain_; }
+  int getMaxDelayFrames() const { return lines_.back().delayFrames + maxTapSpacing_; }
+  void process(StereoChunk& chunk);
+
+ private:
+  struct Line {
+    DelayLine delay;
+    int delayFrames = 0;
+    float inputGain = 0.0f;
+    LossFilter filter;
+    LossFilter previousFilter;
+  };
+
+  /// The cosine and sine of an angle.
+  struct Phasor {
+    double cosine = 1.0;
+    double sine = 0.0;
+  };
+
+  void readPair(int pairIndex);
+  Phasor advanceRotation(int pairIndex);
+  void feedBack(int channel, float* samples);
+
+  double sampleRate_ = 0.0;
+  int maxTapSpacing_ = 1;
+  float powerGain_ = 1.0f;
+  double rotationRadiansPerChunk_ = 0.0;
+  std::array<Line, kLineCount> lines_;
+  std::array<Phasor, kPairCount> rotations_;
+  /// The filtered and rotated line outputs of the current chunk.
+  alignas(32) std::array<std::array<float, kChunkSize>, kLineCount> lineOutputs_{};
+};
+
+}  // namespace nilas

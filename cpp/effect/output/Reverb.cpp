@@ -1,0 +1,123 @@
+#include "effect/output/Reverb.h"
+
+#include <algorithm>
+#include <cmath>
+#include <numbers>
+
+#include "effect/output/Peak.h"
+
+namespace nilas {
+namespace {
+
+constexpr double kAmountRampSeconds = 0.05;
+/// Slow against the longest line, whose content was scaled for the Size at which it was written.
+constexpr double kDecayRampSeconds = 0.5;
+
+/// At Reverb 1 the direct signal stays at -9 dB. A capture is then heard at once while a 60 s tail
+/// builds up, and a held note keeps a steady core.
+constexpr float kMaxCrossfadeRadians = 1.2f;
+
+/// The faster decay at Damp's cutoff and the input lowpass together take 3 dB.
+constexpr float kLowpassPowerAtCutoff = 0.5f * LossFilter::kDecayRateAtCutoff;
+
+/// -160 dBFS.
+constexpr float kSilenceThreshold = 1e-8f;
+
+}  // namespace
+
+void Reverb::prepare(double sampleRate) {
+  sampleRate_ = static_cast<float>(sampleRate);
+  diffuser_.prepare(sampleRate);
+  network_.prepare(sampleRate);
+  size_.prepare(kDecayRampSeconds, sampleRate);
+  damp_.prepare(kDecayRampSeconds, sampleRate);
+  amount_.prepare(kAmountRampSeconds, sampleRate);
+  sendGate_.prepare(kAmountRampSeconds, sampleRate);
+  reset();
+}
+
+void Reverb::reset() {
+  lowpass_.reset();
+  diffuser_.reset();
+  network_.reset();
+  for (ChunkRamp* ramp :
+       {&size_, &damp_, &amount_, &sendGate_, &sendGain_, &directGain_, &tailGain_}) {
+    ramp->reset();
+  }
+  isDecayConfigured_ = false;
+  remainingTailFrames_ = 0;
+}
+
+void Reverb::process(StereoChunk& wet, const Parameters& parameters) {
+  updateDecay(parameters);
+  updateGains(parameters.get(ParameterId::reverb));
+
+  const bool hasInput = !sendGate_.isConstantAt(0.0f) && findPeak(wet) > kSilenceThreshold;
+  if (!hasInput && remainingTailFrames_ <= 0) return;
+
+  fillSend(wet);
+  lowpass_.process(tail_);
+  diffuser_.process(tail_);
+  network_.process(tail_);
+  mixTail(wet);
+
+  const bool isSounding = hasInput || findPeak(tail_) > kSilenceThreshold;
+  remainingTailFrames_ =
+      isSounding ? network_.getMaxDelayFrames() : remainingTailFrames_ - kChunkSize;
+}
+
+void Reverb::updateDecay(const Parameters& parameters) {
+  size_.advance(parameters.get(ParameterId::size));
+  damp_.advance(parameters.get(ParameterId::damp));
+  if (isDecayConfigured_ && !size_.isMoving() && !damp_.isMoving()) return;
+  isDecayConfigured_ = true;
+
+  Parameters smoothed = parameters;
+  smoothed.set(ParameterId::size, size_.getEnd());
+  smoothed.set(ParameterId::damp, damp_.getEnd());
+  const float cutoffCyclesPerFrame =
+      std::min(0.5f, smoothed.getMapped(ParameterId::damp) / sampleRate_);
+  const float cutoffRadiansPerFrame = 2.0f * std::numbers::pi_v<float> * cutoffCyclesPerFrame;
+  lowpass_.configure(cutoffRadiansPerFrame, kLowpassPowerAtCutoff);
+  network_.setDecay(smoothed.getMapped(ParameterId::size), cutoffRadiansPerFrame);
+}
+
+void Reverb::updateGains(float amount) {
+  amount_.advance(amount);
+  sendGate_.advance(amount > 0.0f ? 1.0f : 0.0f);
+  // Normalising the send rather than the tail lets a ringing tail keep its level when Size moves.
+  const float unityGain = 1.0f / std::sqrt(Diffuser::kPowerGain * network_.getPowerGain());
+  sendGain_.advance(unityGain * sendGate_.getEnd());
+  directGain_.advance(std::cos(kMaxCrossfadeRadians * amount_.getEnd()));
+  tailGain_.advance(std::sin(kMaxCrossfadeRadians * amount_.getEnd()));
+}
+
+void Reverb::fillSend(const StereoChunk& wet) {
+  simd::vectorize([&]<typename V>() NILAS_INLINE {
+    VectorRamp<V> gains(sendGain_);
+    for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
+      const V gain = gains.takeNext();
+      simd::store(&tail_.left[frame], gain * simd::load<V>(&wet.left[frame]));
+      simd::store(&tail_.right[frame], gain * simd::load<V>(&wet.right[frame]));
+    }
+  });
+}
+
+void Reverb::mixTail(StereoChunk& wet) const {
+  simd::vectorize([&]<typename V>() NILAS_INLINE {
+    VectorRamp<V> directGains(directGain_);
+    VectorRamp<V> tailGains(tailGain_);
+    for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
+      const V directGain = directGains.takeNext();
+      const V tailGain = tailGains.takeNext();
+      const V left = directGain * simd::load<V>(&wet.left[frame]) +
+                     tailGain * simd::load<V>(&tail_.left[frame]);
+      const V right = directGain * simd::load<V>(&wet.right[frame]) +
+                      tailGain * simd::load<V>(&tail_.right[frame]);
+      simd::store(&wet.left[frame], left);
+      simd::store(&wet.right[frame], right);
+    }
+  });
+}
+
+}  // namespace nilas

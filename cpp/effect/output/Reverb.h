@@ -1,0 +1,46 @@
+#pragma once
+
+#include "effect/Parameters.h"
+#include "effect/dsp/StereoChunk.h"
+#include "effect/output/Diffuser.h"
+#include "effect/output/FeedbackDelayNetwork.h"
+#include "effect/output/OnePoleLowpass.h"
+#include "effect/output/Ramp.h"
+
+namespace nilas {
+
+/// Reverb, Size and Damp. A steady input keeps its level at every Reverb and Size setting.
+class Reverb {
+ public:
+  void prepare(double sampleRate);
+  void reset();
+  void process(StereoChunk& wet, const Parameters& parameters);
+
+ private:
+  void updateDecay(const Parameters& parameters);
+  void updateGains(float amount);
+  void fillSend(const StereoChunk& wet);
+  void mixTail(StereoChunk& wet) const;
+
+  float sampleRate_ = 0.0f;
+  OnePoleLowpass lowpass_;
+  Diffuser diffuser_;
+  FeedbackDelayNetwork network_;
+  StereoChunk tail_;
+
+  ChunkRamp size_;
+  ChunkRamp damp_;
+  ChunkRamp amount_;
+  /// Closes at Reverb 0, so that the network can ring out and stop.
+  ChunkRamp sendGate_;
+  /// These follow the ramps above, and interpolate within one chunk.
+  ChunkRamp sendGain_;
+  ChunkRamp directGain_;
+  ChunkRamp tailGain_;
+  bool isDecayConfigured_ = false;
+
+  /// Counts down while the send and the tail are silent. At 0 the network stops running.
+  int remainingTailFrames_ = 0;
+};
+
+}  // namespace nilas
