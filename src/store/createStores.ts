@@ -7,6 +7,7 @@ import { createKeyStore, type KeyStore } from './keyStore';
 import { createMidiStore, type MidiStore } from './midiStore';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
+import { createPresetFileStore, type PresetFileStore } from './presets/presetFileStore';
 import { createPresetStore, type PresetStore } from './presets/presetStore';
 import { createRecordingStore, type RecordingStore } from './recordingStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
@@ -17,6 +18,7 @@ interface CommonStores {
   readonly notices: NoticeStore;
   readonly settings: SettingsStore;
   readonly presets: PresetStore;
+  readonly presetFiles: PresetFileStore;
   readonly sound: SoundStore;
   readonly hold: HoldStore;
   readonly midi: MidiStore;
@@ -68,10 +70,11 @@ export async function createStores(services: Services): Promise<Stores> {
     notices.getState().showError(STORAGE_MESSAGES.presetsReadFailed);
   }
 
+  const presetFiles = createPresetFileStore(services.presetFiles, { presets, notices });
   const sound = createSoundStore(services, { settings, presets });
   const hold = createHoldStore(services.engine);
   const midi = createMidiStore(services, { settings, notices, sound });
-  const common = { notices, settings, presets, sound, hold, midi };
+  const common = { notices, settings, presets, presetFiles, sound, hold, midi };
   const standalone =
     services.kind === 'standalone' ? createStandaloneStores(services, common) : null;
   return { ...common, services, standalone };

@@ -4,6 +4,7 @@ import { useStore, type StoreApi } from 'zustand';
 import type { Preset } from '../constants/factoryPresets';
 import type { Services, StandaloneServices } from '../services/Services';
 import type { StandaloneStores, Stores } from './createStores';
+import { planExport, type ExportPlan } from './export/exportPlan';
 import { areParamsEqual } from './parameterSet';
 import { getPresetById } from './presets/presetStore';
 import { StoresContext } from './StoreProvider';
@@ -34,6 +35,7 @@ function createHook<State>(getStore: (stores: Stores) => StoreApi<State>): Selec
 export const useNotices = createHook((stores) => stores.notices);
 export const useSettings = createHook((stores) => stores.settings);
 export const usePresets = createHook((stores) => stores.presets);
+export const usePresetFiles = createHook((stores) => stores.presetFiles);
 export const useSound = createHook((stores) => stores.sound);
 export const useHold = createHook((stores) => stores.hold);
 export const useMidi = createHook((stores) => stores.midi);
@@ -62,6 +64,17 @@ export function useCurrentPreset(): Preset {
 export function useIsModified(): boolean {
   const preset = useCurrentPreset();
   return useSound((state) => !areParamsEqual(state.params, preset.params));
+}
+
+export function useExportPlan(): ExportPlan {
+  return planExport({
+    source: usePlayback((state) => state.source),
+    playing: usePlayback((state) => state.playing),
+    frozen: useHold((state) => state.frozen),
+    markers: useSong((state) => state.markers),
+    params: useSound((state) => state.params),
+    preferredContent: useExport((state) => state.options.preferredContent),
+  });
 }
 
 /** Leaves the arrow, page and space keys to scrolling while the calling screen is mounted. */

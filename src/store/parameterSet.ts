@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 
 import { PRESET_PARAMETERS, type Parameter, type ParameterSet } from '../constants/parameters';
 
-/** A fraction of a parameter's range. Hosts store values as normalised 32-bit floats. */
-const ROUNDING_TOLERANCE = 1e-6;
+/** A fraction of a parameter's range. A value returns from a host with about six digits. */
+const ROUNDING_TOLERANCE = 1e-5;
 
 function getTolerance(parameter: Parameter): number {
   return parameter.kind === 'number' ? (parameter.max - parameter.min) * ROUNDING_TOLERANCE : 0;

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Recording } from '../audio/AudioEngine';
-import { RECORDING_MESSAGES } from '../constants/strings/messages';
+import { RECORDING_MESSAGES, SHARE_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
 import { getErrorMessage } from './getErrorMessage';
 import type { NoticeStore } from './noticeStore';
@@ -88,7 +88,7 @@ export function createRecordingStore(
       const recording = get().recordings?.[0];
       if (recording) {
         showInfo(RECORDING_MESSAGES.recovered, {
-          label: RECORDING_MESSAGES.share,
+          label: SHARE_MESSAGES.share,
           onPress: () => void get().shareRecording(recording.uri),
         });
       }

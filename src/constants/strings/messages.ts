@@ -9,7 +9,6 @@ export const STORAGE_MESSAGES = {
   presetsWriteFailed: "Couldn't save your presets. The change lasts until you close Nilas.",
   settingsReadFailed: "Your settings couldn't be read. Nilas is using its defaults.",
   settingsWriteFailed: "Couldn't save your settings. Free some space on this device.",
-  retry: 'Retry',
 } as const;
 
 export const PRESET_NAME_MESSAGES = {
@@ -18,21 +17,25 @@ export const PRESET_NAME_MESSAGES = {
   factory: 'A factory preset has this name. Choose another.',
 } as const;
 
+type ImportCounts = Record<'importedCount' | 'renamedCount' | 'skippedCount', number>;
+
 export const PRESET_FILE_MESSAGES = {
   tooLarge: (megabytes: number): string =>
     `This file is over ${megabytes} MB, too large to be a preset file.`,
   empty: 'This file is empty.',
-  notJson: "This isn't a preset file, or it's damaged: it can't be read as JSON.",
+  notJson: "This isn't a preset file, or it's damaged: it isn't valid UTF-8 JSON.",
   wrongFormat: "This isn't a Nilas preset file.",
+  noVersion: 'This preset file has no version number.',
   newerVersion: 'A newer version of Nilas made this file. Update Nilas to open it.',
   noPresets: 'This file has no presets in it.',
   invalidPreset: (position: number, field: string): string =>
-    `Preset ${position} in this file has an invalid ${field}. Nothing was imported.`,
+    `Preset ${position} in this file has no valid ${field === '' ? 'content' : `"${field}"`}. Nothing was imported.`,
   openFailed: (cause: string): string => `The file couldn't be opened: ${cause}`,
   saveFailed: (cause: string): string => `The file couldn't be saved: ${cause}`,
-  imported: (count: number): string => `Imported ${formatCount(count, 'preset')}.`,
-  renamed: (count: number): string => `${count} got a number because the name was taken.`,
-  skipped: (count: number): string => `Skipped ${count} that you already have.`,
+  imported: ({ importedCount, renamedCount, skippedCount }: ImportCounts): string =>
+    `Imported ${formatCount(importedCount, 'preset')}.` +
+    (renamedCount > 0 ? ` ${renamedCount} got a number, as the name was taken.` : '') +
+    (skippedCount > 0 ? ` Skipped ${skippedCount} that you already have.` : ''),
 } as const;
 
 export const IMPORT_MESSAGES = {
@@ -69,10 +72,11 @@ export const RECORDING_MESSAGES = {
   failed: (cause: string): string => `Recording failed: ${cause}`,
   listFailed: (cause: string): string => `Your recordings couldn't be listed: ${cause}`,
   deleteFailed: (cause: string): string => `The recording couldn't be deleted: ${cause}`,
-  share: 'Share',
 } as const;
 
 export const SHARE_MESSAGES = {
+  share: 'Share',
+  exportFinished: 'Export finished.',
   failed: (cause: string): string => `The file couldn't be shared: ${cause}`,
 } as const;
 

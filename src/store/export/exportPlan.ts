@@ -1,15 +1,6 @@
 import type { ExportJob, Marker, Source } from '../../audio/AudioEngine';
 import type { ParameterSet } from '../../constants/parameters';
 
-export interface SecondsRange {
-  readonly min: number;
-  readonly max: number;
-}
-
-/** For Demo and Mic. A song is always exported whole. */
-export const LENGTH_RANGE: SecondsRange = { min: 10, max: 600 };
-export const TAIL_RANGE: SecondsRange = { min: 0, max: 60 };
-
 export interface ExportContext {
   readonly source: Source;
   readonly playing: boolean;
@@ -21,20 +12,14 @@ export interface ExportContext {
 
 /** What an export would contain if it started now. */
 export interface ExportPlan {
+  readonly source: Source;
   readonly content: ExportJob['content'];
   readonly canReplayMarkers: boolean;
   /** The song or the demo loop is rendered, and not only the hold. */
   readonly includesSource: boolean;
-  /** Where the wet signal comes from, or `null` if there is none. */
-  readonly wetOrigin: 'markers' | 'hold' | 'autoFreeze' | 'smear' | null;
+  readonly wetOrigin: 'markers' | 'hold' | 'autoFreeze' | 'smear' | 'none';
   /** Why the file would be silent, or `null` if it would be audible. */
   readonly silenceCause: 'noHold' | 'mixIsDry' | 'mixIsWet' | null;
-}
-
-/** Accepts a decimal point or comma. Returns `null` unless `text` is a number within `range`. */
-export function parseSeconds(text: string, range: SecondsRange): number | null {
-  const seconds = /^\s*(\d+[.,]?\d*|[.,]\d+)\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN;
-  return seconds >= range.min && seconds <= range.max ? seconds : null;
 }
 
 export function planExport(context: ExportContext): ExportPlan {
@@ -47,15 +32,22 @@ export function planExport(context: ExportContext): ExportPlan {
     if (content === 'asPlayed') return 'markers';
     if (includesSource && params.autoFreeze) return 'autoFreeze';
     if (frozen) return 'hold';
-    return includesSource && params.mode === 'smear' ? 'smear' : null;
+    return includesSource && params.mode === 'smear' ? 'smear' : 'none';
   }
   const wetOrigin = findWetOrigin();
 
   function findSilenceCause(): ExportPlan['silenceCause'] {
     if (!includesSource && !frozen) return 'noHold';
     if (!includesSource && params.mix === 0) return 'mixIsDry';
-    return wetOrigin === null && params.mix === 1 ? 'mixIsWet' : null;
+    return wetOrigin === 'none' && params.mix === 1 ? 'mixIsWet' : null;
   }
 
-  return { content, canReplayMarkers, includesSource, wetOrigin, silenceCause: findSilenceCause() };
+  return {
+    source,
+    content,
+    canReplayMarkers,
+    includesSource,
+    wetOrigin,
+    silenceCause: findSilenceCause(),
+  };
 }

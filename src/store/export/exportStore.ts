@@ -1,28 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ExportFormat, ExportJob } from '../../audio/AudioEngine';
+import type { ExportJob } from '../../audio/AudioEngine';
+import { SHARE_MESSAGES } from '../../constants/strings/messages';
 import type { StandaloneServices } from '../../services/Services';
 import { getErrorMessage } from '../getErrorMessage';
 import type { NoticeStore } from '../noticeStore';
 import { shareFile } from '../shareFile';
+import type { ExportOptions, ExportRequest } from './exportRequest';
 
-/** The Export screen's form. It is kept here so that leaving the screen loses nothing. */
-export interface ExportOptions {
-  readonly preferredContent: ExportJob['content'];
-  readonly format: ExportFormat;
-  readonly lengthText: string;
-  readonly tailText: string;
-}
-
-export type ExportRequest = Omit<ExportJob, 'id' | 'progress' | 'state' | 'outputUri' | 'error'>;
-
-export interface ExportState extends ExportOptions {
+export interface ExportState {
+  /** The Export screen's form. It is kept here so that leaving the screen loses nothing. */
+  readonly options: ExportOptions;
   /** The running job, or the last one. */
   readonly job: ExportJob | null;
-  setOptions(options: Partial<ExportOptions>): void;
-  /** Renders, opens the share sheet if the job is done, and resolves with its final state. */
-  startExport(request: ExportRequest): Promise<ExportJob['state']>;
+  setOptions(changes: Partial<ExportOptions>): void;
+  /** Renders, opens the share sheet if the job is done, and resolves with the finished job. */
+  startExport(request: ExportRequest): Promise<ExportJob>;
   cancelExport(): void;
+  /** Forgets the last job if it failed or was cancelled. */
+  dismissUnsuccessfulJob(): void;
   /** Opens the share sheet again for the last job. */
   shareExport(): Promise<void>;
 }
@@ -41,17 +37,15 @@ export function createExportStore(services: StandaloneServices, notices: NoticeS
   }
 
   const store = createStore<ExportState>((set, get) => ({
-    preferredContent: 'asPlayed',
-    format: 'wav24',
-    lengthText: '60',
-    tailText: '10',
+    options: { preferredContent: 'asPlayed', format: 'wav24', lengthText: '60', tailText: '10' },
     job: null,
 
-    setOptions: (options) => set(options),
+    setOptions: (changes) => set({ options: { ...get().options, ...changes } }),
 
     async startExport(request) {
-      if (get().job?.state === 'rendering') {
-        return 'rendering';
+      const lastJob = get().job;
+      if (lastJob?.state === 'rendering') {
+        return lastJob;
       }
       const id = Date.now().toString(36);
       const job: ExportJob = {
@@ -65,11 +59,22 @@ export function createExportStore(services: StandaloneServices, notices: NoticeS
       set({ job });
       const finishedJob = await renderJob(job);
       set({ job: finishedJob });
-      void get().shareExport();
-      return finishedJob.state;
+      if (finishedJob.state === 'done') {
+        const action = { label: SHARE_MESSAGES.share, onPress: get().shareExport };
+        notices.getState().showInfo(SHARE_MESSAGES.exportFinished, action);
+        void get().shareExport();
+      }
+      return finishedJob;
     },
 
     cancelExport: () => engine.cancelExport(),
+
+    dismissUnsuccessfulJob() {
+      const state = get().job?.state;
+      if (state === 'failed' || state === 'cancelled') {
+        set({ job: null });
+      }
+    },
 
     async shareExport() {
       const outputUri = get().job?.outputUri;

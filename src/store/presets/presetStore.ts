@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '../../services/Services';
 import type { NoticeStore } from '../noticeStore';
 import { WriteQueue } from '../WriteQueue';
 import * as edits from './presetEdits';
-import { normalizeName, sortByName } from './presetNames';
+import { findPresetByName, normalizeName, sortByName } from './presetNames';
 import {
   createUserPreset,
   parseRecords,
@@ -30,10 +30,13 @@ export interface PresetState {
   refreshPresets(): Promise<void>;
   /** Writes the changes that exist only in memory. */
   flushPresets(): Promise<void>;
+  /** The user preset called `name`, other than `ownId`, as the storage has it now. */
+  findNameClash(name: string, ownId?: string): Promise<Preset | undefined>;
   createPreset(name: string, params: ParameterSet): Preset;
   addPresets(presets: readonly Preset[]): void;
   overwritePreset(preset: Preset, params: ParameterSet): void;
-  renamePreset(id: string, name: string): void;
+  /** `replacedId` is the preset that had `name`, which the player agreed to overwrite. */
+  renamePreset(id: string, name: string, replacedId?: string): void;
   deletePresets(ids: readonly string[]): void;
 }
 
@@ -105,6 +108,12 @@ export function createPresetStore(storage: KeyValueStorage, notices: NoticeStore
         }
       },
 
+      async findNameClash(name, ownId) {
+        await get().refreshPresets();
+        const otherPresets = get().userPresets.filter(({ id }) => id !== ownId);
+        return findPresetByName(otherPresets, name);
+      },
+
       createPreset(name, params) {
         const timestamp = getTimestamp();
         const preset = createUserPreset({
@@ -124,7 +133,10 @@ export function createPresetStore(storage: KeyValueStorage, notices: NoticeStore
         commitEdit((records) => edits.overwritePreset(records, updatedPreset));
       },
 
-      renamePreset(id, name) {
+      renamePreset(id, name, replacedId) {
+        if (replacedId !== undefined) {
+          get().deletePresets([replacedId]);
+        }
         const changes = { id, name: normalizeName(name), updatedAt: getTimestamp() };
         commitEdit((records) => edits.renamePreset(records, changes));
       },

@@ -1,0 +1,3 @@
+export function formatSampleRate(sampleRate: number): string {
+  return `${sampleRate / 1000} kHz`;
+}

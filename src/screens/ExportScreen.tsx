@@ -1,0 +1,46 @@
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ContentCard } from '../components/export/ContentCard';
+import { ExportFooter } from '../components/export/ExportFooter';
+import { FileCard } from '../components/export/FileCard';
+import { LastExportCard } from '../components/export/LastExportCard';
+import { RecordingsCard } from '../components/export/RecordingsCard';
+import { Screen } from '../components/Screen';
+import { EXPORT_STRINGS as STRINGS } from '../constants/strings/export';
+import { useExport, useExportPlan, useNotices, useSong, useSuspendedPanelKeys } from '../store';
+import { buildExportRequest, type ExportRequest } from '../store/export/exportRequest';
+import type { ScreenProps } from './routes';
+
+export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElement {
+  const plan = useExportPlan();
+  const song = useSong((state) => state.song);
+  const options = useExport((state) => state.options);
+  const startExport = useExport((state) => state.startExport);
+  const dismissUnsuccessfulJob = useExport((state) => state.dismissUnsuccessfulJob);
+  const showError = useNotices((state) => state.showError);
+
+  useSuspendedPanelKeys();
+  useEffect(() => dismissUnsuccessfulJob, [dismissUnsuccessfulJob]);
+
+  /** The job goes on if the player leaves this screen. */
+  async function handleExport(request: ExportRequest): Promise<void> {
+    Keyboard.dismiss();
+    const { state, error } = await startExport(request);
+    if (state === 'done' && navigation.isFocused()) {
+      navigation.popToTop();
+    } else if (state === 'failed' && !navigation.isFocused()) {
+      showError(STRINGS.failed(error));
+    }
+  }
+
+  const request = buildExportRequest(plan, options, song);
+  return (
+    <Screen footer={<ExportFooter request={request} onExport={handleExport} />}>
+      <ContentCard plan={plan} />
+      <FileCard source={plan.source} />
+      <LastExportCard />
+      <RecordingsCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { FACTORY_PRESETS, type Preset } from '../../constants/factoryPresets';
+import { PRESET_FILE_MESSAGES as MESSAGES } from '../../constants/strings/messages';
+import type { PresetFiles } from '../../services/Services';
+import { getErrorMessage } from '../getErrorMessage';
+import type { NoticeStore } from '../noticeStore';
+import { excludeDuplicates, parsePresetFile, serializePresetFile } from './presetFile';
+import { createUserPreset } from './presetRecords';
+import type { PresetStore } from './presetStore';
+
+/** About 10,000 presets. */
+export const MAX_FILE_MEGABYTES = 10;
+
+export interface PresetFileState {
+  /** Call it directly from a press: a browser opens its file picker only then. */
+  importPresets(): Promise<void>;
+  exportPresets(presets: readonly Preset[]): Promise<void>;
+}
+
+export type PresetFileStore = StoreApi<PresetFileState>;
+
+/** The prefix keeps a preset's name from forming a hidden file or a reserved device name. */
+function getFileName(presets: readonly Preset[]): string {
+  const title = presets.length === 1 ? presets[0].name : 'presets';
+  return `Nilas ${title.replace(/[\\/:*?"<>|\p{Cc}]/gu, '_')}.json`;
+}
+
+export function createPresetFileStore(
+  presetFiles: PresetFiles,
+  { presets, notices }: { presets: PresetStore; notices: NoticeStore },
+): PresetFileStore {
+  const { showError, showInfo } = notices.getState();
+
+  async function importText(text: string): Promise<void> {
+    const content = parsePresetFile(text);
+    if (content.status === 'invalid') {
+      showError(content.message);
+      return;
+    }
+    await presets.getState().refreshPresets();
+    const { userPresets, addPresets } = presets.getState();
+    const existingPresets = [...FACTORY_PRESETS, ...userPresets];
+    const newPresets = excludeDuplicates(content.presets, existingPresets).map(createUserPreset);
+    addPresets(newPresets);
+
+    const namesById = new Map(presets.getState().userPresets.map(({ id, name }) => [id, name]));
+    showInfo(
+      MESSAGES.imported({
+        importedCount: newPresets.length,
+        renamedCount: newPresets.filter(({ id, name }) => namesById.get(id) !== name).length,
+        skippedCount: content.presets.length - newPresets.length,
+      }),
+    );
+  }
+
+  return createStore<PresetFileState>(() => ({
+    async importPresets() {
+      try {
+        const result = await presetFiles.open(MAX_FILE_MEGABYTES * 1e6);
+        if (result.status === 'ok') {
+          await importText(result.text);
+        } else if (result.status === 'tooLarge') {
+          showError(MESSAGES.tooLarge(MAX_FILE_MEGABYTES));
+        }
+      } catch (error) {
+        showError(MESSAGES.openFailed(getErrorMessage(error)));
+      }
+    },
+
+    async exportPresets(selectedPresets) {
+      try {
+        await presetFiles.save(getFileName(selectedPresets), serializePresetFile(selectedPresets));
+      } catch (error) {
+        showError(MESSAGES.saveFailed(getErrorMessage(error)));
+      }
+    },
+  }));
+}
