@@ -6,7 +6,7 @@
 #include "common/LittleEndian.h"
 
 // Saved projects depend on this layout:
-//   "NLS1", uint16 value count, uint16 preset id length,
+//   "NLS1", uint16 value count, uint16 preset id length, uint8 includesHostOnlyRows,
 //   one float32 for each table row, the preset id in UTF-8, uint32 checksum of all before it.
 
 namespace nilas {
@@ -15,7 +15,8 @@ namespace {
 constexpr std::string_view kSignature = "NLS1";
 constexpr std::size_t kValueCountOffset = 4;
 constexpr std::size_t kPresetIdLengthOffset = 6;
-constexpr std::size_t kValuesOffset = 8;
+constexpr std::size_t kHostOnlyFlagOffset = 8;
+constexpr std::size_t kValuesOffset = 9;
 constexpr std::size_t kMaxPresetIdBytes = 1024;
 
 /// 32-bit FNV-1a.
@@ -28,7 +29,7 @@ std::uint32_t computeChecksum(std::string_view bytes) {
 }  // namespace
 
 HostState createHostState(const FactoryPreset& preset) {
-  HostState state{{}, preset.id};
+  HostState state{.parameters = {}, .presetId = preset.id, .includesHostOnlyRows = false};
   for (int index = 0; index < kParameterCount; ++index) {
     state.parameters.set(static_cast<ParameterId>(index), preset.values[index]);
   }
@@ -40,6 +41,7 @@ std::string encodeHostState(const HostState& state) {
   std::string bytes(kSignature);
   appendLittleEndian<std::uint16_t>(bytes, kParameterCount);
   appendLittleEndian(bytes, static_cast<std::uint16_t>(presetId.size()));
+  appendLittleEndian<std::uint8_t>(bytes, state.includesHostOnlyRows ? 1 : 0);
   for (int index = 0; index < kParameterCount; ++index) {
     appendLittleEndian(bytes, state.parameters.get(static_cast<ParameterId>(index)));
   }
@@ -58,7 +60,9 @@ std::optional<HostState> decodeHostState(std::string_view bytes) {
   const auto checksum = readLittleEndian<std::uint32_t>(bytes, checksumOffset);
   if (checksum != computeChecksum(bytes.substr(0, checksumOffset))) return std::nullopt;
 
-  HostState state{{}, std::string(bytes.substr(presetIdOffset, presetIdLength))};
+  HostState state;
+  state.presetId = bytes.substr(presetIdOffset, presetIdLength);
+  state.includesHostOnlyRows = bytes[kHostOnlyFlagOffset] != 0;
   for (int index = 0; index < std::min(valueCount, kParameterCount); ++index) {
     const auto value = readLittleEndian<float>(bytes, kValuesOffset + (index * sizeof(float)));
     state.parameters.set(static_cast<ParameterId>(index), value);

@@ -15,6 +15,8 @@ struct HostState {
   Parameters parameters;
   /// The preset that the panel names and compares with `parameters` for its modified dot.
   std::string presetId;
+  /// False in a factory preset, which leaves rows such as Bypass as they are.
+  bool includesHostOnlyRows = true;
 };
 
 /// No valid encoding is longer, so a reader may stop here.

@@ -4,19 +4,10 @@
 #include <cmath>
 #include <utility>
 
+#include "common/ParameterRange.h"
 #include "common/generated/FactoryPresets.h"
 
 namespace nilas {
-namespace {
-
-/// Clamps and rounds `value` by the rules of its row.
-float constrainValue(ParameterId id, float value) {
-  Parameters parameters;
-  parameters.set(id, value);
-  return parameters.get(id);
-}
-
-}  // namespace
 
 HostedEffect::HostedEffect(double sampleRate)
     : sampleRate_(sampleRate), presetId_(kDefaultPresetId), effect_(sampleRate) {
@@ -66,18 +57,11 @@ HostState HostedEffect::saveState() const {
 void HostedEffect::restoreState(const HostState& state) {
   for (int index = 0; index < kParameterCount; ++index) {
     if (kParameterTable[index].kind == ParameterKind::trigger) continue;
+    if (kParameterTable[index].isHostOnly && !state.includesHostOnlyRows) continue;
     const auto id = static_cast<ParameterId>(index);
     restoreParameter(id, state.parameters.get(id));
   }
   setPresetId(state.presetId);
-}
-
-void HostedEffect::loadFactoryPreset(const FactoryPreset& preset) {
-  for (int index = 0; index < kParameterCount; ++index) {
-    if (kParameterTable[index].isHostOnly) continue;
-    restoreParameter(static_cast<ParameterId>(index), preset.values[index]);
-  }
-  setPresetId(preset.id);
 }
 
 std::string HostedEffect::getPresetId() const {
@@ -94,15 +78,17 @@ void HostedEffect::activate(double sampleRate) {
   sampleRate_.store(sampleRate);
   applyParameters(getParameters());
   effect_.prepare(sampleRate);
+  restart();
+}
+
+void HostedEffect::restart() {
   isTransportPlaying_ = false;
-  // A host without a transport marks the start of a bounce only by reactivating the plugin.
-  if (getParameter(ParameterId::clearOnStart) != 0.0f) resetEffect();
+  isStartPending_ = true;
 }
 
 void HostedEffect::setTransportPlaying(bool isPlaying) {
-  const bool isStarting = isPlaying && !isTransportPlaying_;
+  if (isPlaying && !isTransportPlaying_) isStartPending_ = true;
   isTransportPlaying_ = isPlaying;
-  if (isStarting && getParameter(ParameterId::clearOnStart) != 0.0f) resetEffect();
 }
 
 void HostedEffect::handleMidi(std::uint8_t status, std::uint8_t data1, std::uint8_t data2) {
@@ -127,6 +113,8 @@ const DisplaySpectrum& HostedEffect::readSpectrum() {
 }
 
 void HostedEffect::applyPendingChanges() {
+  const bool isStarting = std::exchange(isStartPending_, false);
+  if (isStarting && getParameter(ParameterId::clearOnStart) != 0.0f) resetEffect();
   if (!hasPendingChanges_.load()) return;
   hasPendingChanges_.store(false);
   for (TriggerEdge edge; pendingEdges_.pop(edge);) applyEdge(edge);

@@ -34,8 +34,6 @@ class HostedEffect {
 
   HostState saveState() const;
   void restoreState(const HostState& state);
-  /// Leaves the host-only rows, such as Bypass, as they are.
-  void loadFactoryPreset(const FactoryPreset& preset);
   std::string getPresetId() const;
   void setPresetId(std::string presetId);
 
@@ -44,10 +42,12 @@ class HostedEffect {
   /// Allocates. The hold survives at its pitch, unless Clear on Start is on.
   void activate(double sampleRate);
 
-  // Audio thread. For sample accuracy, split a block at its events with `AudioBlock::getRange`.
+  // Audio thread. For sample accuracy, split a block at its events with a BlockSplitter.
 
   /// Call before each block. With Clear on Start on, a starting transport resets the effect.
   void setTransportPlaying(bool isPlaying);
+  /// For a host's request to reset. It counts as a start, so the hold normally survives it.
+  void restart();
   void handleMidi(std::uint8_t status, std::uint8_t data1, std::uint8_t data2);
   void process(const AudioBlock& block);
 
@@ -89,6 +89,7 @@ class HostedEffect {
   Effect effect_;
   bool isFreezePressed_ = false;
   bool isTransportPlaying_ = false;
+  bool isStartPending_ = false;
 };
 
 }  // namespace nilas
