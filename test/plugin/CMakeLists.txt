@@ -1,0 +1,9 @@
+# Test programs for the plugin. plugin/CMakeLists.txt adds this directory if NILAS_TEST_DIR names it.
+
+add_library(nilas_plugin_instances STATIC
+  host/ClapInstance.cpp host/Lv2Instance.cpp host/Vst3Instance.cpp)
+target_include_directories(nilas_plugin_instances PUBLIC host)
+target_link_libraries(nilas_plugin_instances PUBLIC nilas_dpf)
+
+add_executable(nilas_plugin_host host/PluginHostMain.cpp host/Track.cpp)
+target_link_libraries(nilas_plugin_host PRIVATE nilas_plugin_instances)

@@ -1,0 +1,145 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { getParameterIndex } from '../../src/audio/parameterEncoding';
+import type { HostParameterId } from '../../src/constants/parameters';
+import type { PluginEvent } from './pluginEvents';
+import type { PluginHost } from './PluginHost';
+
+export interface StereoSamples {
+  readonly left: Float32Array;
+  readonly right: Float32Array;
+}
+
+export interface ProcessSetup {
+  readonly sampleRate?: number;
+  readonly inputCount?: number;
+  readonly outputCount?: number;
+}
+
+export interface RenderOptions {
+  /** Groups of events, with times counted from the start of this render. */
+  readonly events?: readonly (readonly PluginEvent[])[];
+  /** Used in rotation. */
+  readonly blockSizes?: readonly number[];
+  readonly isPlaying?: boolean;
+}
+
+export interface ParameterDescription {
+  readonly id: number;
+  readonly name: string;
+  readonly min: number;
+  readonly max: number;
+  readonly default: number;
+  readonly isAutomatable: boolean;
+  readonly isStepped: boolean;
+  readonly isBypass: boolean;
+}
+
+/** One instance of the plugin inside a PluginHost. */
+export class PluginInstance {
+  private sampleRate = 0;
+
+  private constructor(
+    private readonly host: PluginHost,
+    private readonly index: number,
+  ) {}
+
+  static async create(host: PluginHost, setup: ProcessSetup = {}): Promise<PluginInstance> {
+    const instance = new PluginInstance(host, await host.send('create'));
+    await instance.activate(setup);
+    return instance;
+  }
+
+  /** Runs the renders that `queueRender` prepared, each instance on its own thread. */
+  static async renderConcurrently(instances: readonly PluginInstance[]): Promise<StereoSamples[]> {
+    await instances[0].host.send('render', ...instances.map((instance) => instance.index));
+    return instances.map((instance) => instance.readOutput());
+  }
+
+  async reactivate(setup: ProcessSetup = {}): Promise<void> {
+    await this.send('deactivate');
+    await this.activate(setup);
+  }
+
+  /** A single array is the input of both channels. */
+  async render(
+    input: Float32Array | StereoSamples,
+    options: RenderOptions = {},
+  ): Promise<StereoSamples & { cpuSeconds: number }> {
+    await this.queueRender(input, options);
+    const [cpuSeconds] = await this.send<number[]>('render');
+    return { ...this.readOutput(), cpuSeconds };
+  }
+
+  async queueRender(
+    input: Float32Array | StereoSamples,
+    { events = [], blockSizes = [512], isPlaying = true }: RenderOptions,
+  ): Promise<void> {
+    const channels = 'left' in input ? [input.left, input.right] : [input, input];
+    const planes = channels.map((it) => Buffer.from(it.buffer, it.byteOffset, it.byteLength));
+    writeFileSync(this.getAudioPath(), Buffer.concat(planes));
+    await this.send('audio', this.getAudioFileName(), Number(isPlaying), blockSizes.join(' '));
+    const eventTexts = events
+      .flat()
+      .sort((first, second) => first.seconds - second.seconds)
+      .map(({ seconds, text }) => `${Math.round(seconds * this.sampleRate)} ${text}`);
+    await this.send('events', eventTexts.length, eventTexts.join(' '));
+  }
+
+  getLatency(): Promise<number> {
+    return this.send('latency');
+  }
+
+  getTail(): Promise<number> {
+    return this.send('tail');
+  }
+
+  describeParameters(): Promise<ParameterDescription[]> {
+    return this.send('describe');
+  }
+
+  /** In table order. */
+  getValues(): Promise<number[]> {
+    return this.send('values');
+  }
+
+  formatValue(id: HostParameterId, value: number): Promise<string> {
+    return this.send('format', getParameterIndex(id), value);
+  }
+
+  parseValue(id: HostParameterId, text: string): Promise<number | null> {
+    return this.send('parse', getParameterIndex(id), JSON.stringify(text));
+  }
+
+  saveState(): Promise<number[]> {
+    return this.send('save');
+  }
+
+  loadState(bytes: readonly number[] | Uint8Array): Promise<boolean> {
+    return this.send('load', bytes.join(' '));
+  }
+
+  private async activate(setup: ProcessSetup): Promise<void> {
+    const { sampleRate = 48000, inputCount = 2, outputCount = 2 } = setup;
+    this.sampleRate = sampleRate;
+    await this.send('activate', sampleRate, inputCount, outputCount);
+  }
+
+  private readOutput(): StereoSamples {
+    const samples = new Float32Array(new Uint8Array(readFileSync(this.getAudioPath())).buffer);
+    const frameCount = samples.length / 2;
+    return { left: samples.subarray(0, frameCount), right: samples.subarray(frameCount) };
+  }
+
+  private getAudioFileName(): string {
+    return `${this.index}.f32`;
+  }
+
+  private getAudioPath(): string {
+    return join(this.host.workingDirectory, this.getAudioFileName());
+  }
+
+  private send<Reply>(command: string, ...args: (string | number)[]): Promise<Reply> {
+    return this.host.send(command, this.index, ...args);
+  }
+}
