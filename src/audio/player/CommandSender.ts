@@ -1,5 +1,5 @@
 import type { OutputDriver } from './PlayerDriver';
-import { encodeCommand, type Command, type CommandArguments, type CommandName } from './protocol';
+import { encodeCommand, type Command, type CommandCall } from './protocol';
 
 /** Delivers every command in order, also those sent while the audio thread takes none. */
 export class CommandSender {
@@ -9,8 +9,8 @@ export class CommandSender {
     output.onStatus(() => this.flushBacklog());
   }
 
-  send<Name extends CommandName>(name: Name, ...values: CommandArguments<Name>): void {
-    this.backlog.push(encodeCommand(name, ...values));
+  send(...call: CommandCall): void {
+    this.backlog.push(encodeCommand(...call));
     this.flushBacklog();
   }
 

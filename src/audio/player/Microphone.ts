@@ -1,12 +1,10 @@
 import type { MicrophoneDriver, MicrophoneResult } from './PlayerDriver';
 
-/** Lets the player fade the input out before it disappears. */
-const CLOSE_DELAY_MS = 100;
-
-/** Keeps the input device open only while `isInUse` holds. */
+/** Keeps the input device open only while it is in use or the player is still fading it out. */
 export class Microphone {
   private deviceId: string | null = null;
   private openInput: { readonly deviceId: string | null } | null = null;
+  private isAudible = false;
   private lastOpen: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -19,25 +17,24 @@ export class Microphone {
     this.deviceId = deviceId;
   }
 
-  /** If the input is not in use afterwards, this only obtains permission and checks the device. */
-  async open(): Promise<MicrophoneResult> {
+  open(): Promise<MicrophoneResult> {
     const opening = this.lastOpen
       .then(() => this.openSelectedDevice())
       .catch((): MicrophoneResult => 'noInput');
     this.lastOpen = opening;
-    const result = await opening;
-    this.closeWhenUnused();
-    return result;
+    return opening;
   }
 
-  closeWhenUnused(): void {
-    if (this.openInput === null) return;
-    setTimeout(() => {
-      if (!this.isInUse()) this.close();
-    }, CLOSE_DELAY_MS);
+  setAudible(isAudible: boolean): void {
+    this.isAudible = isAudible;
+    this.closeIfUnused();
   }
 
-  close(): void {
+  closeIfUnused(): void {
+    if (!this.isInUse() && !this.isAudible) this.close();
+  }
+
+  private close(): void {
     if (this.openInput === null) return;
     this.openInput = null;
     this.driver.close();

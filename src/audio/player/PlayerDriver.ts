@@ -16,7 +16,7 @@ import type { Command } from './protocol';
 
 /** The audio output and the C++ Player that runs in it. */
 export interface OutputDriver {
-  /** Starts or resumes the output. Called synchronously from every Play and Record gesture. */
+  /** Starts or resumes the output if needed. Called synchronously from Play, Record and Undo. */
   start(): Promise<void>;
   /**
    * Forwards to `Player::pushCommand`. Returns false if its queue is full or it does not exist yet;

@@ -74,10 +74,7 @@ export class PlayerEngine implements AudioEngine {
 
     this.songStream.onSongChanged((generation) => this.markerTrack.startSong(generation));
     driver.output.onStatus((values) => this.handleStatus(values));
-    driver.output.onFailed((detail) => {
-      this.transport.stop();
-      this.errors.emit({ code: 'engineFailed', detail });
-    });
+    driver.output.onFailed((detail) => this.reportEngineFailure(detail));
     driver.songs.onStreamFailed((detail) => this.errors.emit({ code: 'songUnreadable', detail }));
   }
 
@@ -104,6 +101,9 @@ export class PlayerEngine implements AudioEngine {
 
   undo(): void {
     this.commands.send('undo');
+    if (this.playback.get().interrupted) return;
+    // A shell may have closed its output while nothing sounded.
+    this.driver.output.start().catch((error: unknown) => this.reportEngineFailure(error));
   }
 
   sendMidi(status: number, data1: number, data2: number): void {
@@ -128,9 +128,7 @@ export class PlayerEngine implements AudioEngine {
   }
 
   play(): void {
-    this.transport.play().catch((error: unknown) => {
-      this.errors.emit({ code: 'engineFailed', detail: describeError(error) });
-    });
+    this.transport.play().catch((error: unknown) => this.reportEngineFailure(error));
   }
 
   stop(): void {
@@ -222,6 +220,10 @@ export class PlayerEngine implements AudioEngine {
     gestures.forEach((gesture) => this.markerTrack.recordGesture(gesture));
     this.effect.handleStatus(this.status);
     this.songStream.handleStatus(this.status);
-    this.playback.update({ feedbackDucked: this.status.feedbackDucked !== 0 });
+    this.transport.handleStatus(this.status);
+  }
+
+  private reportEngineFailure(cause: unknown): void {
+    this.errors.emit({ code: 'engineFailed', detail: describeError(cause) });
   }
 }

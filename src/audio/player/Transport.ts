@@ -12,6 +12,7 @@ import type { ObservableState } from './ObservableState';
 import type { PlayerDriver } from './PlayerDriver';
 import { ALL_INPUT_CHANNELS, SOURCES } from './protocol';
 import type { SongStream } from './SongStream';
+import type { PlayerStatus } from './status';
 
 /** Decides which source plays, and what an interruption or a failed source does to it. */
 export class Transport {
@@ -32,6 +33,10 @@ export class Transport {
       return source === 'mic' && playing;
     });
     driver.output.onInterrupted((reason) => this.interrupt(reason));
+    driver.output.onFailed(() => {
+      this.stop();
+      this.microphone.setAudible(false);
+    });
     driver.songs.onStreamFailed(() => this.abandonSource('song'));
     songStream.onEnded(() => this.stop());
   }
@@ -51,6 +56,7 @@ export class Transport {
       else if (isLatest()) this.songStream.load(found);
     }
     if (isLatest()) this.applySource(result === 'ok' ? source : 'demo');
+    this.microphone.closeIfUnused();
     return result;
   }
 
@@ -76,18 +82,23 @@ export class Transport {
   stop(): void {
     this.commands.send('setPlaying', 0);
     this.playback.update({ playing: false });
-    this.microphone.closeWhenUnused();
+    this.microphone.closeIfUnused();
+  }
+
+  handleStatus(status: PlayerStatus): void {
+    this.microphone.setAudible(status.microphoneAudible !== 0);
+    this.playback.update({ feedbackDucked: status.feedbackDucked !== 0 });
   }
 
   private applySource(source: Source): void {
     this.commands.send('setSource', SOURCES.indexOf(source));
     this.playback.update({ source });
-    this.microphone.closeWhenUnused();
   }
 
   private async reopenMicrophone(): Promise<void> {
     if (this.playback.get().source !== 'mic') return;
     const result = await this.microphone.open();
+    this.microphone.closeIfUnused();
     if (result === 'ok' || this.playback.get().source !== 'mic') return;
     this.abandonSource('mic');
     this.interrupt('inputLost');
@@ -103,8 +114,8 @@ export class Transport {
   private interrupt(reason: InterruptionReason): void {
     this.commands.send('setPlaying', 0);
     this.commands.send('setMuted', 1);
-    this.microphone.close();
     this.playback.update({ playing: false, interrupted: true });
+    this.microphone.setAudible(false);
     this.interrupted.emit(reason);
   }
 }

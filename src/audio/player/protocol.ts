@@ -23,12 +23,12 @@ export const COMMAND_ARGUMENTS = {
   markPassHold: ['passIndex'],
 } as const;
 
-export type CommandName = keyof typeof COMMAND_ARGUMENTS;
+type CommandName = keyof typeof COMMAND_ARGUMENTS;
 type NumbersFor<Names> = { [Index in keyof Names]: number };
-export type CommandArguments<Name extends CommandName> = NumbersFor<
-  (typeof COMMAND_ARGUMENTS)[Name]
-> &
-  readonly number[];
+/** A command's name, followed by one number for each of its arguments. */
+export type CommandCall = {
+  [Name in CommandName]: readonly [Name, ...NumbersFor<(typeof COMMAND_ARGUMENTS)[Name]>];
+}[CommandName];
 export type Command = readonly [type: number, first: number, second: number, third: number];
 
 export const COMMAND_NAMES = Object.keys(COMMAND_ARGUMENTS) as readonly CommandName[];
@@ -46,6 +46,7 @@ export const STATUS_FIELDS = [
   'silentCaptureCount',
   'inputPeak',
   'outputPeak',
+  'microphoneAudible',
   'feedbackDucked',
   'songGeneration',
   'songPositionSec',
@@ -65,10 +66,7 @@ export const EXPORT_SAMPLE_RATE = 48000;
 /** The `setInputChannel` argument that selects every channel. */
 export const ALL_INPUT_CHANNELS = -1;
 
-export function encodeCommand<Name extends CommandName>(
-  name: Name,
-  ...values: CommandArguments<Name>
-): Command {
-  const [first = 0, second = 0, third = 0]: readonly number[] = values;
+export function encodeCommand(...call: CommandCall): Command {
+  const [name, first = 0, second = 0, third = 0] = call;
   return [COMMAND_NAMES.indexOf(name), first, second, third];
 }
