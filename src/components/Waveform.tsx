@@ -1,6 +1,6 @@
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Marker } from '../audio/AudioEngine';
@@ -9,6 +9,7 @@ import { COLORS, RADIUS, TOUCH_TARGET } from '../constants/theme';
 import { useAccent } from './AccentContext';
 import { clamp } from './clamp';
 import { formatTime } from './formatTime';
+import { GestureSurface } from './GestureSurface';
 import { useLayoutSize, type Size } from './hooks/useLayoutSize';
 import { usePolledValue } from './hooks/usePolledValue';
 import { createSliderProps } from './sliderProps';
@@ -83,7 +84,7 @@ export function Waveform({ peaks, style, ...markerProps }: WaveformProps): React
   const [size, handleLayout] = useLayoutSize();
   return (
     <View onLayout={handleLayout} style={[styles.waveform, style]}>
-      <Bars peaks={peaks} size={size} color={COLORS.unplayed} />
+      <Bars peaks={peaks} size={size} color={COLORS.inactive} />
       <Markers {...markerProps} />
     </View>
   );
@@ -132,26 +133,20 @@ export function SeekableWaveform(props: SeekableWaveformProps): ReactElement {
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        {...sliderProps}
-        onLayout={handleLayout}
-        style={[styles.waveform, styles.seekable, style]}
-      >
-        <Bars peaks={peaks} size={size} color={COLORS.unplayed} />
-        <View style={[styles.layer, styles.played, { width: playheadX }]}>
-          <Bars peaks={peaks} size={size} color={COLORS.secondary} />
-        </View>
-        <Markers {...markerProps} />
-        <View style={[styles.line, styles.playhead, { left: playheadX }]} />
+    <View {...sliderProps} onLayout={handleLayout} style={[styles.waveform, style]}>
+      <Bars peaks={peaks} size={size} color={COLORS.inactive} />
+      <View style={[styles.layer, styles.played, { width: playheadX }]}>
+        <Bars peaks={peaks} size={size} color={COLORS.secondary} />
       </View>
-    </GestureDetector>
+      <Markers {...markerProps} />
+      <View style={[styles.line, styles.playhead, { left: playheadX }]} />
+      <GestureSurface gesture={gesture} touchAction="pan-y" />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   waveform: { height: TOUCH_TARGET },
-  seekable: { cursor: 'pointer' },
   layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   played: { bottom: 0, overflow: 'hidden' },
   line: {

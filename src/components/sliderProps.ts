@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 
 /** The part of a browser's keyboard event that react-native-web hands to `onKeyDown` and `onKeyUp`. */
 export interface KeyboardInputEvent {
@@ -54,11 +54,15 @@ export function createSliderProps(options: SliderOptions): SliderProps {
   return {
     accessible: true,
     tabIndex: 0,
-    role: 'slider',
+    // iOS ignores `role: 'slider'`. Browsers map this role to it.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
-    'aria-valuemin': min,
-    'aria-valuemax': max,
-    'aria-valuenow': value,
+    // ARIA requires the range. iOS and Android accept only integers in it, and speak the text.
+    ...(Platform.OS === 'web' && {
+      'aria-valuemin': min,
+      'aria-valuemax': max,
+      'aria-valuenow': value,
+    }),
     'aria-valuetext': valueText,
     accessibilityActions: [
       { name: 'increment' },

@@ -12,8 +12,8 @@ export const COLORS = {
   line: '#1E2A39',
   /** Control outlines and empty tracks. */
   track: '#2C3C50',
-  /** Waveform bars after the playhead. */
-  unplayed: '#43566D',
+  /** Dimmed arcs, and waveform bars after the playhead. */
+  inactive: '#43566D',
   text: '#EAF4FB',
   secondary: '#8FA3B8',
   ice: '#7FDBFF',

@@ -6,6 +6,16 @@ export const COMMON_STRINGS = {
   close: 'Close',
   dismiss: 'Dismiss',
   done: 'Done',
+  screenTitles: {
+    MainPanel: 'Nilas',
+    PresetBrowser: 'Presets',
+    Import: 'Import',
+    Export: 'Export',
+    About: 'About',
+  },
+  crashTitle: 'The screen could not be drawn',
+  crashMessage: 'Your presets and the held sound are safe.',
+  crashAction: 'Reopen the panel',
   songPosition: 'Song position',
   describePosition: (position: string, duration: string): string => `${position} of ${duration}`,
 } as const;

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PARAMETER_BY_ID, type NumberParameterId } from '../../constants/parameters';
+import { COLORS, RADIUS, SPACING } from '../../constants/theme';
+import { useSound } from '../../store';
+import { useAccent } from '../AccentContext';
+import { Text } from '../Text';
+import { formatValue } from './formatValue';
+import { getEffectiveValue } from './knobValues';
+
+function ReadoutValue({ id }: { readonly id: NumberParameterId }): ReactElement {
+  const accent = useAccent();
+  const value = useSound((state) => getEffectiveValue(state.params, id));
+  return (
+    <Text variant="title" color={accent} style={styles.value}>
+      {formatValue(PARAMETER_BY_ID[id], value)}
+    </Text>
+  );
+}
+
+/** The exact value of each knob that is being dragged, centred in its parent, clear of any finger. */
+export function DragReadout(): ReactElement {
+  const activeIds = useSound((state) => state.activeGestures);
+  const parameters = activeIds
+    .map((id) => PARAMETER_BY_ID[id])
+    .filter((parameter) => parameter.kind === 'number');
+  return (
+    <View aria-hidden style={styles.overlay}>
+      {parameters.map(({ id, label }) => (
+        <View key={id} testID="drag-readout" style={styles.readout}>
+          <Text variant="label">{label}</Text>
+          <ReadoutValue id={id} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+  readout: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: COLORS.background,
+    borderColor: COLORS.track,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  value: { minWidth: 80, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

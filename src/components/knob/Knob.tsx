@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { convertValueToPosition } from '../../constants/parameterCurves';
+import { PARAMETER_BY_ID, type NumberParameterId } from '../../constants/parameters';
+import { CONTROL_STRINGS } from '../../constants/strings/mainPanel';
+import { addAlpha, COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { useMidi, useSettings, useSound } from '../../store';
+import { useAccent } from '../AccentContext';
+import { GestureSurface } from '../GestureSurface';
+import { Text } from '../Text';
+import { Dial } from './Dial';
+import { formatValue } from './formatValue';
+import { getArcOrigin, getEffectiveValue } from './knobValues';
+import { useKnobInput } from './useKnobInput';
+
+interface KnobProps {
+  readonly id: NumberParameterId;
+  /** The dial's diameter. */
+  readonly size: number;
+  /** Puts the label and the value beside the dial instead of below it. */
+  readonly inline?: boolean;
+  /** For a knob that has no effect in the current mode. It stays operable and legible. */
+  readonly dimmed?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** The knob of one row of the parameter table. During MIDI learn it shows its controller. */
+export const Knob = memo(function Knob({ id, size, inline, dimmed, style }: KnobProps) {
+  const parameter = PARAMETER_BY_ID[id];
+  const accent = useAccent();
+  const value = useSound((state) => getEffectiveValue(state.params, id));
+  const storedValue = useSound((state) => state.params[id]);
+  const dragging = useSound((state) => state.activeGestures.includes(id));
+  const learning = useMidi((state) => state.learning);
+  const isLearnTarget = useMidi((state) => state.learnTarget === id);
+  const controller = useSettings((state) => state.midiBindings[id]);
+  const { gesture, viewProps } = useKnobInput(id, value);
+
+  function getValueColor(): string {
+    if (learning) return controller === undefined ? COLORS.secondary : accent;
+    if (value !== storedValue) return COLORS.warning;
+    return dragging ? accent : COLORS.secondary;
+  }
+
+  const labelColor = dimmed ? COLORS.secondary : COLORS.text;
+  return (
+    <View
+      {...viewProps}
+      style={[
+        styles.knob,
+        inline && styles.inlineKnob,
+        isLearnTarget && {
+          backgroundColor: addAlpha(accent, 0.12),
+          boxShadow: `0 0 0 1px ${accent}`,
+        },
+        style,
+      ]}
+    >
+      <Dial
+        size={size}
+        position={convertValueToPosition(parameter, value)}
+        origin={getArcOrigin(parameter)}
+        arcColor={dimmed ? COLORS.inactive : accent}
+        pointerColor={dragging ? accent : labelColor}
+      />
+      <View style={inline ? styles.inlineTexts : styles.texts}>
+        <Text variant="smallLabel" color={labelColor}>
+          {parameter.label}
+        </Text>
+        <Text variant="value" color={getValueColor()}>
+          {learning
+            ? CONTROL_STRINGS.describeController(controller)
+            : formatValue(parameter, value)}
+        </Text>
+      </View>
+      <GestureSurface gesture={gesture} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  knob: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    gap: 2,
+    borderRadius: RADIUS.inner,
+  },
+  inlineKnob: { flexDirection: 'row', gap: SPACING.sm },
+  // A long label may overhang into the space beside its neighbours' short ones.
+  texts: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginHorizontal: -SPACING.md,
+    pointerEvents: 'none',
+  },
+  // Wide enough for any value, so that turning the knob does not move its neighbours.
+  inlineTexts: { minWidth: TOUCH_TARGET },
+});

@@ -1,0 +1,102 @@
+import { memo, useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import { addAlpha, COLORS, RADIUS } from '../../constants/theme';
+import { useAccent } from '../AccentContext';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { FACETS_PATH, FRACTURES_PATH, ICE_PATTERN_SIZE } from './icePattern';
+
+const FADE_IN_MS = 50;
+const FADE_OUT_MS = 350;
+const PATTERN_CENTER = ICE_PATTERN_SIZE / 2;
+
+interface FadingLayerProps {
+  readonly opacity: number;
+  readonly style: StyleProp<ViewStyle>;
+  readonly children?: ReactNode;
+}
+
+function FadingLayer({ opacity, style, children }: FadingLayerProps): ReactElement {
+  const [animatedOpacity] = useState(() => new Animated.Value(opacity));
+  const reducedMotion = useReducedMotion();
+  useEffect(() => {
+    const durationMs = opacity === 1 ? FADE_IN_MS : FADE_OUT_MS;
+    const animation = Animated.timing(animatedOpacity, {
+      toValue: opacity,
+      duration: reducedMotion ? 0 : durationMs,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [animatedOpacity, opacity, reducedMotion]);
+  return (
+    <Animated.View style={[styles.layer, style, { opacity: animatedOpacity }]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** `brightness` is from 0 to 1. The fractures fade towards the centre, behind the text. */
+const Ice = memo(function Ice({ brightness }: { readonly brightness: number }) {
+  const accent = useAccent();
+  const glowId = useId();
+  const fractureId = useId();
+  return (
+    <View style={[styles.layer, styles.ice, { borderColor: addAlpha(accent, brightness) }]}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${ICE_PATTERN_SIZE} ${ICE_PATTERN_SIZE}`}
+        preserveAspectRatio="xMidYMid slice"
+      >
+        <Defs>
+          <RadialGradient id={glowId} r="62%">
+            <Stop offset={0} stopColor={accent} stopOpacity={0.3 * brightness} />
+            <Stop offset={0.5} stopColor={accent} stopOpacity={0.14 * brightness} />
+            <Stop offset={1} stopColor={accent} stopOpacity={0.03 * brightness} />
+          </RadialGradient>
+          <RadialGradient
+            id={fractureId}
+            gradientUnits="userSpaceOnUse"
+            cx={PATTERN_CENTER}
+            cy={PATTERN_CENTER}
+            r={PATTERN_CENTER * 1.1}
+          >
+            <Stop offset={0.35} stopColor={accent} stopOpacity={0} />
+            <Stop offset={1} stopColor={accent} stopOpacity={0.4 * brightness} />
+          </RadialGradient>
+        </Defs>
+        <Rect width={ICE_PATTERN_SIZE} height={ICE_PATTERN_SIZE} fill={`url(#${glowId})`} />
+        <Path d={FACETS_PATH} fill={`url(#${fractureId})`} fillOpacity={0.18} />
+        <Path d={FRACTURES_PATH} fill="none" stroke={`url(#${fractureId})`} strokeWidth={0.6} />
+      </Svg>
+    </View>
+  );
+});
+
+interface PadSurfaceProps {
+  /** Input is playing, so a tap would capture it. */
+  readonly ready: boolean;
+  /** From 0 (nothing held) to 1. */
+  readonly glow: number;
+  readonly pressed: boolean;
+}
+
+export function PadSurface({ ready, glow, pressed }: PadSurfaceProps): ReactElement {
+  const accent = useAccent();
+  return (
+    <>
+      <Ice brightness={ready ? 0.42 : 0.22} />
+      <FadingLayer opacity={glow} style={{ boxShadow: `0 0 22px ${addAlpha(accent, 0.3)}` }}>
+        <Ice brightness={1} />
+      </FadingLayer>
+      <FadingLayer opacity={pressed ? 1 : 0} style={{ backgroundColor: addAlpha(accent, 0.1) }} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, borderRadius: RADIUS.pad },
+  ice: { overflow: 'hidden', backgroundColor: COLORS.card, borderWidth: 1 },
+});

@@ -1,0 +1,112 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Meters } from '../../audio/AudioEngine';
+import { SOURCE_STRINGS } from '../../constants/strings/mainPanel';
+import { COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { useStandaloneServices } from '../../store';
+import { clamp } from '../clamp';
+import { usePolledValue } from '../hooks/usePolledValue';
+import { usePanelMetrics } from '../panel/panelMetrics';
+import { Text } from '../Text';
+
+const SIGNALS = ['input', 'output'] as const;
+const FLOOR_DB = -60;
+const WARNING_DB = -6;
+const CLIPPING_DB = -0.5;
+const FALL_DB_PER_MS = 0.04;
+const RESOLUTION_DB = 0.25;
+const THICKNESS = 5;
+
+interface MeterBarProps {
+  readonly signal: keyof Meters;
+  readonly vertical?: boolean;
+}
+
+function getLevelColor(levelDb: number): string {
+  if (levelDb >= CLIPPING_DB) return COLORS.danger;
+  return levelDb >= WARNING_DB ? COLORS.warning : COLORS.success;
+}
+
+function MeterBar({ signal, vertical = false }: MeterBarProps): ReactElement {
+  const { engine } = useStandaloneServices();
+  const readLevel = useMemo(() => {
+    let displayedDb = FLOOR_DB;
+    return (elapsedMs: number) => {
+      const peakDb = 20 * Math.log10(engine.getMeters()[signal]);
+      displayedDb = clamp(Math.max(peakDb, displayedDb - FALL_DB_PER_MS * elapsedMs), FLOOR_DB, 0);
+      return Math.round(displayedDb / RESOLUTION_DB) * RESOLUTION_DB;
+    };
+  }, [engine, signal]);
+  const levelDb = usePolledValue(readLevel);
+  const fraction = 1 - levelDb / FLOOR_DB;
+
+  return (
+    <View
+      accessible
+      role="meter"
+      aria-label={SOURCE_STRINGS.meters[signal].name}
+      aria-valuemin={FLOOR_DB}
+      aria-valuemax={0}
+      aria-valuenow={Math.round(levelDb)}
+      style={[styles.track, vertical ? styles.verticalTrack : styles.horizontalTrack]}
+    >
+      <View
+        style={[
+          styles.fill,
+          {
+            backgroundColor: getLevelColor(levelDb),
+            transform: [vertical ? { scaleY: fraction } : { scaleX: fraction }],
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+export function LevelMeters({ style }: { readonly style?: StyleProp<ViewStyle> }): ReactElement {
+  const { fontScale } = usePanelMetrics();
+  return (
+    <View style={[styles.meters, style]}>
+      {SIGNALS.map((signal) => (
+        <View key={signal} style={styles.row}>
+          <Text
+            aria-hidden
+            variant="value"
+            color={COLORS.secondary}
+            style={{ width: SPACING.xxl * fontScale }}
+          >
+            {SOURCE_STRINGS.meters[signal].label}
+          </Text>
+          <MeterBar signal={signal} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Input on the left and output on the right, for a row with no room for labels. */
+export function VerticalLevelMeters(): ReactElement {
+  return (
+    <View style={styles.verticalMeters}>
+      {SIGNALS.map((signal) => (
+        <MeterBar key={signal} signal={signal} vertical />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meters: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.xs,
+  },
+  verticalMeters: { flexDirection: 'row', gap: 3 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  track: { overflow: 'hidden', backgroundColor: COLORS.line, borderRadius: RADIUS.round },
+  horizontalTrack: { flex: 1, height: THICKNESS },
+  verticalTrack: { width: THICKNESS, height: TOUCH_TARGET - SPACING.sm },
+  fill: { flex: 1, transformOrigin: 'left bottom' },
+});
