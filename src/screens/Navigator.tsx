@@ -7,7 +7,12 @@ import { IconButton } from '../components/IconButton';
 import { NoticeOverlay } from '../components/NoticeOverlay';
 import { COMMON_STRINGS } from '../constants/strings/common';
 import { NAVIGATION_THEME } from '../constants/theme';
+import { useServices } from '../store';
+import { AboutScreen } from './AboutScreen';
+import { ExportScreen } from './ExportScreen';
+import { ImportScreen } from './ImportScreen';
 import { MainPanelScreen } from './MainPanelScreen';
+import { PresetBrowserScreen } from './PresetBrowserScreen';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -23,6 +28,7 @@ function renderWithNotices({ children }: { readonly children: ReactElement }): R
 }
 
 export function Navigator(): ReactElement {
+  const isStandalone = useServices().kind === 'standalone';
   const reducedMotion = useReducedMotion();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
@@ -48,6 +54,18 @@ export function Navigator(): ReactElement {
           component={MainPanelScreen}
           options={{ headerShown: false }}
         />
+        <Stack.Screen
+          name="PresetBrowser"
+          component={PresetBrowserScreen}
+          options={{ presentation: 'modal' }}
+        />
+        <Stack.Screen name="About" component={AboutScreen} />
+        {isStandalone && (
+          <>
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+          </>
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );
