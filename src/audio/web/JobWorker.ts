@@ -1,0 +1,38 @@
+import { wrap, type Remote } from 'comlink';
+
+import type { AudioJobs } from './worker/audioJobs';
+
+type Job<Result> = (jobs: Remote<AudioJobs>) => Promise<Result>;
+
+/** A worker with an instance of the wasm module of its own. */
+export class JobWorker {
+  private readonly worker = new Worker(new URL('./worker/audioJobs.ts', import.meta.url), {
+    type: 'module',
+  });
+  private readonly jobs: Promise<Remote<AudioJobs>>;
+
+  constructor(module: WebAssembly.Module) {
+    const RemoteAudioJobs = wrap<typeof AudioJobs>(this.worker);
+    this.jobs = new Promise((resolve, reject) => {
+      this.worker.onerror = (event) => reject(new Error(event.message ?? 'A worker did not load'));
+      new RemoteAudioJobs(module).then(resolve, reject);
+    });
+  }
+
+  async runJob<Result>(job: Job<Result>): Promise<Result> {
+    return job(await this.jobs);
+  }
+
+  terminate(): void {
+    this.worker.terminate();
+  }
+}
+
+/** The job neither delays nor is delayed by another, and all its memory is freed afterwards. */
+export function runInNewWorker<Result>(
+  module: WebAssembly.Module,
+  job: Job<Result>,
+): Promise<Result> {
+  const worker = new JobWorker(module);
+  return worker.runJob(job).finally(() => worker.terminate());
+}

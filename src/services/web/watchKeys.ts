@@ -1,0 +1,37 @@
+import type { Subscribe } from '../../audio/EffectEngine';
+import { Emitter } from '../../audio/Emitter';
+import type { KeyEvent } from '../Services';
+
+const TEXT_FIELDS = 'textarea, input:not([type=checkbox], [type=radio])';
+const SPACE_CONTROLS = 'button, input, [role=button], [role=radio], [role=switch], [role=tab]';
+
+function isConsumed(event: KeyboardEvent): boolean {
+  const { target, key } = event;
+  if (event.defaultPrevented || event.ctrlKey || event.metaKey || event.altKey) return true;
+  if (!(target instanceof Element)) return false;
+  return target.matches(TEXT_FIELDS) || (key === ' ' && target.matches(SPACE_CONTROLS));
+}
+
+/** Every press is followed by its release, even if the window loses focus in between. */
+export function watchKeys(): Subscribe<KeyEvent> {
+  const events = new Emitter<KeyEvent>();
+  /** By physical key, since Shift may change a key's value between its press and its release. */
+  const pressedKeys = new Map<string, string>();
+
+  function releaseKey(code: string): void {
+    const key = pressedKeys.get(code);
+    if (key === undefined) return;
+    pressedKeys.delete(code);
+    events.emit({ key, pressed: false });
+  }
+
+  window.addEventListener('keydown', (event) => {
+    if (event.repeat || isConsumed(event)) return;
+    const key = event.key.length === 1 ? event.key.toLowerCase() : event.key;
+    pressedKeys.set(event.code, key);
+    events.emit({ key, pressed: true });
+  });
+  window.addEventListener('keyup', ({ code }) => releaseKey(code), { capture: true });
+  window.addEventListener('blur', () => [...pressedKeys.keys()].forEach(releaseKey));
+  return events.subscribe;
+}
