@@ -34,8 +34,11 @@ if(NILAS_EDITOR)
 endif()
 
 include(dpf/clap/clap.cmake)
-include(dpf/lv2/lv2.cmake)
 include(dpf/vst3/vst3.cmake)
+# The LV2 plugin writes its own description, so the build must be able to load it.
+if(NOT CMAKE_CROSSCOMPILING)
+  include(dpf/lv2/lv2.cmake)
+endif()
 
 if(NILAS_TEST_DIR)
   add_subdirectory(${NILAS_TEST_DIR} test EXCLUDE_FROM_ALL)

@@ -7,11 +7,12 @@ import {
 } from './buildPlugin/pluginBuild';
 import { runMain } from './process/runMain';
 
-runMain(async () => {
+runMain(() => {
   const { values: flags } = parseArgs({
     options: { windows: { type: 'boolean' }, 'no-editor': { type: 'boolean' } },
   });
   const build = flags.windows ? WINDOWS_CROSS_BUILD : NATIVE_BUILD;
-  await buildPlugin({ ...build, hasEditor: build.hasEditor && !flags['no-editor'] });
+  console.log('Building the plugins…');
+  buildPlugin({ ...build, hasEditor: build.hasEditor && !flags['no-editor'] });
   console.log(`The plugins are in ${getOutputDirectory(build)}`);
 });

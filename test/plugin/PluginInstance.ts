@@ -1,14 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { toStereo, type StereoSignal } from '../../scripts/engine/StereoSignal';
 import { getParameterIndex } from '../../src/audio/parameterEncoding';
 import type { HostParameterId } from '../../src/constants/parameters';
 import type { PluginEvent } from './pluginEvents';
 import type { PluginHost } from './PluginHost';
-
-export interface StereoSamples {
-  readonly left: Float32Array;
-  readonly right: Float32Array;
-}
 
 export interface ProcessSetup {
   readonly sampleRate?: number;
@@ -51,7 +47,7 @@ export class PluginInstance {
   }
 
   /** Runs the renders that `queueRender` prepared, each instance on its own thread. */
-  static async renderConcurrently(instances: readonly PluginInstance[]): Promise<StereoSamples[]> {
+  static async renderConcurrently(instances: readonly PluginInstance[]): Promise<StereoSignal[]> {
     await instances[0].host.send('render', ...instances.map((instance) => instance.index));
     return instances.map((instance) => instance.readOutput());
   }
@@ -63,26 +59,28 @@ export class PluginInstance {
 
   /** A single array is the input of both channels. */
   async render(
-    input: Float32Array | StereoSamples,
+    input: Float32Array | StereoSignal,
     options: RenderOptions = {},
-  ): Promise<StereoSamples & { cpuSeconds: number }> {
+  ): Promise<StereoSignal & { cpuSec: number }> {
     await this.queueRender(input, options);
-    const [cpuSeconds] = await this.send<number[]>('render');
-    return { ...this.readOutput(), cpuSeconds };
+    const [cpuSec] = await this.send<number[]>('render');
+    return { ...this.readOutput(), cpuSec };
   }
 
   async queueRender(
-    input: Float32Array | StereoSamples,
+    input: Float32Array | StereoSignal,
     { events = [], blockSizes = [512], isPlaying = true }: RenderOptions,
   ): Promise<void> {
-    const channels = 'left' in input ? [input.left, input.right] : [input, input];
-    const planes = channels.map((it) => Buffer.from(it.buffer, it.byteOffset, it.byteLength));
+    const { left, right } = toStereo(input);
+    const planes = [left, right].map(({ buffer, byteOffset, byteLength }) =>
+      Buffer.from(buffer, byteOffset, byteLength),
+    );
     writeFileSync(this.getAudioPath(), Buffer.concat(planes));
     await this.send('audio', this.getAudioFileName(), Number(isPlaying), blockSizes.join(' '));
     const eventTexts = events
       .flat()
-      .sort((first, second) => first.seconds - second.seconds)
-      .map(({ seconds, text }) => `${Math.round(seconds * this.sampleRate)} ${text}`);
+      .sort((first, second) => first.atSec - second.atSec)
+      .map(({ atSec, text }) => `${Math.round(atSec * this.sampleRate)} ${text}`);
     await this.send('events', eventTexts.length, eventTexts.join(' '));
   }
 
@@ -125,7 +123,7 @@ export class PluginInstance {
     await this.send('activate', sampleRate, inputCount, outputCount);
   }
 
-  private readOutput(): StereoSamples {
+  private readOutput(): StereoSignal {
     const samples = new Float32Array(new Uint8Array(readFileSync(this.getAudioPath())).buffer);
     const frameCount = samples.length / 2;
     return { left: samples.subarray(0, frameCount), right: samples.subarray(frameCount) };

@@ -2,41 +2,32 @@ import { machine } from 'node:os';
 import { join, resolve } from 'node:path';
 import {
   buildPlugin,
-  getCmakeDirectory,
+  buildPluginTarget,
   getOutputDirectory,
   NATIVE_BUILD,
   type PluginBuild,
 } from '../../scripts/buildPlugin/pluginBuild';
-import { runQuietly } from './runQuietly';
 
-export type PluginFormat = 'clap' | 'vst3' | 'lv2';
+/** `engine` is the bare engine, which the test host links in. */
+export type PluginFormat = 'clap' | 'vst3' | 'lv2' | 'engine';
 
-const BINARY_PATHS = {
-  clap: 'Nilas.clap',
-  vst3: `Nilas.vst3/Contents/${machine()}-linux/Nilas.so`,
-  lv2: 'Nilas.lv2/Nilas.so',
-  engine: '',
-};
+export type HostCommands = Readonly<Record<PluginFormat, readonly string[]>>;
 
-/** Builds the plugins of `build` and the named programs of test/plugin/CMakeLists.txt. */
-export function buildForTests(
-  build: PluginBuild = NATIVE_BUILD,
-  testTargets: readonly string[] = ['nilas_plugin_host'],
-): Promise<void> {
-  const cmakeOptions = [...build.cmakeOptions, `-DNILAS_TEST_DIR=${resolve('test/plugin')}`];
-  const targets = [...build.targets, ...testTargets];
-  return buildPlugin({ ...build, cmakeOptions, targets }, runQuietly);
+/** Builds a program of test/plugin/CMakeLists.txt and returns its path. */
+export function buildTestProgram(name: string, build: PluginBuild = NATIVE_BUILD): string {
+  const definitions = { ...build.definitions, NILAS_TEST_DIR: resolve('test/plugin') };
+  return join(buildPluginTarget({ ...build, definitions }, name), 'test', name);
 }
 
-export function getTestProgramPath(name: string, build: PluginBuild = NATIVE_BUILD): string {
-  return join(getCmakeDirectory(build), 'test', name);
-}
-
-/** The format `engine` is the bare engine, which the host links in. */
-export function getHostCommand(
-  format: PluginFormat | 'engine',
-  build: PluginBuild = NATIVE_BUILD,
-): string[] {
-  const binaryPath = join(getOutputDirectory(build), BINARY_PATHS[format]);
-  return [getTestProgramPath('nilas_plugin_host', build), format, binaryPath];
+/** Builds the plugins and the test host, and returns the command line that hosts each format. */
+export function buildHostCommands(build: PluginBuild = NATIVE_BUILD): HostCommands {
+  buildPlugin(build);
+  const host = buildTestProgram('nilas_plugin_host', build);
+  const directory = getOutputDirectory(build);
+  return {
+    clap: [host, 'clap', join(directory, 'Nilas.clap')],
+    vst3: [host, 'vst3', join(directory, `Nilas.vst3/Contents/${machine()}-linux/Nilas.so`)],
+    lv2: [host, 'lv2', join(directory, 'Nilas.lv2/Nilas.so')],
+    engine: [host, 'engine', ''],
+  };
 }

@@ -8,31 +8,28 @@ import { PARAMETER_BY_ID, type HostParameterId } from '../../src/constants/param
 export type HostValues = Partial<Record<HostParameterId, ParameterValue>>;
 
 export interface PluginEvent {
-  readonly seconds: number;
+  readonly atSec: number;
   /** The event in the host's command syntax. */
   readonly text: string;
 }
 
-const TAP_SECONDS = 0.05;
+const TAP_SEC = 0.05;
 
-export function setValues(seconds: number, values: HostValues): PluginEvent[] {
+export function setValues(atSec: number, values: HostValues): PluginEvent[] {
   return (Object.entries(values) as [HostParameterId, ParameterValue][]).map(([id, value]) => ({
-    seconds,
+    atSec,
     text: `parameter ${getParameterIndex(id)} ${encodeValue(PARAMETER_BY_ID[id], value)}`,
   }));
 }
 
 export function tapTrigger(
-  seconds: number,
+  atSec: number,
   id: 'freeze' | 'clear' | 'undo',
-  durationSeconds = TAP_SECONDS,
+  durationSec = TAP_SEC,
 ): PluginEvent[] {
-  return [
-    ...setValues(seconds, { [id]: true }),
-    ...setValues(seconds + durationSeconds, { [id]: false }),
-  ];
+  return [...setValues(atSec, { [id]: true }), ...setValues(atSec + durationSec, { [id]: false })];
 }
 
-export function sendMidi(seconds: number, bytes: readonly number[]): PluginEvent[] {
-  return [{ seconds, text: `midi ${bytes.join(' ')}` }];
+export function sendMidi(atSec: number, bytes: readonly number[]): PluginEvent[] {
+  return [{ atSec, text: `midi ${bytes.join(' ')}` }];
 }
