@@ -8,7 +8,7 @@ namespace {
 
 /// With this feedback the longest allpass rings for 0.15 s, half of the shortest decay.
 constexpr float kFeedback = 0.62f;
-constexpr std::array<std::array<double, kChannelCount>, Diffuser::kStageCount> kDelaySeconds{{
+constexpr std::array<std::array<double, kChannelCount>, Diffuser::kStageCount> kAllpassSeconds{{
     {0.00289, 0.00353},
     {0.00521, 0.00437},
     {0.00613, 0.00739},
@@ -30,7 +30,7 @@ void Diffuser::prepare(double sampleRate) {
     for (int channel = 0; channel < kChannelCount; ++channel) {
       Allpass& allpass = stages_[stage][channel];
       allpass.delayFrames =
-          findPrimeDelayFrames(kDelaySeconds[stage][channel], sampleRate, kChunkSize);
+          findPrimeDelayFrames(kAllpassSeconds[stage][channel], sampleRate, kChunkSize);
       allpass.line.prepare(allpass.delayFrames);
     }
   }
