@@ -1,9 +1,17 @@
 #pragma once
 
 #include "effect/Effect.h"
+#include "effect/threading/SpscQueue.h"
+#include "effect/threading/TripleBuffer.h"
 #include "player/Command.h"
+#include "player/GestureLog.h"
+#include "player/HoldPublisher.h"
 #include "player/RecordingTap.h"
-#include "player/song/SongChunk.h"
+#include "player/SourceSelector.h"
+#include "player/dsp/Fade.h"
+#include "player/dsp/Levels.h"
+#include "player/microphone/DryMixer.h"
+#include "player/microphone/FeedbackGuard.h"
 
 namespace nilas {
 
@@ -36,6 +44,29 @@ class Player {
   /// may alias inputs. Returns true if it published a snapshot, about 60 times a second.
   bool process(const float* const* inputs, int inputChannelCount, float* outputLeft,
                float* outputRight, int frameCount);
+
+ private:
+  void applyCommand(const Command& command);
+  void renderChunk(const InputChannels& inputs, StereoChunk& output, int frameCount);
+  void publishSnapshot();
+
+  SpscQueue<Command, 1024> commands_;
+  SourceSelector sources_;
+  Effect effect_;
+  FeedbackGuard feedbackGuard_;
+  DryMixer monitorMixer_;
+  DryMixer recordingMixer_;
+  RecordingTap recordingTap_;
+  Fade outputFade_;
+  bool monitor_ = false;
+
+  PeakFollower inputMeter_;
+  PeakFollower outputMeter_;
+  GestureLog gestureLog_;
+  HoldPublisher holds_;
+  TripleBuffer<PlayerSnapshot> snapshots_;
+  int snapshotIntervalFrames_;
+  int framesSinceSnapshot_ = 0;
 };
 
 }  // namespace nilas

@@ -10,6 +10,8 @@ namespace nilas {
 /// Carries the performance from the audio thread to a file writer. It buffers 2.7 s at 48 kHz.
 class RecordingTap {
  public:
+  static constexpr int kCapacity = 1 << 17;
+
   /// Writer thread. Discards what an earlier recording left unread.
   void start();
   /// Any thread. What is already buffered can still be read.
@@ -28,7 +30,7 @@ class RecordingTap {
     float right;
   };
 
-  SpscQueue<Frame, 1U << 17U> frames_;
+  SpscQueue<Frame, kCapacity> frames_;
   std::atomic<bool> enabled_{false};
   std::atomic<bool> overflowed_{false};
 };

@@ -1,10 +1,12 @@
 #pragma once
 
+#include <cstdint>
 #include <span>
+#include <vector>
 
-#include "effect/HoldSnapshot.h"
-#include "player/generated/PlayerProtocol.h"
-#include "player/song/SongFormat.h"
+#include "effect/Effect.h"
+#include "player/export/ExportPlan.h"
+#include "player/export/ExportSource.h"
 
 namespace nilas {
 
@@ -32,6 +34,27 @@ class ExportRenderer {
   bool isFinished() const;
   /// From 0 to 1.
   double getProgress() const;
+
+ private:
+  static constexpr int kBlockSize = 8192;
+
+  void startHold(const HoldSnapshot& hold);
+  void applyCommandsUpTo(std::int64_t frameIndex);
+  int getNextChunkSize(std::int64_t blockEnd) const;
+  void renderChunk(int frameCount);
+  void appendFrame(StereoFrame frame, std::int64_t outputIndex);
+
+  ExportPlan plan_;
+  ExportSource source_;
+  Effect effect_{kExportSampleRate};
+  /// The output is kLatencySamples behind this.
+  std::int64_t inputIndex_ = 0;
+  std::int64_t inputFrameCount_;
+
+  /// A hold that sounds from the first frame fades in over the dry signal, which stays intact.
+  int openingFrameCount_ = 0;
+  std::vector<StereoFrame> openingDry_;
+  std::vector<float> block_;
 };
 
 }  // namespace nilas

@@ -10,7 +10,7 @@ namespace nilas {
 inline constexpr int kAllInputChannels = -1;
 inline constexpr int kExportSampleRate = 48000;
 inline constexpr int kGestureLogSize = 16;
-inline constexpr int kStatusLength = 92;
+inline constexpr int kStatusLength = 93;
 
 /// setParameter(index, value)
 /// pressPad()
@@ -49,6 +49,7 @@ struct PlayerStatus {
   double silentCaptureCount = 0.0;
   double inputPeak = 0.0;
   double outputPeak = 0.0;
+  double microphoneAudible = 0.0;
   double feedbackDucked = 0.0;
   double songGeneration = 0.0;
   double songPositionSec = 0.0;

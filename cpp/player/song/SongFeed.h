@@ -1,7 +1,11 @@
 #pragma once
 
 #include <cstdint>
+#include <deque>
+#include <optional>
 
+#include "player/song/Downmixer.h"
+#include "player/song/Resampler.h"
 #include "player/song/SongChunk.h"
 #include "player/song/SongFormat.h"
 
@@ -26,6 +30,27 @@ class SongFeed {
   [[nodiscard]] bool markEnd();
   /// Returns false if the feed needs more input first.
   [[nodiscard]] bool readChunk(SongChunk& chunk);
+
+ private:
+  void convertInput();
+
+  Downmixer downmixer_;
+  Resampler resampler_;
+  double inputRate_;
+  double outputRate_;
+  std::uint32_t generation_;
+
+  /// Keeps the last frames back from the resampler, since a seam may yet have to fade them.
+  FrameQueue input_;
+  std::optional<int> pendingSeamIndex_;
+  std::int64_t writtenFrameCount_ = 0;
+  bool isAtSongStart_;
+
+  FrameQueue output_;
+  /// The values of `readFrameCount_` at which the song ends.
+  std::deque<std::int64_t> songEnds_;
+  std::int64_t readFrameCount_ = 0;
+  double readPositionSec_;
 };
 
 }  // namespace nilas

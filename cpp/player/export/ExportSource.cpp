@@ -1,0 +1,59 @@
+#include "player/export/ExportSource.h"
+
+#include <algorithm>
+
+#include "player/dsp/Fade.h"
+
+namespace nilas {
+namespace {
+
+/// The demo is cut in the middle of a chord, so it gets a release.
+constexpr int kDemoReleaseFrames = kExportSampleRate / 4;
+
+}  // namespace
+
+ExportSource::ExportSource(Source source, std::int64_t frameCount, SongFormat songFormat)
+    : source_(source),
+      remainingFrameCount_(frameCount),
+      downmixer_(songFormat.channelCount),
+      resampler_(songFormat.sampleRate, kExportSampleRate) {}
+
+bool ExportSource::needsSong(int frameCount) const {
+  return source_ == Source::song && !hasSongEnded_ &&
+         std::ssize(song_) < std::min<std::int64_t>(frameCount, remainingFrameCount_);
+}
+
+void ExportSource::writeSong(const float* interleaved, int frameCount) {
+  downmixer_.process(interleaved, frameCount, decoded_);
+  resampler_.process(decoded_, frameCount, song_);
+}
+
+void ExportSource::render(StereoChunk& output, int frameCount) {
+  output = {};
+  const auto sourceFrameCount =
+      static_cast<int>(std::min<std::int64_t>(frameCount, remainingFrameCount_));
+  if (sourceFrameCount == 0) return;
+  if (source_ == Source::demo) renderDemo(output, sourceFrameCount);
+  if (source_ == Source::song) renderSong(output, sourceFrameCount);
+  remainingFrameCount_ -= sourceFrameCount;
+}
+
+void ExportSource::renderDemo(StereoChunk& output, int frameCount) {
+  demo_.render(output, frameCount);
+  for (int frame = 0; frame < frameCount; ++frame) {
+    const float gain = getFadeGain(remainingFrameCount_ - frame, kDemoReleaseFrames);
+    output.left[frame] *= gain;
+    output.right[frame] *= gain;
+  }
+}
+
+void ExportSource::renderSong(StereoChunk& output, int frameCount) {
+  // Past the end of the file, silence pushes the last frames out of the resampler.
+  while (std::ssize(song_) < frameCount) {
+    decoded_.resize(kChunkSize);
+    resampler_.process(decoded_, kChunkSize, song_);
+  }
+  popFrames(song_, output.left.data(), output.right.data(), frameCount);
+}
+
+}  // namespace nilas

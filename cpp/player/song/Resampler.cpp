@@ -1,0 +1,45 @@
+#include "player/song/Resampler.h"
+
+#include <audioapi/dsp/r8brain/CDSPResampler.h>
+
+#include <algorithm>
+
+namespace nilas {
+
+Resampler::Resampler(double inputRate, double outputRate) {
+  if (inputRate == outputRate) return;
+  for (auto& converter : converters_) {
+    converter = std::make_unique<r8b::CDSPResampler24>(inputRate, outputRate, kBlockSize);
+  }
+}
+
+Resampler::~Resampler() = default;
+
+void Resampler::process(FrameQueue& input, std::ptrdiff_t frameCount, FrameQueue& output) {
+  for (; frameCount > 0; frameCount -= kBlockSize) {
+    const auto blockSize = static_cast<int>(std::min<std::ptrdiff_t>(frameCount, kBlockSize));
+    if (converters_[0]) {
+      convertBlock(input, blockSize, output);
+    } else {
+      output.insert(output.end(), input.begin(), input.begin() + blockSize);
+    }
+    input.erase(input.begin(), input.begin() + blockSize);
+  }
+}
+
+void Resampler::convertBlock(const FrameQueue& input, int frameCount, FrameQueue& output) {
+  std::array<double*, kChannelCount> converted{};
+  int convertedCount = 0;
+  for (int channel = 0; channel < kChannelCount; ++channel) {
+    double* block = blocks_[channel].data();
+    std::transform(input.begin(), input.begin() + frameCount, block,
+                   [channel](const StereoFrame& frame) { return frame[channel]; });
+    convertedCount = converters_[channel]->process(block, frameCount, converted[channel]);
+  }
+  for (int frame = 0; frame < convertedCount; ++frame) {
+    output.push_back(
+        {static_cast<float>(converted[0][frame]), static_cast<float>(converted[1][frame])});
+  }
+}
+
+}  // namespace nilas
