@@ -37,9 +37,9 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
   const request = buildExportRequest(plan, options, song);
   return (
     <Screen footer={<ExportFooter request={request} onExport={handleExport} />}>
+      <LastExportCard />
       <ContentCard plan={plan} />
       <FileCard source={plan.source} />
-      <LastExportCard />
       <RecordingsCard />
     </Screen>
   );

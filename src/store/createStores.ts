@@ -52,8 +52,7 @@ function createStandaloneStores(
   const keys = createKeyStore(services, { ...common, playback, recording });
 
   // The first screen does not wait for these. A last source of Mic is not restored.
-  void song.getState().restoreSong();
-  void recording.getState().announceRecoveredRecording();
+  void recording.getState().announceRecoveredRecording().then(song.getState().restoreSong);
   if (common.settings.getState().midiEnabled) {
     void common.midi.getState().setEnabled(true);
   }

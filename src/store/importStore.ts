@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ImportedSong, ImportResult } from '../audio/AudioEngine';
+import { describeError } from '../audio/player/describeError';
 import { IMPORT_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
-import { getErrorMessage } from './getErrorMessage';
 import type { PlaybackStore } from './playbackStore';
 import type { SongStore } from './songStore';
 
@@ -67,7 +67,7 @@ export function createImportStore(
       if (outcome.status === 'fulfilled') {
         handleResult(outcome.value);
       } else {
-        set({ errorMessage: IMPORT_MESSAGES.failed(getErrorMessage(outcome.reason)) });
+        set({ errorMessage: IMPORT_MESSAGES.failed(describeError(outcome.reason)) });
       }
     }
 

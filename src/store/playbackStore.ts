@@ -8,12 +8,12 @@ import type {
   Source,
   SourceResult,
 } from '../audio/AudioEngine';
+import { describeError } from '../audio/player/describeError';
 import {
   ENGINE_ERROR_MESSAGES,
   INTERRUPTION_MESSAGES,
   SOURCE_MESSAGES,
 } from '../constants/strings/messages';
-import { getErrorMessage } from './getErrorMessage';
 import type { NoticeStore } from './noticeStore';
 import type { SettingsStore } from './settings/settingsStore';
 
@@ -42,11 +42,11 @@ export function createPlaybackStore(
   engine: AudioEngine,
   { settings, notices }: { settings: SettingsStore; notices: NoticeStore },
 ): PlaybackStore {
-  const { showError, showInfo } = notices.getState();
+  const { showError, showInfo, withdrawNotice } = notices.getState();
   const { updateSettings } = settings.getState();
 
   function reportEngineFailure(error: unknown): void {
-    showError(ENGINE_ERROR_MESSAGES.engineFailed(getErrorMessage(error)));
+    showError(ENGINE_ERROR_MESSAGES.engineFailed(describeError(error)));
   }
 
   const store = createStore<PlaybackStoreState>((set, get) => {
@@ -71,6 +71,7 @@ export function createPlaybackStore(
           engine.stop();
         } else {
           engine.play();
+          Object.values(INTERRUPTION_MESSAGES).forEach(withdrawNotice);
         }
       },
 

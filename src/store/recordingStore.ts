@@ -2,9 +2,9 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Recording } from '../audio/AudioEngine';
+import { describeError } from '../audio/player/describeError';
 import { RECORDING_MESSAGES, SHARE_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
-import { getErrorMessage } from './getErrorMessage';
 import type { NoticeStore } from './noticeStore';
 import type { SettingsStore } from './settings/settingsStore';
 import { shareFile } from './shareFile';
@@ -42,7 +42,7 @@ export function createRecordingStore(
       }
       await engine.startRecording();
     } catch (error) {
-      showError(RECORDING_MESSAGES.failed(getErrorMessage(error)));
+      showError(RECORDING_MESSAGES.failed(describeError(error)));
     }
     return null;
   }
@@ -64,7 +64,7 @@ export function createRecordingStore(
         set({ recordings: await engine.listRecordings() });
       } catch (error) {
         set({ recordings: get().recordings ?? [] });
-        showError(RECORDING_MESSAGES.listFailed(getErrorMessage(error)));
+        showError(RECORDING_MESSAGES.listFailed(describeError(error)));
       }
     },
 
@@ -74,7 +74,7 @@ export function createRecordingStore(
       try {
         await engine.deleteRecording(uri);
       } catch (error) {
-        showError(RECORDING_MESSAGES.deleteFailed(getErrorMessage(error)));
+        showError(RECORDING_MESSAGES.deleteFailed(describeError(error)));
       }
       await get().refreshRecordings();
     },

@@ -1,6 +1,6 @@
+import { describeError } from '../audio/player/describeError';
 import { SHARE_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
-import { getErrorMessage } from './getErrorMessage';
 import type { NoticeStore } from './noticeStore';
 
 /** Opens the share sheet for `uri`, and reports a failure as a notice. */
@@ -12,6 +12,6 @@ export async function shareFile(
   try {
     await services.shareFile(uri);
   } catch (error) {
-    notices.getState().showError(SHARE_MESSAGES.failed(getErrorMessage(error)));
+    notices.getState().showError(SHARE_MESSAGES.failed(describeError(error)));
   }
 }

@@ -9,6 +9,7 @@ export const STORAGE_MESSAGES = {
   presetsWriteFailed: "Couldn't save your presets. The change lasts until you close Nilas.",
   settingsReadFailed: "Your settings couldn't be read. Nilas is using its defaults.",
   settingsWriteFailed: "Couldn't save your settings. Free some space on this device.",
+  retry: 'Retry',
 } as const;
 
 export const PRESET_NAME_MESSAGES = {
@@ -76,7 +77,7 @@ export const RECORDING_MESSAGES = {
 
 export const SHARE_MESSAGES = {
   share: 'Share',
-  exportFinished: 'Export finished.',
+  exportFinished: 'Export finished. Find it again under Export.',
   failed: (cause: string): string => `The file couldn't be shared: ${cause}`,
 } as const;
 

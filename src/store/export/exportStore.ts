@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ExportJob } from '../../audio/AudioEngine';
+import { describeError } from '../../audio/player/describeError';
 import { SHARE_MESSAGES } from '../../constants/strings/messages';
 import type { StandaloneServices } from '../../services/Services';
-import { getErrorMessage } from '../getErrorMessage';
 import type { NoticeStore } from '../noticeStore';
 import { shareFile } from '../shareFile';
 import type { ExportOptions, ExportRequest } from './exportRequest';
@@ -32,7 +32,7 @@ export function createExportStore(services: StandaloneServices, notices: NoticeS
     try {
       return await engine.exportOffline(job);
     } catch (error) {
-      return { ...job, state: 'failed', error: getErrorMessage(error) };
+      return { ...job, state: 'failed', error: describeError(error) };
     }
   }
 
@@ -60,8 +60,7 @@ export function createExportStore(services: StandaloneServices, notices: NoticeS
       const finishedJob = await renderJob(job);
       set({ job: finishedJob });
       if (finishedJob.state === 'done') {
-        const action = { label: SHARE_MESSAGES.share, onPress: get().shareExport };
-        notices.getState().showInfo(SHARE_MESSAGES.exportFinished, action);
+        notices.getState().showInfo(SHARE_MESSAGES.exportFinished);
         void get().shareExport();
       }
       return finishedJob;

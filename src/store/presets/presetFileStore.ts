@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { describeError } from '../../audio/player/describeError';
+import { createFileName } from '../../audio/player/fileNames';
 import { FACTORY_PRESETS, type Preset } from '../../constants/factoryPresets';
 import { PRESET_FILE_MESSAGES as MESSAGES } from '../../constants/strings/messages';
 import type { PresetFiles } from '../../services/Services';
-import { getErrorMessage } from '../getErrorMessage';
 import type { NoticeStore } from '../noticeStore';
 import { excludeDuplicates, parsePresetFile, serializePresetFile } from './presetFile';
 import { createUserPreset } from './presetRecords';
@@ -20,10 +21,8 @@ export interface PresetFileState {
 
 export type PresetFileStore = StoreApi<PresetFileState>;
 
-/** The prefix keeps a preset's name from forming a hidden file or a reserved device name. */
 function getFileName(presets: readonly Preset[]): string {
-  const title = presets.length === 1 ? presets[0].name : 'presets';
-  return `Nilas ${title.replace(/[\\/:*?"<>|\p{Cc}]/gu, '_')}.json`;
+  return createFileName(presets.length === 1 ? presets[0].name : 'Nilas presets', 'json');
 }
 
 export function createPresetFileStore(
@@ -64,7 +63,7 @@ export function createPresetFileStore(
           showError(MESSAGES.tooLarge(MAX_FILE_MEGABYTES));
         }
       } catch (error) {
-        showError(MESSAGES.openFailed(getErrorMessage(error)));
+        showError(MESSAGES.openFailed(describeError(error)));
       }
     },
 
@@ -72,7 +71,7 @@ export function createPresetFileStore(
       try {
         await presetFiles.save(getFileName(selectedPresets), serializePresetFile(selectedPresets));
       } catch (error) {
-        showError(MESSAGES.saveFailed(getErrorMessage(error)));
+        showError(MESSAGES.saveFailed(describeError(error)));
       }
     },
   }));

@@ -102,9 +102,13 @@ export function createPresetStore(storage: KeyValueStorage, notices: NoticeStore
         if (await writeQueue.flush()) {
           set({ readFailed: false, writeFailed: false });
           publishPresets();
+          notices.getState().withdrawNotice(STORAGE_MESSAGES.presetsWriteFailed);
         } else {
           set({ writeFailed: true });
-          notices.getState().showError(STORAGE_MESSAGES.presetsWriteFailed);
+          notices.getState().showError(STORAGE_MESSAGES.presetsWriteFailed, {
+            label: STORAGE_MESSAGES.retry,
+            onPress: get().flushPresets,
+          });
         }
       },
 
