@@ -1,10 +1,15 @@
 import { createContext, useContext } from 'react';
 
-import { COLORS } from '../constants/theme';
+import type { Mode } from '../constants/parameters';
+import { MODE_ACCENTS, MODE_DEEP_ACCENTS } from '../constants/theme';
 
-/** The color of selections and arcs. The Main Panel provides the current mode's. */
-export const AccentContext = createContext<string>(COLORS.ice);
+/** The mode whose accent colors selections, arcs and glows. The Main Panel provides the current one. */
+export const AccentContext = createContext<Mode>('freeze');
 
 export function useAccent(): string {
-  return useContext(AccentContext);
+  return MODE_ACCENTS[useContext(AccentContext)];
+}
+
+export function useDeepAccent(): string {
+  return MODE_DEEP_ACCENTS[useContext(AccentContext)];
 }

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.inner,
   },
-  texts: { flex: 1, paddingVertical: SPACING.xs },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
   track: { width: 44, padding: 3, backgroundColor: COLORS.track, borderRadius: RADIUS.round },
   thumb: { width: 20, height: 20, backgroundColor: COLORS.secondary, borderRadius: RADIUS.round },
   checkedThumb: { alignSelf: 'flex-end', backgroundColor: COLORS.background },

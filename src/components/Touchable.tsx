@@ -23,6 +23,8 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
       disabled={disabled}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
+      // A click leaves no focus behind, so that the space bar still means Play or Stop.
+      onPointerUp={({ currentTarget }) => currentTarget.blur()}
       style={({ pressed }) => [
         styles.target,
         hovered && !disabled && styles.hovered,

@@ -29,6 +29,13 @@ export const MODE_ACCENTS: Readonly<Record<Mode, string>> = {
   shimmer: '#C9B2FF',
 };
 
+/** For glows and fills, where a translucent accent would look grey. */
+export const MODE_DEEP_ACCENTS: Readonly<Record<Mode, string>> = {
+  freeze: '#1E9BEA',
+  smear: '#12A888',
+  shimmer: '#8560FF',
+};
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { inner: 10, card: 14, pad: 20, round: 999 } as const;
 export const TOUCH_TARGET = 44;

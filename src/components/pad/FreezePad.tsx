@@ -16,7 +16,7 @@ import { LongPressRing } from './LongPressRing';
 import { PadSurface } from './PadSurface';
 import { usePadInput } from './usePadInput';
 
-const HINT_COLOR = addAlpha(COLORS.text, 0.78);
+const HINT_COLOR = addAlpha(COLORS.text, 0.85);
 
 interface FreezePadProps {
   readonly inputState: InputState;

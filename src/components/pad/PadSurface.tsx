@@ -3,7 +3,7 @@ import { Animated, Platform, StyleSheet, View, type StyleProp, type ViewStyle } 
 import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { addAlpha, COLORS, RADIUS } from '../../constants/theme';
-import { useAccent } from '../AccentContext';
+import { useAccent, useDeepAccent } from '../AccentContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { FACETS_PATH, FRACTURES_PATH, ICE_PATTERN_SIZE } from './icePattern';
 
@@ -40,6 +40,7 @@ function FadingLayer({ opacity, style, children }: FadingLayerProps): ReactEleme
 /** `brightness` is from 0 to 1. The fractures fade towards the centre, behind the text. */
 const Ice = memo(function Ice({ brightness }: { readonly brightness: number }) {
   const accent = useAccent();
+  const deepAccent = useDeepAccent();
   const glowId = useId();
   const fractureId = useId();
   return (
@@ -52,9 +53,9 @@ const Ice = memo(function Ice({ brightness }: { readonly brightness: number }) {
       >
         <Defs>
           <RadialGradient id={glowId} r="62%">
-            <Stop offset={0} stopColor={accent} stopOpacity={0.3 * brightness} />
-            <Stop offset={0.5} stopColor={accent} stopOpacity={0.14 * brightness} />
-            <Stop offset={1} stopColor={accent} stopOpacity={0.03 * brightness} />
+            <Stop offset={0} stopColor={deepAccent} stopOpacity={0.5 * brightness} />
+            <Stop offset={0.5} stopColor={deepAccent} stopOpacity={0.25 * brightness} />
+            <Stop offset={1} stopColor={deepAccent} stopOpacity={0.06 * brightness} />
           </RadialGradient>
           <RadialGradient
             id={fractureId}
@@ -63,8 +64,8 @@ const Ice = memo(function Ice({ brightness }: { readonly brightness: number }) {
             cy={PATTERN_CENTER}
             r={PATTERN_CENTER * 1.1}
           >
-            <Stop offset={0.35} stopColor={accent} stopOpacity={0} />
-            <Stop offset={1} stopColor={accent} stopOpacity={0.4 * brightness} />
+            <Stop offset={0.3} stopColor={accent} stopOpacity={0} />
+            <Stop offset={0.9} stopColor={accent} stopOpacity={0.42 * brightness} />
           </RadialGradient>
         </Defs>
         <Rect width={ICE_PATTERN_SIZE} height={ICE_PATTERN_SIZE} fill={`url(#${glowId})`} />
@@ -84,14 +85,17 @@ interface PadSurfaceProps {
 }
 
 export function PadSurface({ ready, glow, pressed }: PadSurfaceProps): ReactElement {
-  const accent = useAccent();
+  const deepAccent = useDeepAccent();
   return (
     <>
-      <Ice brightness={ready ? 0.42 : 0.22} />
-      <FadingLayer opacity={glow} style={{ boxShadow: `0 0 22px ${addAlpha(accent, 0.3)}` }}>
+      <Ice brightness={ready ? 0.45 : 0.3} />
+      <FadingLayer opacity={glow} style={{ boxShadow: `0 0 22px ${addAlpha(deepAccent, 0.45)}` }}>
         <Ice brightness={1} />
       </FadingLayer>
-      <FadingLayer opacity={pressed ? 1 : 0} style={{ backgroundColor: addAlpha(accent, 0.1) }} />
+      <FadingLayer
+        opacity={pressed ? 1 : 0}
+        style={{ backgroundColor: addAlpha(deepAccent, 0.16) }}
+      />
     </>
   );
 }

@@ -20,12 +20,12 @@ const TAB_GROUPS = ['sculpt', 'tone', 'space', 'play'] as const;
  */
 export function KnobTabs(): ReactElement {
   const accent = useAccent();
-  const { knobSize } = usePanelMetrics();
+  const { arrangement, gap, knobSize } = usePanelMetrics();
   const [selectedGroup, setSelectedGroup] = useState<(typeof TAB_GROUPS)[number]>('sculpt');
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, arrangement === 'landscape' && styles.growing]}>
       {selectedGroup === 'play' && <PlayToggles style={styles.toggles} />}
-      <View style={styles.knobs}>
+      <View style={[styles.knobs, styles.growing, { paddingVertical: gap + 2 }]}>
         <KnobGroup group={selectedGroup} style={styles.group} />
         <View style={styles.divider} />
         <Knob id="mix" size={knobSize} style={{ width: knobSize * 1.3 }} />
@@ -55,11 +55,12 @@ export function KnobTabs(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
+  growing: { flexGrow: 1 },
   toggles: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
-  knobs: { flexDirection: 'row', paddingTop: SPACING.md },
+  knobs: { flexDirection: 'row', alignItems: 'center' },
   group: { flex: 1, paddingHorizontal: 2 },
-  divider: { width: 1, backgroundColor: COLORS.line },
-  tabs: { flexDirection: 'row' },
+  divider: { width: 1, alignSelf: 'stretch', backgroundColor: COLORS.line },
+  tabs: { flexDirection: 'row', borderTopColor: COLORS.line, borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
   indicator: {
     position: 'absolute',

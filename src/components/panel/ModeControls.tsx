@@ -26,7 +26,7 @@ export function ModeControls(): ReactElement {
         onChange={(value) => setParam('mode', value)}
         style={!compact && styles.modes}
       />
-      <PanelRow style={compact ? styles.wrapping : styles.shimmer}>
+      <PanelRow style={[compact ? styles.wrapping : styles.shimmer, dimmed && styles.dimmed]}>
         <SegmentedControl
           label={PARAMETER_BY_ID.interval.label}
           options={PARAMETER_BY_ID.interval.choices}
@@ -47,5 +47,7 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   modes: { flex: 2 },
   shimmer: { flex: 3 },
+  // The lowest opacity at which the labels keep a contrast of 4.5.
+  dimmed: { opacity: 0.82 },
   intervals: { flexGrow: 1 },
 });

@@ -2,7 +2,6 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MODE_ACCENTS } from '../../constants/theme';
 import { useSound } from '../../store';
 import { AccentContext } from '../AccentContext';
 import { MaxFontScaleContext } from '../Text';
@@ -23,7 +22,7 @@ export function PanelContainer({ children }: { readonly children: ReactNode }): 
 
   return (
     <PanelMetricsContext value={metrics}>
-      <AccentContext value={MODE_ACCENTS[mode]}>
+      <AccentContext value={mode}>
         <MaxFontScaleContext value={PANEL_MAX_FONT_SCALE}>
           <SafeAreaView role="main" style={styles.container}>
             <ScrollView

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { FreezePad } from '../pad/FreezePad';
 import type { InputState } from '../pad/getPadStatus';
 import { SpectrumDisplay } from '../spectrum/SpectrumDisplay';
@@ -12,6 +13,7 @@ import { usePanelMetrics } from './panelMetrics';
 import { PanelRow } from './PanelRow';
 
 const PAD_MIN_HEIGHT = 96;
+const SPECTRUM_MIN_HEIGHT = 46;
 
 interface PanelLayoutProps {
   readonly inputState: InputState;
@@ -33,7 +35,7 @@ export function PanelLayout({
     <>
       <FreezePad
         inputState={inputState}
-        style={[styles.pad, { flexBasis: PAD_MIN_HEIGHT * fontScale }]}
+        style={[styles.growing, { flexBasis: PAD_MIN_HEIGHT * fontScale }]}
       />
       <HoldButtons />
     </>
@@ -48,14 +50,14 @@ export function PanelLayout({
 
   if (arrangement === 'landscape') {
     return (
-      <PanelRow style={styles.growing}>
+      <PanelRow style={[styles.growing, styles.columns]}>
         <View style={[styles.column, { gap }]}>
           {header}
           {banners}
           {spectrum}
           {pad}
         </View>
-        <View style={[styles.column, styles.controlsColumn, { gap }]}>{controls}</View>
+        <View style={[styles.column, { gap }]}>{controls}</View>
       </PanelRow>
     );
   }
@@ -81,9 +83,8 @@ export function PanelLayout({
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  spectrum: { flexGrow: 1, flexBasis: 48 },
-  pad: { flexGrow: 1 },
+  spectrum: { flexGrow: 1, flexBasis: SPECTRUM_MIN_HEIGHT },
+  columns: { gap: SPACING.md },
   column: { flex: 1 },
   spectrumColumn: { flex: 2 },
-  controlsColumn: { justifyContent: 'space-between' },
 });

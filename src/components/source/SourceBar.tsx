@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Source } from '../../audio/AudioEngine';
 import { SOURCE_STRINGS } from '../../constants/strings/mainPanel';
-import { SPACING } from '../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
 import { usePlayback, useSong } from '../../store';
 import { Button } from '../Button';
 import { usePanelMetrics } from '../panel/panelMetrics';
 import { PanelRow } from '../panel/PanelRow';
 import { SegmentedControl } from '../SegmentedControl';
+import { Text } from '../Text';
 import { LevelMeters, VerticalLevelMeters } from './LevelMeters';
 import { MicrophoneControls } from './MicrophoneControls';
 import { PlayButton } from './PlayButton';
@@ -51,7 +52,13 @@ export function SourceBar({ onOpenImport, onOpenExport }: SourceBarProps): React
         />
         {singleRow && (
           <>
-            <View style={styles.fill}>{sourceControls}</View>
+            <View style={styles.fill}>
+              {sourceControls ?? (
+                <Text variant="caption" color={COLORS.secondary} style={styles.description}>
+                  {SOURCE_STRINGS.demoDescription}
+                </Text>
+              )}
+            </View>
             <LevelMeters style={styles.wideMeters} />
           </>
         )}
@@ -69,6 +76,7 @@ export function SourceBar({ onOpenImport, onOpenExport }: SourceBarProps): React
 const styles = StyleSheet.create({
   bar: { flexWrap: 'wrap', alignItems: 'center' },
   fill: { flex: 1 },
+  description: { paddingHorizontal: SPACING.xs },
   growing: { flexGrow: 1 },
   wideSources: { minWidth: 240 },
   wideMeters: { width: '16%' },

@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   legend: {
     position: 'absolute',
     top: SPACING.xl,
-    right: '12%',
+    right: SPACING.md,
     flexDirection: 'row',
     gap: SPACING.sm,
   },

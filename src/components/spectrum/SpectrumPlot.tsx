@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { COLORS } from '../../constants/theme';
 import { useServices } from '../../store';
-import { useAccent } from '../AccentContext';
+import { useAccent, useDeepAccent } from '../AccentContext';
 import type { Size } from '../hooks/useLayoutSize';
 import { usePolledValue } from '../hooks/usePolledValue';
 import { PATH_UNITS_PER_POINT, SpectrumTrace } from './SpectrumTrace';
@@ -33,7 +33,7 @@ function Traces({
   const paths = usePolledValue(readPaths);
   return (
     <>
-      <Path testID="live-spectrum" d={paths.live} fill={COLORS.secondary} fillOpacity={0.3} />
+      <Path testID="live-spectrum" d={paths.live} fill={COLORS.secondary} fillOpacity={0.26} />
       <Path
         testID="held-spectrum"
         d={paths.held}
@@ -48,6 +48,7 @@ function Traces({
 
 export const SpectrumPlot = memo(function SpectrumPlot({ size }: { readonly size: Size }) {
   const accent = useAccent();
+  const deepAccent = useDeepAccent();
   const gradientId = useId();
   return (
     <Svg
@@ -58,8 +59,9 @@ export const SpectrumPlot = memo(function SpectrumPlot({ size }: { readonly size
     >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={accent} stopOpacity={0.55} />
-          <Stop offset={1} stopColor={accent} stopOpacity={0.04} />
+          <Stop offset={0} stopColor={accent} stopOpacity={0.65} />
+          <Stop offset={0.45} stopColor={deepAccent} stopOpacity={0.4} />
+          <Stop offset={1} stopColor={deepAccent} stopOpacity={0.1} />
         </LinearGradient>
       </Defs>
       <Traces size={size} heldFill={`url(#${gradientId})`} />

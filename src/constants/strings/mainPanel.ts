@@ -58,6 +58,7 @@ export const SOURCE_STRINGS = {
   demo: 'Demo',
   mic: 'Mic',
   song: 'Song',
+  demoDescription: 'A built-in chord loop. Choose Mic or Song to freeze your own sound.',
   play: 'Play',
   stop: 'Stop',
   export: 'Export',
