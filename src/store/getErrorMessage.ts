@@ -1,0 +1,1 @@
+export { describeError as getErrorMessage } from '../audio/player/describeError';
