@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLORS, COLUMN_MAX_WIDTH, SPACING } from '../constants/theme';
@@ -14,24 +15,31 @@ interface ScreenProps {
 
 /** The centred column of a screen that is below a navigation header. */
 export function Screen({ children, footer, scrollable = true }: ScreenProps): ReactElement {
+  const headerHeight = useContext(HeaderHeightContext);
   return (
     <SafeAreaView role="main" edges={['left', 'right', 'bottom']} style={styles.fill}>
-      {scrollable ? (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.padded]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.column, styles.fill]}>{children}</View>
-      )}
-      {footer && (
-        <View style={styles.footer}>
-          <View style={[styles.column, styles.padded]}>{footer}</View>
-        </View>
-      )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        style={styles.fill}
+      >
+        {' '}
+        {scrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.padded]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {footer && (
+          <View style={styles.footer}>
+            <View style={[styles.column, styles.padded]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </SafeAreaView>
   );
 }
