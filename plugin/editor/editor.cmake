@@ -21,9 +21,15 @@ else()
   add_subdirectory(${NILAS_EDITOR_DIR}/linux ${CMAKE_CURRENT_BINARY_DIR}/editor/linux)
 endif()
 
+# DPF answers no until the editor has a parent, and CLAP hosts ask before they set one.
+patch_dpf(FILE src/DistrhoPluginCLAP.cpp REPLACE "return gui->canResize();" WITH "return true;")
+
 function(nilas_add_editor target)
   target_sources(${target} PRIVATE ${NILAS_EDITOR_DIR}/DpfEditor.cpp)
   target_link_libraries(${target} PRIVATE nilas_editor_window)
   target_compile_definitions(${target} PRIVATE
     DISTRHO_UI_DEFAULT_WIDTH=1100 DISTRHO_UI_DEFAULT_HEIGHT=680)
+  if(APPLE)
+    target_sources(${target} PRIVATE ${PATCHED_DPF_DIR}/distrho/DistrhoUI_macOS.mm)
+  endif()
 endfunction()

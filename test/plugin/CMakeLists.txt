@@ -7,3 +7,5 @@ target_link_libraries(nilas_plugin_instances PUBLIC nilas_dpf)
 
 add_executable(nilas_plugin_host host/PluginHostMain.cpp host/Track.cpp)
 target_link_libraries(nilas_plugin_host PRIVATE nilas_plugin_instances)
+
+add_subdirectory(editor)
