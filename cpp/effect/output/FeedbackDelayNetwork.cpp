@@ -17,12 +17,17 @@ constexpr std::array<double, kLineCount> kDelaySeconds{
     0.0113, 0.0149, 0.0191, 0.0239, 0.0293, 0.0359, 0.0431, 0.0523,
     0.0631, 0.0757, 0.0907, 0.1087, 0.1297, 0.1543, 0.1831, 0.2179};
 
+/// Each line's tap spacing as a phase at the cutoff. Long and short lines alike cover the range
+/// evenly, so their combs add up to a flat shelf at every Size.
+constexpr std::array<float, kLineCount> kTapSpacingRadians{1.24f, 0.31f, 1.11f, 0.06f, 0.98f, 0.45f,
+                                                           0.19f, 0.85f, 0.58f, 0.09f, 0.72f, 0.36f,
+                                                           0.49f, 0.23f, 0.28f, 0.03f};
 /// Enough for a cutoff of 1 kHz.
-constexpr double kMaxTapSpacingSeconds = 0.0004;
+constexpr double kMaxTapSpacingSeconds = 0.0002;
 
-/// The RMS bandwidth that a steady partial acquires: under half of the smallest audible change of
-/// frequency, and wide enough that a note passes through a null within about a second.
-constexpr double kSpreadHz = 0.4;
+/// The RMS bandwidth that a steady partial acquires: a third of the smallest audible change of
+/// frequency, and wide enough that a note never rests in a null.
+constexpr double kSpreadHz = 0.3;
 /// Rotation rates with an RMS of 1 and no simple ratios, so the modulation does not repeat.
 constexpr std::array<double, kPairCount> kRelativeRotationRates{1.171, 0.613, 1.447, 0.857,
                                                                 0.331, 1.303, 0.727, 1.019};
@@ -79,19 +84,34 @@ void FeedbackDelayNetwork::reset() {
   }
 }
 
+void FeedbackDelayNetwork::setCutoff(float radiansPerFrame) {
+  // A filter's response is gain * (1 - depth * sin^2(tapSpacing * radiansPerFrame / 2)).
+  float totalFrames = 0.0f;
+  float weightedSquaredSines = 0.0f;
+  for (int index = 0; index < kLineCount; ++index) {
+    Line& line = lines_[index];
+    const int tapSpacing = 1 + static_cast<int>(kTapSpacingRadians[index] / radiansPerFrame);
+    line.filter.tapSpacing = std::min(tapSpacing, maxTapSpacing_);
+    const float sine =
+        std::sin(0.5f * static_cast<float>(line.filter.tapSpacing) * radiansPerFrame);
+    totalFrames += static_cast<float>(line.delayFrames);
+    weightedSquaredSines += static_cast<float>(line.delayFrames) * sine * sine;
+  }
+  depthPerNeper_ = (kDecayRateAtCutoff - 1.0f) * totalFrames / weightedSquaredSines;
+}
+
 void FeedbackDelayNetwork::setDecay(float decaySeconds, float cutoffRadiansPerFrame) {
+  setCutoff(cutoffRadiansPerFrame);
   constexpr float kNepersIn60Db = 3.0f * std::numbers::ln10_v<float>;
   const float nepersPerFrame = kNepersIn60Db / (decaySeconds * static_cast<float>(sampleRate_));
   float firstPassPower = 0.0f;
   float meanLoss = 0.0f;
-  for (int index = 0; index < kLineCount; ++index) {
-    Line& line = lines_[index];
+  for (Line& line : lines_) {
     const float nepers = nepersPerFrame * static_cast<float>(line.delayFrames);
-    // Four different limits give neighbouring lines different tap spacings.
-    const auto maxDecayRate = static_cast<float>(5 + 3 * (index % 4));
     const float gain = std::exp(-nepers);
-    const float minGain = gain / (1.0f + (maxDecayRate - 1.0f) * nepers);
-    line.filter = LossFilter::design(gain, minGain, cutoffRadiansPerFrame, maxTapSpacing_);
+    const float depth = std::min(1.0f, depthPerNeper_ * nepers);
+    line.filter.centerGain = gain * (1.0f - 0.5f * depth);
+    line.filter.sideGain = gain * 0.25f * depth;
     firstPassPower += line.inputGain * line.inputGain * gain * gain;
     meanLoss += (1.0f - gain * gain) / kLineCount;
   }

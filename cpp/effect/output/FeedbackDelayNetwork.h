@@ -17,6 +17,8 @@ class FeedbackDelayNetwork {
  public:
   static constexpr int kLineCount = 16;
   static constexpr int kPairCount = kLineCount / 2;
+  /// The decay is this many times faster at the cutoff than at DC.
+  static constexpr float kDecayRateAtCutoff = 1.3f;
 
   void prepare(double sampleRate);
   void reset();
@@ -42,12 +44,14 @@ class FeedbackDelayNetwork {
     double sine = 0.0;
   };
 
+  void setCutoff(float radiansPerFrame);
   void readPair(int pairIndex);
   Phasor advanceRotation(int pairIndex);
   void feedBack(int channel, float* samples);
 
   double sampleRate_ = 0.0;
   int maxTapSpacing_ = 1;
+  float depthPerNeper_ = 0.0f;
   float powerGain_ = 1.0f;
   double rotationRadiansPerChunk_ = 0.0;
   std::array<Line, kLineCount> lines_;

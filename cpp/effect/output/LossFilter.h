@@ -11,12 +11,6 @@ namespace nilas {
 /// A low cutoff needs widely spaced taps, which makes the filter a comb. Lines use different
 /// spacings, and the network averages their combs into a high shelf.
 struct LossFilter {
-  /// The decay is this many times faster at the cutoff than at DC.
-  static constexpr float kDecayRateAtCutoff = 1.5f;
-
-  /// `gain` is the response at DC. The response nowhere falls much below `minGain`.
-  static LossFilter design(float gain, float minGain, float cutoffRadiansPerFrame, int maxSpacing);
-
   float centerGain = 0.0f;
   float sideGain = 0.0f;
   int tapSpacing = 1;

@@ -7,8 +7,8 @@ namespace {
 
 /// DC offsets that keep this filter and the stages after it clear of denormals, which wasm cannot
 /// flush. They differ so that neither the sum nor the difference of the channels cancels them.
-constexpr float kLeftOffset = 1e-18f;
-constexpr float kRightOffset = 4e-19f;
+constexpr float kLeftOffset = 1e-14f;
+constexpr float kRightOffset = 4e-15f;
 
 }  // namespace
 

@@ -18,7 +18,7 @@ constexpr double kDecayRampSeconds = 0.5;
 constexpr float kMaxCrossfadeRadians = 1.2f;
 
 /// The faster decay at Damp's cutoff and the input lowpass together take 3 dB.
-constexpr float kLowpassPowerAtCutoff = 0.5f * LossFilter::kDecayRateAtCutoff;
+constexpr float kLowpassPowerAtCutoff = 0.5f * FeedbackDelayNetwork::kDecayRateAtCutoff;
 
 /// -160 dBFS.
 constexpr float kSilenceThreshold = 1e-8f;
@@ -29,6 +29,7 @@ void Reverb::prepare(double sampleRate) {
   sampleRate_ = static_cast<float>(sampleRate);
   diffuser_.prepare(sampleRate);
   network_.prepare(sampleRate);
+  leveler_.prepare(sampleRate);
   size_.prepare(kDecayRampSeconds, sampleRate);
   damp_.prepare(kDecayRampSeconds, sampleRate);
   amount_.prepare(kAmountRampSeconds, sampleRate);
@@ -40,6 +41,7 @@ void Reverb::reset() {
   lowpass_.reset();
   diffuser_.reset();
   network_.reset();
+  leveler_.reset();
   for (ChunkRamp* ramp :
        {&size_, &damp_, &amount_, &sendGate_, &sendGain_, &directGain_, &tailGain_}) {
     ramp->reset();
@@ -58,7 +60,9 @@ void Reverb::process(StereoChunk& wet, const Parameters& parameters) {
   fillSend(wet);
   lowpass_.process(tail_);
   diffuser_.process(tail_);
+  leveler_.measureInput(tail_);
   network_.process(tail_);
+  leveler_.measureTail(tail_);
   mixTail(wet);
 
   const bool isSounding = hasInput || findPeak(tail_) > kSilenceThreshold;
@@ -79,7 +83,9 @@ void Reverb::updateDecay(const Parameters& parameters) {
       std::min(0.5f, smoothed.getMapped(ParameterId::damp) / sampleRate_);
   const float cutoffRadiansPerFrame = 2.0f * std::numbers::pi_v<float> * cutoffCyclesPerFrame;
   lowpass_.configure(cutoffRadiansPerFrame, kLowpassPowerAtCutoff);
-  network_.setDecay(smoothed.getMapped(ParameterId::size), cutoffRadiansPerFrame);
+  const float decaySeconds = smoothed.getMapped(ParameterId::size);
+  network_.setDecay(decaySeconds, cutoffRadiansPerFrame);
+  leveler_.setDecay(decaySeconds, network_.getPowerGain());
 }
 
 void Reverb::updateGains(float amount) {
@@ -89,7 +95,7 @@ void Reverb::updateGains(float amount) {
   const float unityGain = 1.0f / std::sqrt(Diffuser::kPowerGain * network_.getPowerGain());
   sendGain_.advance(unityGain * sendGate_.getEnd());
   directGain_.advance(std::cos(kMaxCrossfadeRadians * amount_.getEnd()));
-  tailGain_.advance(std::sin(kMaxCrossfadeRadians * amount_.getEnd()));
+  tailGain_.advance(std::sin(kMaxCrossfadeRadians * amount_.getEnd()) * leveler_.getGain());
 }
 
 void Reverb::fillSend(const StereoChunk& wet) {

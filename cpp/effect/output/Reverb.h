@@ -6,6 +6,7 @@
 #include "effect/output/FeedbackDelayNetwork.h"
 #include "effect/output/OnePoleLowpass.h"
 #include "effect/output/Ramp.h"
+#include "effect/output/TailLeveler.h"
 
 namespace nilas {
 
@@ -26,6 +27,7 @@ class Reverb {
   OnePoleLowpass lowpass_;
   Diffuser diffuser_;
   FeedbackDelayNetwork network_;
+  TailLeveler leveler_;
   StereoChunk tail_;
 
   ChunkRamp size_;
