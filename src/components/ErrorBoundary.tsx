@@ -1,9 +1,9 @@
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeError } from '../audio/player/describeError';
 import { COMMON_STRINGS } from '../constants/strings/common';
 import { COLORS, SPACING } from '../constants/theme';
-import { getErrorMessage } from '../store/getErrorMessage';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -16,7 +16,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   override state: ErrorBoundaryState = { errorMessage: null };
 
   static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
-    return { errorMessage: getErrorMessage(error) };
+    return { errorMessage: describeError(error) };
   }
 
   override render(): ReactNode {
