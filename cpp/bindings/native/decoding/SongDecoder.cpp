@@ -1,0 +1,14 @@
+#include "bindings/native/decoding/SongDecoder.h"
+
+#include "bindings/native/decoding/DecoderBackends.h"
+
+namespace nilas {
+
+std::unique_ptr<SongDecoder> openSongDecoder(const SongFile& file) {
+  if (file.pcm) return openPcmDecoder(file.path, *file.pcm);
+  if (file.container == "mp3") return openFfmpegDecoder(file.path, "mp3");
+  if (file.container == "mp4") return openFfmpegDecoder(file.path, "mov");
+  return openMiniaudioDecoder(file.path);
+}
+
+}  // namespace nilas

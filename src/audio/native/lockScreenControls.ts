@@ -1,0 +1,72 @@
+import pLimit from 'p-limit';
+import { Platform } from 'react-native';
+import { PlaybackNotificationManager, RecordingNotificationManager } from 'react-native-audio-api';
+
+import { PHONE_STRINGS } from '../../constants/strings/phone';
+import type { AudioEngine } from '../AudioEngine';
+import { ObservableState } from '../player/ObservableState';
+import type { AudioGraph } from './AudioGraph';
+
+interface Notifications {
+  readonly playback: 'hidden' | 'playing' | 'paused';
+  readonly microphone: boolean;
+}
+
+async function showPlaybackNotification(state: Notifications['playback']): Promise<void> {
+  if (state === 'hidden') return PlaybackNotificationManager.hide();
+  await PlaybackNotificationManager.show({ title: PHONE_STRINGS.notificationTitle, state });
+  await PlaybackNotificationManager.enableControl('play', true);
+  await PlaybackNotificationManager.enableControl('pause', true);
+}
+
+/** Android silences a microphone in the background unless this notification is showing. */
+async function showMicrophoneNotification(visible: boolean): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  if (!visible) return RecordingNotificationManager.hide();
+  await RecordingNotificationManager.show({
+    title: PHONE_STRINGS.notificationTitle,
+    contentText: PHONE_STRINGS.microphoneInUse,
+    paused: false,
+  });
+}
+
+/**
+ * Shows Pause on the lock screen while the output is open, and Play during an interruption. On
+ * Android a notification also runs the foreground service, which keeps the sound going in the
+ * background and the hold in memory during a call.
+ */
+export function connectLockScreenControls(
+  engine: Pick<AudioEngine, 'play' | 'getPlaybackState' | 'onPlaybackChanged'>,
+  graph: Pick<AudioGraph, 'isOpen' | 'onOpenChanged'>,
+  pause: () => void,
+): void {
+  const notifications = new ObservableState<Notifications>({
+    playback: 'hidden',
+    microphone: false,
+  });
+  const enqueue = pLimit(1);
+  notifications.onChanged(({ playback, microphone }) => {
+    enqueue(async () => {
+      await showPlaybackNotification(playback);
+      await showMicrophoneNotification(microphone);
+    }).catch((error: unknown) => console.warn('Cannot update the notifications:', error));
+  });
+
+  const updateNotifications = (): void => {
+    const { source, playing, interrupted } = engine.getPlaybackState();
+    const audibleState = playing || graph.isOpen() ? 'playing' : 'hidden';
+    notifications.update({
+      playback: interrupted ? 'paused' : audibleState,
+      microphone: playing && source === 'mic',
+    });
+  };
+  engine.onPlaybackChanged(updateNotifications);
+  graph.onOpenChanged(updateNotifications);
+
+  PlaybackNotificationManager.addEventListener('playbackNotificationPlay', () => engine.play());
+  PlaybackNotificationManager.addEventListener('playbackNotificationPause', pause);
+  RecordingNotificationManager.addEventListener('recordingNotificationPause', pause);
+  PlaybackNotificationManager.addEventListener('playbackNotificationDismissed', () => {
+    if (!graph.isOpen()) notifications.update({ playback: 'hidden' });
+  });
+}
