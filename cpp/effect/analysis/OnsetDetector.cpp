@@ -12,18 +12,31 @@ constexpr int kPowerBinCount = OnsetSpectrum::kPowerBinCount;
 
 /// A bin's reference is its maximum over this range of past hops. The range starts where the window
 /// held little of a new attack, and spans a cycle of vibrato.
-constexpr int kMinReferenceHops = 3;
+constexpr int kMinReferenceHops = 4;
 constexpr int kMaxReferenceHops = 18;
-/// A bin of steady noise exceeds its reference by this power ratio about once in 500 hops.
+/// A bin of steady noise rarely exceeds its reference by this power ratio.
 constexpr float kRiseRatio = 4.0f;
-/// Bins this far below the strongest are ignored.
-constexpr float kRelativeFloor = 1e-5f;
+/// No reference is below these powers, relative to the strongest bin and to full scale.
+constexpr float kRelativeFloor = 1e-7f;
+constexpr float kAbsoluteFloor = 1e-11f;
+/// From 750 Hz up a bin is under half a semitone wide, and a wavering partial moves between bins.
+/// There a reference includes its neighbours, and a bin counts for less.
+constexpr int kFirstHighBin = 48;
+constexpr float kHighBinWeight = 0.4f;
 
-/// The thresholds at sensitivity 0 and 1.
-constexpr float kMaxFloorDb = -45.0f;
-constexpr float kMinFloorDb = -85.0f;
-constexpr float kMaxRisingBinCount = 5.0f;
-constexpr float kMinRisingBinCount = 1.0f;
+/// A threshold that falls logarithmically as the sensitivity goes from 0 to 1.
+struct Threshold {
+  float maximum;
+  float minimum;
+
+  float getValue(float sensitivity) const {
+    return maximum * std::pow(minimum / maximum, sensitivity);
+  }
+};
+
+constexpr Threshold kRisingBinThreshold{.maximum = 5.5f, .minimum = 1.15f};
+/// The quietest partial that counts as a note: -40 to -85 dBFS.
+constexpr Threshold kNotePowerThreshold{.maximum = 1e-4f, .minimum = 3e-9f};
 
 /// The capture waits for the attack's noise to pass, and for the last string of a strum.
 constexpr double kMinDelaySeconds = 0.09;
@@ -32,6 +45,13 @@ constexpr double kMaxDelaySeconds = 0.25;
 
 /// A click or the end of a note also raises bins, but leaves no new sound behind.
 constexpr float kMinNewPowerFraction = 0.05f;
+/// No bin of hiss is this far above the median bin.
+constexpr float kMinPartialToMedianRatio = 20.0f;
+
+float findMedianPower(OnsetSpectrum::Powers powers) {
+  std::nth_element(powers.begin(), powers.begin() + kPowerBinCount / 2, powers.end());
+  return powers[kPowerBinCount / 2];
+}
 
 template <typename V>
 NILAS_INLINE inline float findMaxPower(const OnsetSpectrum::Powers& powers) {
@@ -62,40 +82,49 @@ bool OnsetDetector::process(const StereoChunk& input, float sensitivity) {
   newestIndex_ = newestIndex_ == 0 ? kMaxReferenceHops : newestIndex_ - 1;
   history_[newestIndex_] = spectrum_.getPowers();
 
-  const float floorPower = std::pow(10.0f, 0.1f * std::lerp(kMaxFloorDb, kMinFloorDb, sensitivity));
-  const float threshold = std::lerp(kMaxRisingBinCount, kMinRisingBinCount, sensitivity);
-  return advanceAttack(countRisingBins(floorPower) > threshold, floorPower);
+  return advanceAttack(countRisingBins() > kRisingBinThreshold.getValue(sensitivity)) &&
+         hasNewNote(kNotePowerThreshold.getValue(sensitivity));
 }
 
 const OnsetDetector::Powers& OnsetDetector::getPastPowers(int hopsAgo) const {
   return history_[(newestIndex_ + hopsAgo) % (kMaxReferenceHops + 1)];
 }
 
-/// A soft count: a bin adds 0 at kRiseRatio times its reference, and nearly 1 far above that.
-float OnsetDetector::countRisingBins(float floorPower) const {
+/// A soft count: a bin adds 0 at kRiseRatio times its reference, and its weight far above that.
+float OnsetDetector::countRisingBins() const {
   return simd::vectorize([&]<typename V>() NILAS_INLINE {
+    constexpr int kLaneCount = simd::kLaneCount<V>;
     const Powers& powers = getPastPowers(0);
-    Powers references;
-    references.fill(std::max(floorPower, kRelativeFloor * findMaxPower<V>(powers)) / kRiseRatio);
+    // One extra element gives the last bin an upper neighbour.
+    std::array<float, kPowerBinCount + 1> references;
+    references.fill(std::max(kAbsoluteFloor, kRelativeFloor * findMaxPower<V>(powers)));
     for (int hopsAgo = kMinReferenceHops; hopsAgo <= kMaxReferenceHops; ++hopsAgo) {
       const Powers& past = getPastPowers(hopsAgo);
-      for (int bin = 0; bin < kPowerBinCount; bin += simd::kLaneCount<V>) {
+      for (int bin = 0; bin < kPowerBinCount; bin += kLaneCount) {
         simd::store(&references[bin],
                     simd::max(simd::load<V>(&references[bin]), simd::load<V>(&past[bin])));
       }
     }
 
     V counts{};
-    for (int bin = 0; bin < kPowerBinCount; bin += simd::kLaneCount<V>) {
-      const V threshold = kRiseRatio * simd::load<V>(&references[bin]);
-      counts += 1.0f - threshold / simd::max(threshold, simd::load<V>(&powers[bin]));
+    for (int bin = 0; bin < kPowerBinCount; bin += kLaneCount) {
+      V reference = simd::load<V>(&references[bin]);
+      const bool isHigh = bin >= kFirstHighBin;
+      if (isHigh) {
+        reference = simd::max(reference, simd::load<V>(&references[bin - 1]));
+        reference = simd::max(reference, simd::load<V>(&references[bin + 1]));
+      }
+      const V threshold = kRiseRatio * reference;
+      const V rise = 1.0f - threshold / simd::max(threshold, simd::load<V>(&powers[bin]));
+      counts += rise * (isHigh ? kHighBinWeight : 1.0f);
     }
     return simd::sumLanes(counts);
   });
 }
 
-bool OnsetDetector::hasNewSound(float floorPower) const {
+bool OnsetDetector::hasNewNote(float minPower) const {
   const Powers& powers = getPastPowers(0);
+  const float floorPower = std::max(minPower, kMinPartialToMedianRatio * findMedianPower(powers));
   float newPower = 0.0f;
   float previousPower = 0.0f;
   for (int bin = 0; bin < kPowerBinCount; ++bin) {
@@ -105,8 +134,8 @@ bool OnsetDetector::hasNewSound(float floorPower) const {
   return newPower > kMinNewPowerFraction * previousPower;
 }
 
-/// Returns true when an attack has ended and left a new sound.
-bool OnsetDetector::advanceAttack(bool isRising, float floorPower) {
+/// Returns true when an attack has just ended.
+bool OnsetDetector::advanceAttack(bool isRising) {
   secondsSinceRise_ = isRising ? 0.0 : secondsSinceRise_ + spectrum_.getHopSeconds();
   if (!isInAttack_) {
     isInAttack_ = isRising;
@@ -119,7 +148,7 @@ bool OnsetDetector::advanceAttack(bool isRising, float floorPower) {
   const bool isSettled =
       secondsSinceAttack_ >= kMinDelaySeconds && secondsSinceRise_ >= kSettleSeconds;
   isInAttack_ = !isSettled && secondsSinceAttack_ < kMaxDelaySeconds;
-  return !isInAttack_ && hasNewSound(floorPower);
+  return !isInAttack_;
 }
 
 }  // namespace nilas

@@ -23,9 +23,9 @@ class OnsetDetector {
   using Powers = OnsetSpectrum::Powers;
 
   const Powers& getPastPowers(int hopsAgo) const;
-  float countRisingBins(float floorPower) const;
-  bool hasNewSound(float floorPower) const;
-  bool advanceAttack(bool isRising, float floorPower);
+  float countRisingBins() const;
+  bool hasNewNote(float minPower) const;
+  bool advanceAttack(bool isRising);
 
   OnsetSpectrum spectrum_;
   /// A ring of the latest spectra.

@@ -7,7 +7,7 @@
 namespace nilas {
 namespace {
 
-constexpr double kNominalRateHz = 12000.0;
+constexpr double kNominalRateHz = 8000.0;
 constexpr double kNominalHopSeconds = 0.011;
 /// Far below any noise floor. It keeps silence and denormal input from making denormal powers.
 constexpr float kMinMagnitude = 1e-9f;

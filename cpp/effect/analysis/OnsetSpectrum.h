@@ -9,7 +9,7 @@
 
 namespace nilas {
 
-/// A running power spectrum of the input, decimated to about 12 kHz so that the window (43 ms), the
+/// A running power spectrum of the input, decimated to about 8 kHz so that the window (64 ms), the
 /// hop (11 ms) and the cost hardly depend on the sample rate.
 class OnsetSpectrum {
  public:
