@@ -16,6 +16,8 @@ class DelayLine {
   DelayLine() = default;
   DelayLine(const DelayLine&) = delete;
   DelayLine& operator=(const DelayLine&) = delete;
+  DelayLine(DelayLine&&) = default;
+  DelayLine& operator=(DelayLine&&) = default;
 
   void prepare(int maxDelayFrames) {
     // Writes then never straddle two cache lines.
