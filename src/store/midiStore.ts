@@ -4,6 +4,7 @@ import { convertPositionToValue } from '../constants/parameterCurves';
 import {
   PARAMETER_BY_ID,
   PRESET_PARAMETERS,
+  type NumberParameter,
   type NumberParameterId,
 } from '../constants/parameters';
 import { MIDI_MESSAGES } from '../constants/strings/messages';
@@ -16,7 +17,6 @@ const STATUS_TYPE_MASK = 0xf0;
 const CONTROL_CHANGE = 0xb0;
 const SUSTAIN_CONTROLLER = 64;
 const FIRST_CHANNEL_MODE_CONTROLLER = 120;
-const MAX_DATA_VALUE = 127;
 
 const KNOB_PARAMETERS = PRESET_PARAMETERS.filter((parameter) => parameter.kind === 'number');
 
@@ -30,7 +30,6 @@ export interface MidiState {
   readonly learnTarget: NumberParameterId | null;
   setEnabled(enabled: boolean): Promise<void>;
   setLearning(learning: boolean): void;
-  selectLearnTarget(id: NumberParameterId): void;
   removeBinding(controller: number): void;
 }
 
@@ -49,6 +48,12 @@ function isAssignableController(status: number, controller: number): boolean {
     controller !== SUSTAIN_CONTROLLER &&
     controller < FIRST_CHANNEL_MODE_CONTROLLER
   );
+}
+
+/** 0 and 1 are both the minimum, so that 64 is the exact centre. Pitch moves in whole semitones. */
+function convertControllerValue(knob: NumberParameter, controllerValue: number): number {
+  const value = convertPositionToValue(knob, (controllerValue - 1) / 126);
+  return knob.unit === 'st' ? knob.min + Math.round(value - knob.min) : value;
 }
 
 export function createMidiStore(
@@ -77,7 +82,6 @@ export function createMidiStore(
     },
 
     setLearning: (learning) => set({ learning, learnTarget: null }),
-    selectLearnTarget: (learnTarget) => set({ learnTarget }),
 
     removeBinding(controller) {
       const bindings = Object.entries(settings.getState().midiBindings);
@@ -101,7 +105,7 @@ export function createMidiStore(
     const { midiBindings } = settings.getState();
     const knob = KNOB_PARAMETERS.find(({ id }) => midiBindings[id] === controller);
     if (knob) {
-      sound.getState().setParam(knob.id, convertPositionToValue(knob, value / MAX_DATA_VALUE));
+      sound.getState().setParam(knob.id, convertControllerValue(knob, value));
       // `setParam` counts as a touch, but a controller must not select a learn target.
       store.setState({ learnTarget: null });
     }

@@ -20,6 +20,8 @@ import { StandInEffectEngine } from './StandInEffectEngine';
 
 const EXPORT_STEP_COUNT = 10;
 
+export const NOT_AUDIO_URI = 'stand-in://songs/not-audio.wav';
+
 export const SAMPLE_SONG: ImportedSong = {
   uri: 'stand-in://songs/harbour-lights.wav',
   name: 'Harbour Lights.wav',
@@ -142,6 +144,9 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
   }
 
   async openSong(uri: string): Promise<ImportResult> {
+    if (uri === NOT_AUDIO_URI) {
+      return { status: 'unreadable' };
+    }
     const song = this.songs.get(uri);
     return song ? { status: 'ok', song } : { status: 'missing' };
   }

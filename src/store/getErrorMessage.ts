@@ -1,1 +1,0 @@
-export { describeError as getErrorMessage } from '../audio/player/describeError';
