@@ -9,3 +9,6 @@ add_executable(nilas_plugin_host host/PluginHostMain.cpp host/Track.cpp)
 target_link_libraries(nilas_plugin_host PRIVATE nilas_plugin_instances)
 
 add_subdirectory(editor)
+
+add_executable(hosted_effect_test ../../__tests__/native/plugin/HostedEffectTest.cpp)
+target_link_libraries(hosted_effect_test PRIVATE nilas_plugin_common)

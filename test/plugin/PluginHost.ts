@@ -13,8 +13,8 @@ export class PluginHost {
   private readonly exit: Promise<unknown[]>;
   private errorOutput = '';
 
-  constructor([command, ...args]: readonly string[], env: NodeJS.ProcessEnv = process.env) {
-    this.child = spawn(command, args, { cwd: this.workingDirectory, env });
+  constructor([command, ...args]: readonly string[]) {
+    this.child = spawn(command, args, { cwd: this.workingDirectory });
     this.child.stderr.on('data', (chunk) => (this.errorOutput += chunk));
     this.replies = createInterface(this.child.stdout)[Symbol.asyncIterator]();
     this.exit = once(this.child, 'exit');
