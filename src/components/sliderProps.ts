@@ -3,7 +3,6 @@ import { Platform, type ViewProps } from 'react-native';
 /** The part of a browser's keyboard event that react-native-web hands to `onKeyDown` and `onKeyUp`. */
 export interface KeyboardInputEvent {
   readonly key: string;
-  readonly repeat: boolean;
   readonly shiftKey: boolean;
   preventDefault(): void;
   stopPropagation(): void;
@@ -24,6 +23,8 @@ interface SliderOptions {
 type SliderProps = ViewProps & { readonly onKeyDown: (event: KeyboardInputEvent) => void };
 
 const PAGE_STEP_COUNT = 10;
+/** A screen reader's swipe does not auto-repeat as a key does. */
+const SWIPE_STEP_COUNT = 2;
 
 /** The role, keys and screen-reader actions that make a view a slider. */
 export function createSliderProps(options: SliderOptions): SliderProps {
@@ -32,8 +33,8 @@ export function createSliderProps(options: SliderOptions): SliderProps {
   /** `name` is a `KeyboardEvent.key` or an accessibility action. Returns whether it was handled. */
   function runCommand(name: string, fine: boolean): boolean {
     const commands: Record<string, (() => void) | undefined> = {
-      increment: () => onStep(1, fine),
-      decrement: () => onStep(-1, fine),
+      increment: () => onStep(SWIPE_STEP_COUNT, fine),
+      decrement: () => onStep(-SWIPE_STEP_COUNT, fine),
       reset: reset?.onReset,
       ArrowUp: () => onStep(1, fine),
       ArrowRight: () => onStep(1, fine),

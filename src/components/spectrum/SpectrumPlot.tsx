@@ -33,15 +33,19 @@ function Traces({
   const paths = usePolledValue(readPaths);
   return (
     <>
-      <Path testID="live-spectrum" d={paths.live} fill={COLORS.secondary} fillOpacity={0.26} />
-      <Path
-        testID="held-spectrum"
-        d={paths.held}
-        fill={heldFill}
-        stroke={accent}
-        strokeWidth={1.25 * PATH_UNITS_PER_POINT}
-        strokeLinejoin="bevel"
-      />
+      {paths.live !== '' && (
+        <Path testID="live-spectrum" d={paths.live} fill={COLORS.secondary} fillOpacity={0.26} />
+      )}
+      {paths.held !== '' && (
+        <Path
+          testID="held-spectrum"
+          d={paths.held}
+          fill={heldFill}
+          stroke={accent}
+          strokeWidth={1.25 * PATH_UNITS_PER_POINT}
+          strokeLinejoin="bevel"
+        />
+      )}
     </>
   );
 }

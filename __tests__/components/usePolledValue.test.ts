@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { renderHook } from '@testing-library/react-native';
+
+import { usePolledValue } from '../../src/components/hooks/usePolledValue';
+import { advanceTimers } from '../../test/ui/mainPanel';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.useFakeTimers();
+
+beforeEach(() => {
+  jest.mocked(useIsFocused).mockReturnValue(true);
+});
+
+test('it follows a change that comes after an idle period', () => {
+  const readValue = jest.fn(() => 1);
+  const { result } = renderHook(() => usePolledValue(readValue));
+  advanceTimers(5000);
+  readValue.mockReturnValue(2);
+  advanceTimers(120);
+  expect(result.current).toBe(2);
+});
+
+test('it polls a constant value at most 10 times a second', () => {
+  const readValue = jest.fn(() => ({ level: 1 }));
+  renderHook(() => usePolledValue(readValue));
+  advanceTimers(1000);
+  readValue.mockClear();
+  advanceTimers(1000);
+  expect(readValue.mock.calls.length).toBeLessThanOrEqual(10);
+});
+
+test('it does not poll while the screen is covered', () => {
+  const readValue = jest.fn(() => 1);
+  const { rerender } = renderHook(() => usePolledValue(readValue));
+  jest.mocked(useIsFocused).mockReturnValue(false);
+  rerender({});
+  readValue.mockClear();
+  advanceTimers(1000);
+  expect(readValue).not.toHaveBeenCalled();
+});

@@ -1,0 +1,37 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+export function pressControl(role: string, name: string | RegExp) {
+  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export function getKnob(name: string) {
+  return screen.getByRole('adjustable', { name });
+}
+
+export function getPad() {
+  return screen.getByRole('button', { name: 'Freeze' });
+}
+
+export function createKeyEvent(key: string, overrides = {}) {
+  return {
+    key,
+    shiftKey: false,
+    preventDefault: jest.fn(),
+    stopPropagation: jest.fn(),
+    ...overrides,
+  };
+}
+
+export function fireAccessibilityAction(element, actionName: string) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+export async function fireLayout(element, width: number, height: number) {
+  fireEvent(element, 'layout', { nativeEvent: { layout: { width, height } } });
+  // gesture-handler applies a changed gesture asynchronously.
+  await act(async () => jest.runOnlyPendingTimers());
+}
+
+export function advanceTimers(durationMs: number) {
+  act(() => jest.advanceTimersByTime(durationMs));
+}

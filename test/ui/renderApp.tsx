@@ -1,0 +1,26 @@
+import { render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../../src/App';
+import type { Services } from '../../src/services/Services';
+
+export const PHONE_SIZE = { width: 390, height: 780 };
+export const DESKTOP_SIZE = { width: 1440, height: 900 };
+
+/** Renders the whole app in a window of `size`, and resolves when the Main Panel is shown. */
+export async function renderApp<AppServices extends Services>(
+  services: AppServices,
+  size = PHONE_SIZE,
+) {
+  const initialMetrics = {
+    frame: { x: 0, y: 0, ...size },
+    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  };
+  render(
+    <SafeAreaProvider initialMetrics={initialMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+  await screen.findByRole('button', { name: 'Freeze' }, { timeout: 30_000 });
+  return services;
+}
