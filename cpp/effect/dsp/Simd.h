@@ -74,14 +74,15 @@ NILAS_INLINE inline float findMaxLane(V vector) {
 
 #ifdef NILAS_DISPATCH_AVX2
 template <typename Kernel>
-__attribute__((target("avx2,fma"))) auto runWithAvx2(const Kernel& kernel) {
+__attribute__((target("avx2,fma"))) auto runWithAvx2(Kernel kernel) {
   return kernel.template operator()<Float8>();
 }
 #endif
 
 /// Runs `kernel`, a lambda `[&]<typename V>() NILAS_INLINE {...}`, with the CPU's widest vector.
+/// What it captures by value stays in registers, since no store can alias the copy.
 template <typename Kernel>
-auto vectorize(const Kernel& kernel) {
+auto vectorize(Kernel kernel) {
 #ifdef NILAS_DISPATCH_AVX2
   if (__builtin_cpu_supports("avx2") && __builtin_cpu_supports("fma")) return runWithAvx2(kernel);
 #endif

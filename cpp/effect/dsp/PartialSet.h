@@ -1,0 +1,70 @@
+#pragma once
+
+#include <array>
+
+#include "effect/dsp/StereoBin.h"
+
+namespace nilas {
+
+/// Not a power of two, so that the parallel arrays below fall into different cache sets.
+inline constexpr int kMaxPartialCount = 2000;
+
+using PartialValues = std::array<float, kMaxPartialCount>;
+
+/// Tone, Warp, Motion and Spread measure frequency in octaves from Tilt's pivot.
+inline constexpr float kPivotHz = 1000.0f;
+
+template <typename V>
+NILAS_INLINE inline V convertToOctave(V frequencyHz) {
+  return simd::log2(simd::max(frequencyHz, simd::broadcast<V>(1.0f)) * (1.0f / kPivotHz));
+}
+
+/// A StereoBin for each partial, stored by component.
+struct alignas(32) StereoAmplitudes {
+  PartialValues leftReal{};
+  PartialValues leftImaginary{};
+  PartialValues rightReal{};
+  PartialValues rightImaginary{};
+
+  template <typename V>
+  NILAS_INLINE StereoLanes<V> load(int index) const {
+    return {simd::load<V>(&leftReal[index]), simd::load<V>(&leftImaginary[index]),
+            simd::load<V>(&rightReal[index]), simd::load<V>(&rightImaginary[index])};
+  }
+
+  template <typename V>
+  NILAS_INLINE void store(int index, const StereoLanes<V>& lanes) {
+    simd::store(&leftReal[index], lanes.leftReal);
+    simd::store(&leftImaginary[index], lanes.leftImaginary);
+    simd::store(&rightReal[index], lanes.rightReal);
+    simd::store(&rightImaginary[index], lanes.rightImaginary);
+  }
+};
+
+/// What the sculpting stages and the synthesiser work on: partials in ascending frequency, as
+/// parallel arrays. After `finish`, `count` is a whole number of vectors.
+struct alignas(32) PartialSet {
+  StereoAmplitudes amplitudes;
+  PartialValues frequencyHz{};
+  PartialValues octave{};
+  /// The engine time at which each partial began to sound.
+  PartialValues startSeconds{};
+  int count = 0;
+  /// Entry n is bin n of an STFT frame, with the frequency of the partial that dominates it.
+  bool holdsBins = false;
+
+  void append(float frequency, StereoBin amplitude, float start) {
+    amplitudes.store<float>(count, {amplitude[0], amplitude[1], amplitude[2], amplitude[3]});
+    frequencyHz[count] = frequency;
+    startSeconds[count] = start;
+    ++count;
+  }
+
+  /// Call after the last `append`. Pads with silent partials and derives the octaves.
+  void finish();
+  void removeSilentPartials();
+  /// Multiplies each partial by its own gain and by `commonGain`.
+  void applyGains(const PartialValues& gains, float commonGain);
+};
+
+}  // namespace nilas

@@ -1,0 +1,110 @@
+#pragma once
+
+#include "effect/dsp/Simd.h"
+
+/// Lane-wise functions. The polynomials are least-squares fits on Chebyshev nodes.
+namespace nilas::simd {
+
+template <typename V>
+struct UnsignedVector {
+  typedef std::uint32_t Type __attribute__((vector_size(sizeof(V))));
+};
+
+/// The unsigned vector with as many lanes as V, for arithmetic that must wrap.
+template <typename V>
+using UnsignedOf = typename UnsignedVector<V>::Type;
+
+/// 0, 1, 2 and so on.
+template <typename V>
+NILAS_INLINE inline V getLaneIndices() {
+  constexpr float kIndices[kMaxLaneCount] = {0, 1, 2, 3, 4, 5, 6, 7};
+  return load<V>(kIndices);
+}
+
+template <typename V>
+NILAS_INLINE inline V clamp(V vector, float minimum, float maximum) {
+  return min(max(vector, broadcast<V>(minimum)), broadcast<V>(maximum));
+}
+
+template <typename V>
+NILAS_INLINE inline V sqrt(V vector) {
+  float lanes[kLaneCount<V>];
+  store(lanes, vector);
+  for (float& lane : lanes) lane = __builtin_sqrtf(lane);
+  return load<V>(lanes);
+}
+
+/// Valid for magnitudes under 2^22: adding 1.5 × 2^23 leaves no bits for a fraction.
+template <typename V>
+NILAS_INLINE inline V round(V vector) {
+  constexpr float kOffset = 0x1.8p23f;
+  return (vector + kOffset) - kOffset;
+}
+
+/// Wraps an angle into −0.5 to 0.5 turns.
+template <typename V>
+NILAS_INLINE inline V wrapTurns(V turns) {
+  return turns - round(turns);
+}
+
+/// Reads 32 bits as a fixed-point angle of −0.5 to 0.5 turns.
+template <typename V>
+NILAS_INLINE inline V convertToTurns(UnsignedOf<V> bits) {
+  return __builtin_convertvector(reinterpret_cast<IntOf<V>>(bits), V) * 0x1p-32f;
+}
+
+template <typename V>
+struct Phasor {
+  V cosine;
+  V sine;
+
+  NILAS_INLINE Phasor scale(V gain) const { return {cosine * gain, sine * gain}; }
+};
+
+/// For `turns` within ±0.5. The error is under 5e-5.
+template <typename V>
+NILAS_INLINE inline Phasor<V> computePhasor(V turns) {
+  const V x = turns * turns;
+  return {0.99995900f + x * (-19.730939f + x * (64.671366f + x * (-82.390244f + x * 45.619765f))),
+          turns * (6.2830540f +
+                   x * (-41.331119f + x * (81.365437f + x * (-74.470602f + x * 32.768152f))))};
+}
+
+template <typename V>
+NILAS_INLINE inline V computeSine(V turns) {
+  return computePhasor(wrapTurns(turns)).sine;
+}
+
+/// The angle of a complex number in turns, within 3e-7. Zero has the angle 0.
+template <typename V>
+NILAS_INLINE inline V computeAngle(V real, V imaginary) {
+  const V realSize = abs(real);
+  const V imaginarySize = abs(imaginary);
+  const V ratio = min(realSize, imaginarySize) / (max(realSize, imaginarySize) + 1e-30f);
+  const V x = ratio * ratio;
+  V turns = -0.018565240f + x * (0.0084067085f + x * -0.0018731662f);
+  turns = ratio * (0.15915173f + x * (-0.052943744f + x * (0.030823452f + x * turns)));
+  turns = realSize < imaginarySize ? 0.25f - turns : turns;
+  turns = real < 0.0f ? 0.5f - turns : turns;
+  return imaginary < 0.0f ? -turns : turns;
+}
+
+/// For positive normal numbers, within 2e-5.
+template <typename V>
+NILAS_INLINE inline V log2(V vector) {
+  const auto bits = reinterpret_cast<IntOf<V>>(vector);
+  const V exponent = __builtin_convertvector((bits >> 23) - 127, V);
+  const V x = reinterpret_cast<V>((bits & 0x007FFFFF) | 0x3F800000) - 1.0f;
+  return exponent +
+         x * (1.4418798f +
+              x * (-0.70886388f + x * (0.41524096f + x * (-0.19351039f + x * 0.04526551f))));
+}
+
+/// For levels within ±6 dB, where the series is good to 0.02 dB.
+template <typename V>
+NILAS_INLINE inline V convertDecibelsToGain(V decibels) {
+  const V x = decibels * 0.11512925f;  // ln(10) / 20
+  return 1.0f + x * (1.0f + x * (1.0f / 2 + x * (1.0f / 6 + x * (1.0f / 24))));
+}
+
+}  // namespace nilas::simd

@@ -1,0 +1,38 @@
+#pragma once
+
+#include <memory>
+#include <span>
+#include <vector>
+
+#include "effect/dsp/StereoBin.h"
+
+struct PFFFT_Setup;
+
+namespace nilas {
+
+/// A Hann-windowed real FFT of both channels. Phases refer to the centre of the frame.
+class StereoFft {
+ public:
+  /// Allocates. `size` is a multiple of 32 with no prime factor above 5.
+  explicit StereoFft(int size);
+
+  int getSize() const { return size_; }
+
+  /// Writes the lowest bins: a multiple of 2, and at most half the size. Nyquist is dropped.
+  void analyze(const float* left, const float* right, std::span<StereoBin> bins);
+
+  /// Inverts the bins below Nyquist. The frame is windowed and scaled for overlap-add at a quarter
+  /// of its size, and added to the ring buffers `left` and `right` from `startIndex`.
+  void overlapAdd(const StereoBin* bins, float* left, float* right, int startIndex);
+
+ private:
+  int size_;
+  std::unique_ptr<PFFFT_Setup, void (*)(PFFFT_Setup*)> setup_;
+  std::vector<float> window_;
+  // Vectors of Float4 have the alignment that pffft needs.
+  std::vector<simd::Float4> left_;
+  std::vector<simd::Float4> right_;
+  std::vector<simd::Float4> scratch_;
+};
+
+}  // namespace nilas
