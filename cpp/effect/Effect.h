@@ -9,6 +9,8 @@
 
 namespace nilas {
 
+enum class GestureKind : std::uint8_t;
+
 /// Both controls capture when pressed. While frozen, the pad's capture takes effect on release, so
 /// that a long press can clear first. A pedal, like a host's Freeze parameter, acts at once.
 enum class FreezeControl : std::uint8_t { pad, pedal };
@@ -49,10 +51,10 @@ class Effect {
   void reset();
 
   /// Trigger rows have no effect here: shells turn their edges into the gestures below.
-  void setParameter(ParameterId id, float value);
-  const Parameters& getParameters() const;
+  void setParameter(ParameterId id, float value) { parameters_.set(id, value); }
+  const Parameters& getParameters() const { return parameters_; }
   /// Keeps input from now on out of the dry path, for a player that monitors it without delay.
-  void setDryMuted(bool muted);
+  void setDryMuted(bool muted) { isDryMuted_ = muted; }
 
   /// In Smear, or with Momentary on, the hold lasts from the press to the release.
   void pressFreeze(FreezeControl control);
@@ -77,8 +79,17 @@ class Effect {
   void restoreHold(const HoldSnapshot& snapshot);
 
  private:
-  class SignalPath;
-  std::unique_ptr<SignalPath> path_;
+  struct Stages;
+
+  void processChunk();
+  void detectOnset();
+  void enqueueGesture(GestureKind kind);
+
+  std::uint32_t seed_;
+  Parameters parameters_;
+  bool isDryMuted_ = false;
+  bool isSustainDown_ = false;
+  std::unique_ptr<Stages> stages_;
 };
 
 }  // namespace nilas

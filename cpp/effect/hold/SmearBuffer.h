@@ -1,0 +1,52 @@
+#pragma once
+
+#include "effect/HoldSnapshot.h"
+#include "effect/dsp/PaddedBins.h"
+#include "effect/dsp/PartialSet.h"
+
+namespace nilas {
+
+/// Smear's running spectrum: in each hop, held = held × (1 − weight) + input × weight.
+///
+/// A bin takes the input's phase while the input is at least half its held magnitude. Otherwise it
+/// runs on at the frequency that it had two hops before the input left, since the frames in which a
+/// note ends no longer show its pitch.
+class SmearBuffer {
+ public:
+  explicit SmearBuffer(double sampleRate);
+  void reset();
+
+  bool isSilent() const { return isSilent_; }
+  void update(const PaddedBins<StereoBin>& input, float weight);
+  /// Writes the bins, with phases that advance at `ratio` times their frequency. Call once a hop.
+  void copyTo(PartialSet& bins, float ratio);
+  /// Gives the partials of `capture` the held levels, and adds the held peaks that it lacks.
+  void convertToPartials(const Capture& capture, Capture& result);
+
+ private:
+  template <typename V>
+  NILAS_INLINE inline StereoLanes<V> loadAmplitudes(int bin) const;
+  template <typename V>
+  NILAS_INLINE inline V trackFrequency(int bin, simd::IntOf<V> isFollowing);
+  void advancePitchPhases(PartialSet& bins, float ratio);
+
+  float binWidthHz_;
+  bool isSilent_ = true;
+  bool isTransposed_ = false;
+  /// The input frame, by component. Entry n is bin n − kMaxLaneCount, so that bin 0 has a
+  /// neighbour.
+  StereoAmplitudes input_;
+  /// Unit phasors, or zero where nothing has sounded.
+  StereoAmplitudes phasors_;
+  PaddedBins<float> leftMagnitude_;
+  PaddedBins<float> rightMagnitude_;
+  PaddedBins<float> power_;
+  /// Each bin's distance to its partial, in bins: smoothed, and as it was one and two hops earlier.
+  std::array<PaddedBins<float>, 3> offsets_;
+  /// The frequency, in bins, at which each bin sounds in this hop.
+  PaddedBins<float> frequencyBins_;
+  PaddedBins<float> pitchTurns_;
+  PaddedBins<float> previousPitchTurns_;
+};
+
+}  // namespace nilas

@@ -1,0 +1,94 @@
+#include "effect/sculpt/Warp.h"
+
+#include <algorithm>
+#include <cmath>
+
+namespace nilas {
+namespace {
+
+// The envelope falls away from a peak by at most 30 dB an octave upwards and 12 dB downwards, here
+// in log2 of power for each band. That bounds how far Warp can lift noise or thin out the bass.
+constexpr float kUpperSlope = 30.0f / 3.0103f / 12.0f;
+constexpr float kLowerSlope = 12.0f / 3.0103f / 12.0f;
+
+}  // namespace
+
+void Warp::apply(PartialSet& partials, float amount) {
+  if (amount == 0.0f) return;
+  sumBands(partials);
+  traceEnvelope();
+  const float makeUpGain = computeBandGains(amount);
+  for (int index = 0; index < partials.count; ++index) {
+    partialValues_[index] = bandGains_[bandIndices_[index]];
+  }
+  partials.applyGains(partialValues_, makeUpGain);
+}
+
+void Warp::sumBands(const PartialSet& partials) {
+  simd::vectorize([&]<typename V>() NILAS_INLINE {
+    for (int index = 0; index < partials.count; index += simd::kLaneCount<V>) {
+      const V band = simd::load<V>(&partials.octave[index]) * kBandsPerOctave + (kPivotBand + 0.5f);
+      const V clamped = simd::clamp(band, 0.0f, kBandCount - 1.0f);
+      simd::store(&bandIndices_[index], __builtin_convertvector(clamped, simd::IntOf<V>));
+      simd::store(&partialValues_[index], partials.amplitudes.load<V>(index).getPower());
+    }
+  });
+  bandPower_.fill(1e-30f);
+  // Neighbours mostly share a band. Striding over them keeps each sum from waiting for the last.
+  const int stride = partials.count / simd::kMaxLaneCount;
+  for (int first = 0; first < stride; ++first) {
+    for (int part = 0; part < simd::kMaxLaneCount; ++part) {
+      const int index = first + part * stride;
+      bandPower_[bandIndices_[index]] += partialValues_[index];
+    }
+  }
+}
+
+/// Joins the peaks that no other peak's slopes cover, so the gaps between harmonics do not count.
+void Warp::traceEnvelope() {
+  BandValues level;
+  for (int band = 0; band < kBandCount; band += 4) {
+    simd::store(&level[band], simd::log2(simd::load<simd::Float4>(&bandPower_[band])));
+  }
+  envelope_ = level;
+  for (int band = 1; band < kBandCount; ++band) {
+    envelope_[band] = std::max(envelope_[band], envelope_[band - 1] - kUpperSlope);
+  }
+  for (int band = kBandCount - 2; band >= 0; --band) {
+    envelope_[band] = std::max(envelope_[band], envelope_[band + 1] - kLowerSlope);
+  }
+
+  int previousPeak = -1;
+  for (int peak = 0; peak < kBandCount; ++peak) {
+    if (level[peak] < envelope_[peak]) continue;
+    for (int band = previousPeak + 1; previousPeak >= 0 && band < peak; ++band) {
+      const float position =
+          static_cast<float>(band - previousPeak) / static_cast<float>(peak - previousPeak);
+      envelope_[band] = level[previousPeak] + position * (level[peak] - level[previousPeak]);
+    }
+    previousPeak = peak;
+  }
+}
+
+float Warp::computeBandGains(float amount) {
+  const float shift = -amount * kBandsPerOctave;
+  const int wholeShift = static_cast<int>(std::floor(shift));
+  const float fraction = shift - static_cast<float>(wholeShift);
+  const auto getEnvelope = [this](int band) {
+    return envelope_[std::clamp(band, 0, kBandCount - 1)];
+  };
+
+  float powerBefore = 0.0f;
+  float powerAfter = 0.0f;
+  for (int band = 0; band < kBandCount; ++band) {
+    const float shifted = (1.0f - fraction) * getEnvelope(band + wholeShift) +
+                          fraction * getEnvelope(band + wholeShift + 1);
+    const float gain = std::exp2(0.5f * (shifted - envelope_[band]));
+    bandGains_[band] = gain;
+    powerBefore += bandPower_[band];
+    powerAfter += bandPower_[band] * gain * gain;
+  }
+  return std::sqrt(powerBefore / powerAfter);
+}
+
+}  // namespace nilas

@@ -1,0 +1,34 @@
+#pragma once
+
+#include <cstdint>
+
+#include "effect/dsp/PartialSet.h"
+
+namespace nilas {
+
+/// Moves the spectral envelope by `amount` octaves. Pitches and the total energy stay.
+class Warp {
+ public:
+  void apply(PartialSet& partials, float amount);
+
+ private:
+  // The envelope has one band for each semitone from 16 Hz to 24 kHz.
+  static constexpr int kBandCount = 128;
+  static constexpr int kPivotBand = 72;
+  static constexpr float kBandsPerOctave = 12.0f;
+  using BandValues = std::array<float, kBandCount>;
+
+  void sumBands(const PartialSet& partials);
+  void traceEnvelope();
+  /// Returns the gain that restores the total energy.
+  float computeBandGains(float amount);
+
+  std::array<std::int32_t, kMaxPartialCount> bandIndices_{};
+  PartialValues partialValues_{};
+  BandValues bandPower_{};
+  /// log2 of power.
+  BandValues envelope_{};
+  BandValues bandGains_{};
+};
+
+}  // namespace nilas

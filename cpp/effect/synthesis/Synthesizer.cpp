@@ -1,0 +1,135 @@
+#include "effect/synthesis/Synthesizer.h"
+
+#include <algorithm>
+#include <cmath>
+
+#include "effect/analysis/HannLobe.h"
+
+namespace nilas {
+namespace {
+
+/// A lobe's error appears as sidebands a multiple of the hop rate away. Over four bins, the
+/// Gaussian of this sharpness keeps them under −71 dB, where the Hann window's own lobe gives −60
+/// dB.
+constexpr float kLobeSharpness = 0.84f;
+
+}  // namespace
+
+Synthesizer::Synthesizer(double sampleRate)
+    : stepPerHz_(VoiceClock::getStepPerHz(sampleRate)),
+      binsPerHz_(static_cast<float>(kFrameSize / sampleRate)),
+      highestFrequencyHz_(getHighestFrequencyHz(sampleRate)) {
+  for (int step = 0; step < kLobeStepCount; ++step) {
+    const float centerBin = (static_cast<float>(step) + 0.5f) / kLobeStepCount;
+    const HannLobe<kLobeWidth> window(centerBin);
+    float response = 0.0f;
+    for (int index = 0; index < kLobeWidth; ++index) {
+      const float distance = static_cast<float>(window.firstBin + index) - centerBin;
+      const float weight = std::exp(-kLobeSharpness * distance * distance);
+      lobes_[step][index] = weight;
+      response += weight * window.weights[index];
+    }
+    lobes_[step] *= kHannLobePower / response;
+  }
+}
+
+void Synthesizer::reset() {
+  spectrum_.clear();
+  leftSum_.fill(0.0f);
+  rightSum_.fill(0.0f);
+  readIndex_ = 0;
+}
+
+void Synthesizer::addVoice(const PartialSet& partials, const StereoAmplitudes& amplitudes,
+                           const Voice& voice, const Tone& tone) {
+  for (int beginIndex = 0; beginIndex < partials.count; beginIndex += kBatchSize) {
+    const int count = transposeBatch(partials, amplitudes, voice, tone, beginIndex);
+    if (partials.holdsBins) {
+      addBatchAsBins(count, beginIndex, voice.ratio);
+    } else {
+      addBatchAsLobes(count);
+    }
+    if (count < kBatchSize) break;
+  }
+}
+
+int Synthesizer::transposeBatch(const PartialSet& partials, const StereoAmplitudes& amplitudes,
+                                const Voice& voice, const Tone& tone, int beginIndex) {
+  return simd::vectorize([&, voice, tone, beginIndex]<typename V>() NILAS_INLINE {
+    const int maxCount = std::min(kBatchSize, partials.count - beginIndex);
+    const float limitHz = highestFrequencyHz_ / std::max(1.0f, voice.ratio);
+    const V octaveShift = simd::log2(simd::broadcast<V>(voice.ratio));
+    const float stepPerHz = stepPerHz_;
+    const float positionsPerHz = binsPerHz_ * kLobeStepCount;
+
+    int count = 0;
+    for (; count < maxCount; count += simd::kLaneCount<V>) {
+      const int index = beginIndex + count;
+      if (partials.frequencyHz[index] >= limitHz) break;
+      const V sourceHz =
+          simd::min(simd::load<V>(&partials.frequencyHz[index]), simd::broadcast<V>(limitHz));
+      const V shiftedHz = sourceHz * voice.ratio;
+      const V shiftedOctave = simd::load<V>(&partials.octave[index]) + octaveShift;
+      const V gain = voice.computeGain(simd::load<V>(&partials.startSeconds[index])) *
+                     simd::sqrt(tone.computePowerGain(shiftedHz, shiftedOctave));
+      const auto phasor = simd::computePhasor(voice.clock.computeTurns(sourceHz * stepPerHz))
+                              .scale(sourceHz < limitHz ? gain : V{});
+      amplitudes.load<V>(index).rotate(phasor, phasor).storeBins(&batchAmplitudes_[count]);
+      simd::store(&batchPositions_[count],
+                  __builtin_convertvector(shiftedHz * positionsPerHz, simd::IntOf<V>));
+    }
+    return count;
+  });
+}
+
+void Synthesizer::addBatchAsLobes(int count) {
+  // The lanes are a StereoBin's components at any width, but AVX2 brings FMA and cheap broadcasts.
+  simd::vectorize([this, count]<typename>() NILAS_INLINE {
+    for (int index = 0; index < count; ++index) {
+      const std::uint32_t position = batchPositions_[index];
+      const StereoBin amplitude = batchAmplitudes_[index];
+      const auto* weights = reinterpret_cast<const float*>(&lobes_[position % kLobeStepCount]);
+      StereoBin* bins = spectrum_.data() + position / kLobeStepCount - 1;
+      for (int tap = 0; tap < kLobeWidth; ++tap) bins[tap] += weights[tap] * amplitude;
+    }
+  });
+}
+
+/// Each bin moves as far as its partial does, to the nearest bin, so lobes keep their shape.
+void Synthesizer::addBatchAsBins(int count, int beginBin, float ratio) {
+  if (ratio == 1.0f) {
+    for (int index = 0; index < count; ++index)
+      spectrum_[beginBin + index] += batchAmplitudes_[index];
+    return;
+  }
+  const float shiftPerPosition = (1.0f - 1.0f / ratio) / kLobeStepCount;
+  for (int index = 0; index < count; ++index) {
+    const float shift = simd::round(static_cast<float>(batchPositions_[index]) * shiftPerPosition);
+    const int bin = beginBin + index + static_cast<int>(shift);
+    if (bin >= -1 && bin < kUsedBinCount) spectrum_[bin] += batchAmplitudes_[index];
+  }
+}
+
+void Synthesizer::finishFrame() {
+  // A real signal's spectrum is mirrored at 0 Hz, so what a low lobe puts below it folds back.
+  const StereoBin conjugate{1.0f, -1.0f, 1.0f, -1.0f};
+  spectrum_[1] += spectrum_[-1] * conjugate;
+  spectrum_[0] += spectrum_[0] * conjugate;
+  spectrum_[-1] = StereoBin{};
+  fft_.overlapAdd(spectrum_.data(), leftSum_.data(), rightSum_.data(), readIndex_);
+}
+
+void Synthesizer::readChunk(StereoChunk& chunk) {
+  simd::vectorize([&chunk, left = &leftSum_[readIndex_],
+                   right = &rightSum_[readIndex_]]<typename V>() NILAS_INLINE {
+    for (int index = 0; index < kChunkSize; index += simd::kLaneCount<V>) {
+      simd::store(&chunk.left[index], simd::load<V>(left + index));
+      simd::store(&chunk.right[index], simd::load<V>(right + index));
+      simd::store(left + index, V{});
+      simd::store(right + index, V{});
+    }
+  });
+  readIndex_ = (readIndex_ + kChunkSize) % kFrameSize;
+}
+
+}  // namespace nilas
