@@ -16,9 +16,10 @@ class EngineInstance final : public PluginInstance {
     for (const HostEvent& event : block.events) {
       const auto id = static_cast<ParameterId>(event.parameterId.value());
       effect_.setParameter(id, static_cast<float>(event.value));
-      if (id == ParameterId::freeze && event.value == 1.0)
-        effect_.pressFreeze(FreezeControl::pedal);
-      if (id == ParameterId::freeze && event.value == 0.0) effect_.releaseFreeze();
+      const bool isOn = event.value == 1.0;
+      if (id == ParameterId::freeze && isOn) effect_.pressFreeze(FreezeControl::pedal);
+      if (id == ParameterId::freeze && !isOn) effect_.releaseFreeze();
+      if (id == ParameterId::clear && isOn) effect_.clear();
     }
     const auto [left, right] = block.channels;
     effect_.process(left, right, left, right, block.frameCount);
