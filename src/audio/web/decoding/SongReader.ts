@@ -5,6 +5,8 @@ export interface SongReader extends SongFormat {
   readDurationSec(): Promise<number>;
   /** Interleaved samples without gaps, from exactly `startSec` to the end of the song. */
   readBlocks(startSec: number): AsyncGenerator<Float32Array, void>;
+  /** Indexes the file in the background, for formats that can only seek by reading through. */
+  buildSeekIndex?(): Promise<void>;
   dispose(): void;
 }
 

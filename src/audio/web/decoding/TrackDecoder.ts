@@ -7,6 +7,6 @@ export interface TimedBlock {
 }
 
 export interface TrackDecoder extends SongFormat {
-  /** Begins with the block that contains `startSec`. Leaves out what is corrupt. */
+  /** Begins with the block that contains `startSec`. Corrupt packets become silence. */
   decodeBlocks(startSec: number): AsyncGenerator<TimedBlock, void>;
 }

@@ -1,9 +1,17 @@
 import { EncodedPacketSink, type InputAudioTrack } from 'mediabunny';
 
-import { readAlacConfig } from '../../formats/alac/AlacConfig';
+import { readAlacConfig, type AlacConfig } from '../../formats/alac/AlacConfig';
 import { decodeAlacPacket } from '../../formats/alac/decodeAlacPacket';
 import type { ByteSource } from '../../formats/ByteSource';
 import type { TrackDecoder } from './TrackDecoder';
+
+function decodeOrSilence(packet: Uint8Array, config: AlacConfig): Float32Array {
+  try {
+    return decodeAlacPacket(packet, config);
+  } catch {
+    return new Float32Array(config.framesPerPacket * config.channelCount);
+  }
+}
 
 export async function openAlacDecoder(
   track: InputAudioTrack,
@@ -17,12 +25,7 @@ export async function openAlacDecoder(
     async *decodeBlocks(startSec) {
       const firstPacket = await sink.getPacket(startSec);
       for await (const packet of sink.packets(firstPacket ?? undefined)) {
-        try {
-          yield { startSec: packet.timestamp, samples: decodeAlacPacket(packet.data, config) };
-        } catch (error) {
-          const isCorruptPacket = error instanceof RangeError;
-          if (!isCorruptPacket) throw error;
-        }
+        yield { startSec: packet.timestamp, samples: decodeOrSilence(packet.data, config) };
       }
     },
   };

@@ -1,6 +1,7 @@
 import {
   ADTS,
   BlobSource,
+  EncodedPacketSink,
   FLAC,
   Input,
   MATROSKA,
@@ -14,14 +15,26 @@ import {
 } from 'mediabunny';
 
 import type { ByteSource } from '../../formats/ByteSource';
-import { alignBlocks } from './alignBlocks';
 import { openAlacDecoder } from './openAlacDecoder';
 import { openWebCodecsDecoder } from './openWebCodecsDecoder';
 import { readTrackDurationSec } from './readTrackDurationSec';
 import { UnsupportedFormatError, type SongReader } from './SongReader';
 import type { TrackDecoder } from './TrackDecoder';
+import { trimBlocks } from './trimBlocks';
 
 const FORMATS = [MP4, QTFF, MATROSKA, WEBM, WAVE, OGG, FLAC, MP3, ADTS];
+/** The demuxer serves one request at a time, so playback waits for at most one step. */
+const INDEX_STEP_SEC = 5;
+
+async function buildSeekIndex(track: InputAudioTrack): Promise<void> {
+  const format = await track.input.getFormat();
+  if (format !== FLAC && format !== MP3 && format !== ADTS) return;
+  const sink = new EncodedPacketSink(track);
+  for (let timeSec = INDEX_STEP_SEC; ; timeSec += INDEX_STEP_SEC) {
+    const packet = await sink.getPacket(timeSec, { metadataOnly: true });
+    if (packet === null || packet.timestamp < timeSec - INDEX_STEP_SEC) return;
+  }
+}
 
 async function openTrackDecoder(track: InputAudioTrack, source: ByteSource): Promise<TrackDecoder> {
   const codecId = await track.getInternalCodecId();
@@ -40,8 +53,9 @@ export async function openContainerReader(file: Blob, source: ByteSource): Promi
     return {
       sampleRate: decoder.sampleRate,
       channelCount: decoder.channelCount,
-      readDurationSec: () => readTrackDurationSec(track, file.size),
-      readBlocks: (startSec) => alignBlocks(decoder, startSec),
+      readDurationSec: () => readTrackDurationSec(track, source),
+      readBlocks: (startSec) => trimBlocks(decoder, startSec),
+      buildSeekIndex: () => buildSeekIndex(track),
       dispose: () => input.dispose(),
     };
   } catch (error) {

@@ -3,12 +3,14 @@ import { AudioSampleSink, type AudioSample, type InputAudioTrack } from 'mediabu
 import type { SongFormat } from '../wasm/WasmSongFeed';
 import type { TimedBlock, TrackDecoder } from './TrackDecoder';
 
+type DecodedBlock = TimedBlock & SongFormat;
+
 /** After a corrupt packet, decoding restarts this far on, and twice as far each time it fails. */
 const MIN_SKIP_SEC = 0.125;
 const MAX_SKIP_SEC = 16;
 
 /** Closes `sample`. */
-function convertSample(sample: AudioSample): TimedBlock & SongFormat {
+function convertSample(sample: AudioSample): DecodedBlock {
   const { timestamp, sampleRate, numberOfChannels, numberOfFrames } = sample;
   const samples = new Float32Array(numberOfFrames * numberOfChannels);
   sample.copyTo(samples, { planeIndex: 0, format: 'f32' });
@@ -16,10 +18,16 @@ function convertSample(sample: AudioSample): TimedBlock & SongFormat {
   return { startSec: timestamp, samples, sampleRate, channelCount: numberOfChannels };
 }
 
+function createSilenceBefore(block: DecodedBlock, startSec: number): DecodedBlock {
+  const gapSec = Math.min(Math.max(block.startSec - startSec, 0), MAX_SKIP_SEC);
+  const sampleCount = Math.round(gapSec * block.sampleRate) * block.channelCount;
+  return { ...block, startSec, samples: new Float32Array(sampleCount) };
+}
+
 async function* decodeSkippingErrors(
   sink: AudioSampleSink,
   startSec: number,
-): AsyncGenerator<TimedBlock & SongFormat, void> {
+): AsyncGenerator<DecodedBlock, void> {
   let decodedSec = startSec;
   let skipSec = 0;
   while (skipSec <= MAX_SKIP_SEC) {
@@ -27,7 +35,11 @@ async function* decodeSkippingErrors(
       for await (const sample of sink.samples(decodedSec + skipSec)) {
         const endSec = sample.timestamp + sample.duration;
         const block = convertSample(sample);
-        if (endSec <= decodedSec) continue;
+        if (skipSec > 0) {
+          // A restart past the end of the track yields its last packet again.
+          if (endSec <= decodedSec) continue;
+          yield createSilenceBefore(block, decodedSec);
+        }
         decodedSec = endSec;
         skipSec = 0;
         yield block;

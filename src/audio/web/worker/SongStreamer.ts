@@ -65,6 +65,8 @@ export class SongStreamer {
     if (this.openSong?.uri !== uri) {
       this.closeReader();
       this.openSong = { uri, reader: await openSongReader(file) };
+      // Disposal ends it with an error, and playback meets any read error for itself.
+      this.openSong.reader.buildSeekIndex?.().catch(() => undefined);
     }
     return this.openSong.reader;
   }
