@@ -6,6 +6,7 @@
     <meta name="theme-color" content="#0A0F16" />
     <title>Nilas</title>
     <link rel="icon" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
