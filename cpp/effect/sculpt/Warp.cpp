@@ -6,10 +6,19 @@
 namespace nilas {
 namespace {
 
-// The envelope falls away from a peak by at most 30 dB an octave upwards and 12 dB downwards, here
-// in log2 of power for each band. That bounds how far Warp can lift noise or thin out the bass.
-constexpr float kUpperSlope = 30.0f / 3.0103f / 12.0f;
-constexpr float kLowerSlope = 12.0f / 3.0103f / 12.0f;
+/// Converts decibels for each octave to log2 of power for each band.
+constexpr float convertSlope(float decibelsPerOctave) {
+  return decibelsPerOctave / 3.0103f / 12.0f;
+}
+
+/// The steepest fall of the envelope from a peak.
+constexpr float kFormantSlope = convertSlope(30.0f);
+/// Under 200 Hz there are fundamentals but no formants, and a gentle fall keeps Warp off the bass.
+constexpr float kBassSlope = convertSlope(9.0f);
+constexpr int kBassEndBand = 44;
+/// 30 dB. Around a lone tone the envelope is all slope, and would lift the noise to the tone's
+/// level.
+constexpr float kMaxGain = 31.6f;
 
 }  // namespace
 
@@ -17,11 +26,11 @@ void Warp::apply(PartialSet& partials, float amount) {
   if (amount == 0.0f) return;
   sumBands(partials);
   traceEnvelope();
-  const float makeUpGain = computeBandGains(amount);
+  computeBandGains(amount);
   for (int index = 0; index < partials.count; ++index) {
     partialValues_[index] = bandGains_[bandIndices_[index]];
   }
-  partials.applyGains(partialValues_, makeUpGain);
+  partials.applyGains(partialValues_, computeMakeUpGain());
 }
 
 void Warp::sumBands(const PartialSet& partials) {
@@ -52,10 +61,11 @@ void Warp::traceEnvelope() {
   }
   envelope_ = level;
   for (int band = 1; band < kBandCount; ++band) {
-    envelope_[band] = std::max(envelope_[band], envelope_[band - 1] - kUpperSlope);
+    envelope_[band] = std::max(envelope_[band], envelope_[band - 1] - kFormantSlope);
   }
   for (int band = kBandCount - 2; band >= 0; --band) {
-    envelope_[band] = std::max(envelope_[band], envelope_[band + 1] - kLowerSlope);
+    const float slope = band < kBassEndBand ? kBassSlope : kFormantSlope;
+    envelope_[band] = std::max(envelope_[band], envelope_[band + 1] - slope);
   }
 
   int previousPeak = -1;
@@ -70,7 +80,7 @@ void Warp::traceEnvelope() {
   }
 }
 
-float Warp::computeBandGains(float amount) {
+void Warp::computeBandGains(float amount) {
   const float shift = -amount * kBandsPerOctave;
   const int wholeShift = static_cast<int>(std::floor(shift));
   const float fraction = shift - static_cast<float>(wholeShift);
@@ -78,17 +88,25 @@ float Warp::computeBandGains(float amount) {
     return envelope_[std::clamp(band, 0, kBandCount - 1)];
   };
 
-  float powerBefore = 0.0f;
-  float powerAfter = 0.0f;
   for (int band = 0; band < kBandCount; ++band) {
     const float shifted = (1.0f - fraction) * getEnvelope(band + wholeShift) +
                           fraction * getEnvelope(band + wholeShift + 1);
-    const float gain = std::exp2(0.5f * (shifted - envelope_[band]));
-    bandGains_[band] = gain;
-    powerBefore += bandPower_[band];
-    powerAfter += bandPower_[band] * gain * gain;
+    bandGains_[band] = std::exp2(0.5f * (shifted - envelope_[band]));
   }
-  return std::sqrt(powerBefore / powerAfter);
+  const float gainLimit = kMaxGain / computeMakeUpGain();
+  for (float& gain : bandGains_) gain = std::min(gain, gainLimit);
+}
+
+float Warp::computeMakeUpGain() const {
+  simd::Float4 powerBefore{};
+  simd::Float4 powerAfter{};
+  for (int band = 0; band < kBandCount; band += 4) {
+    const auto power = simd::load<simd::Float4>(&bandPower_[band]);
+    const auto gain = simd::load<simd::Float4>(&bandGains_[band]);
+    powerBefore += power;
+    powerAfter += power * gain * gain;
+  }
+  return std::sqrt(simd::sumLanes(powerBefore) / simd::sumLanes(powerAfter));
 }
 
 }  // namespace nilas

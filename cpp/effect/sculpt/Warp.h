@@ -20,8 +20,9 @@ class Warp {
 
   void sumBands(const PartialSet& partials);
   void traceEnvelope();
-  /// Returns the gain that restores the total energy.
-  float computeBandGains(float amount);
+  void computeBandGains(float amount);
+  /// The gain that restores the total energy.
+  float computeMakeUpGain() const;
 
   std::array<std::int32_t, kMaxPartialCount> bandIndices_{};
   PartialValues partialValues_{};
