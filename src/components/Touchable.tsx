@@ -39,7 +39,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, userSelect: 'none' },
-  hovered: { backgroundColor: addAlpha(COLORS.text, 0.05) },
+  hovered: { backgroundColor: addAlpha(COLORS.text, 0.04) },
   pressed: { opacity: 0.65 },
   disabled: { opacity: DISABLED_OPACITY },
 });

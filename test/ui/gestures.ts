@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 /** Runs the gesture `testId` from touch-down to release. */
 export function fireGesture(testId: string, event = {}) {
-  act(() => fireGestureHandler(getByGestureTestId(testId), [event]));
+  act(() => fireGestureHandler(getByGestureTestId(testId), [{ state: State.ACTIVE, ...event }]));
 }
 
 /** Puts a finger down on the pan `testId`. Unlike `fireGestureHandler`, it leaves the pan open. */

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export function pressControl(role: string, name: string | RegExp) {
@@ -28,8 +30,8 @@ export function fireAccessibilityAction(element, actionName: string) {
 
 export async function fireLayout(element, width: number, height: number) {
   fireEvent(element, 'layout', { nativeEvent: { layout: { width, height } } });
-  // gesture-handler applies a changed gesture asynchronously.
-  await act(async () => jest.runOnlyPendingTimers());
+  // gesture-handler applies a changed gesture in a real immediate, even with fake timers.
+  await act(() => setImmediate());
 }
 
 export function advanceTimers(durationMs: number) {

@@ -90,7 +90,7 @@ export function FreezePad({ inputState, style }: FreezePadProps): ReactElement {
         <View aria-live="polite">
           <Text
             variant="label"
-            color={padStatus === PAD_STRINGS.silentTap ? COLORS.warning : COLORS.text}
+            color={padStatus.warning ? COLORS.warning : COLORS.text}
             style={styles.centered}
           >
             {padStatus.status}

@@ -22,11 +22,19 @@ interface PadStatus {
   readonly status: string;
   /** What to do next. */
   readonly hint: string;
+  readonly warning?: boolean;
 }
 
-function getSmearStatus({ pressed, inputState }: PadState): PadStatus {
+function getSilentTapStatus({ inputState }: PadState): PadStatus {
+  const texts = inputState === 'playing' ? PAD_STRINGS.silentTap : PAD_STRINGS.stoppedTap;
+  return { ...texts, warning: true };
+}
+
+function getSmearStatus({ pressed, inputState, layerCount }: PadState): PadStatus {
   if (pressed) return PAD_STRINGS.smearPressed;
-  return inputState === 'playing' ? PAD_STRINGS.smearReady : PAD_STRINGS.smearNothingPlaying;
+  const texts = inputState === 'playing' ? PAD_STRINGS.smearReady : PAD_STRINGS.smearNothingPlaying;
+  // Captured layers keep sounding in Smear.
+  return layerCount > 0 ? { ...texts, status: PAD_STRINGS.describeLayers(layerCount) } : texts;
 }
 
 function getHoldStatus({ layer, layerCount }: PadState): PadStatus {
@@ -39,15 +47,8 @@ function getHoldStatus({ layer, layerCount }: PadState): PadStatus {
 export function getPadStatus(state: PadState): PadStatus {
   if (state.inputState === 'interrupted') return PAD_STRINGS.interrupted;
   if (state.longPressing) return PAD_STRINGS.longPress;
-  if (state.silentTap && !state.clearing) return PAD_STRINGS.silentTap;
-  if (state.mode === 'smear') {
-    const smearStatus = getSmearStatus(state);
-    // Captured layers keep sounding in Smear.
-    const showsLayers = state.layerCount > 0 && !state.pressed;
-    return showsLayers
-      ? { ...smearStatus, status: PAD_STRINGS.describeLayers(state.layerCount) }
-      : smearStatus;
-  }
+  if (state.silentTap && !state.clearing) return getSilentTapStatus(state);
+  if (state.mode === 'smear') return getSmearStatus(state);
   if (state.frozen) {
     return state.momentary && state.pressed ? PAD_STRINGS.momentaryPressed : getHoldStatus(state);
   }

@@ -32,8 +32,8 @@ export function KnobGroup({ group, inline = false, style }: KnobGroupProps): Rea
   const { knobSize, fontScale } = usePanelMetrics();
   const autoFreeze = useSound((state) => state.params.autoFreeze);
   const knobStyle = useMemo<ViewStyle>(
-    () => ({ flexGrow: 1, flexBasis: inline ? 'auto' : MIN_KNOB_WIDTH * fontScale }),
-    [fontScale, inline],
+    () => ({ flexGrow: 1, flexBasis: MIN_KNOB_WIDTH * fontScale }),
+    [fontScale],
   );
   return (
     <View style={[styles.group, style]}>
@@ -44,7 +44,7 @@ export function KnobGroup({ group, inline = false, style }: KnobGroupProps): Rea
           size={inline ? INLINE_KNOB_SIZE : knobSize}
           inline={inline}
           dimmed={id === 'autoFreezeSensitivity' && !autoFreeze}
-          style={knobStyle}
+          style={!inline && knobStyle}
         />
       ))}
     </View>
@@ -52,5 +52,10 @@ export function KnobGroup({ group, inline = false, style }: KnobGroupProps): Rea
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    rowGap: SPACING.sm,
+  },
 });

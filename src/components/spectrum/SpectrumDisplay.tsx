@@ -79,7 +79,7 @@ export function SpectrumDisplay({ playing, style }: SpectrumDisplayProps): React
         )}
         {empty && !dragging && (
           <Text
-            variant={detailed ? 'body' : 'caption'}
+            variant={detailed ? 'title' : 'caption'}
             color={COLORS.secondary}
             style={styles.welcome}
           >

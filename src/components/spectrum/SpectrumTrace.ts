@@ -22,30 +22,30 @@ export function getFrequencyPosition(frequencyHz: number): number {
   return Math.log2(frequencyHz / MIN_FREQUENCY_HZ) / OCTAVE_COUNT;
 }
 
-function convertToDecibels(magnitude: number): number {
-  return magnitude > 1e-6 ? 20 * Math.log10(magnitude) : -120;
-}
-
-/** The level at a fractional `bin`, on a Catmull-Rom spline through its four neighbours. */
-function interpolateDecibels(magnitudes: Float32Array, bin: number): number {
+/**
+ * The magnitude at a fractional `bin`, on a Catmull-Rom spline through its four neighbours' square
+ * roots. Through decibels the spline would overshoot beside an empty bin.
+ */
+function interpolateMagnitude(magnitudes: Float32Array, bin: number): number {
   const index = Math.floor(bin);
   const t = bin - index;
-  const a = convertToDecibels(magnitudes[Math.max(index - 1, 0)]);
-  const b = convertToDecibels(magnitudes[index]);
-  const c = convertToDecibels(magnitudes[Math.min(index + 1, BIN_COUNT - 1)]);
-  const d = convertToDecibels(magnitudes[Math.min(index + 2, BIN_COUNT - 1)]);
-  return b + 0.5 * t * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)));
+  const a = Math.sqrt(magnitudes[Math.max(index - 1, 0)]);
+  const b = Math.sqrt(magnitudes[index]);
+  const c = Math.sqrt(magnitudes[Math.min(index + 1, BIN_COUNT - 1)]);
+  const d = Math.sqrt(magnitudes[Math.min(index + 2, BIN_COUNT - 1)]);
+  const root = b + 0.5 * t * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)));
+  return Math.max(0, root) ** 2;
 }
 
 /** A column narrower than a bin is interpolated. A wider one takes its peak, so no partial is lost. */
 function measureColumn(magnitudes: Float32Array, startBin: number, endBin: number): number {
-  if (endBin >= BIN_COUNT) return -Infinity;
-  if (endBin - startBin < 1) return interpolateDecibels(magnitudes, (startBin + endBin) / 2);
+  if (endBin >= BIN_COUNT) return 0;
+  if (endBin - startBin < 1) return interpolateMagnitude(magnitudes, (startBin + endBin) / 2);
   let peak = 0;
   for (let bin = Math.ceil(startBin); bin < endBin; bin++) {
     peak = Math.max(peak, magnitudes[bin]);
   }
-  return convertToDecibels(peak);
+  return peak;
 }
 
 /** Turns successive spectra into an SVG path on a logarithmic axis, smoothed over time. */
@@ -74,7 +74,8 @@ export class SpectrumTrace {
     let startBin = (MIN_FREQUENCY_HZ * FRAME_SIZE) / sampleRate / Math.sqrt(columnRatio);
     let slopeDb = SLOPE_DB_PER_OCTAVE * Math.log2(MIN_FREQUENCY_HZ / 1000);
     for (let column = 0; column < levels.length; column++) {
-      const decibels = measureColumn(magnitudes, startBin, startBin * columnRatio) + slopeDb;
+      const magnitude = measureColumn(magnitudes, startBin, startBin * columnRatio);
+      const decibels = 20 * Math.log10(magnitude) + slopeDb;
       const target = clamp((decibels - FLOOR_DB) / (CEILING_DB - FLOOR_DB), 0, 1);
       levels[column] += (target - levels[column]) * (target > levels[column] ? attack : release);
       startBin *= columnRatio;

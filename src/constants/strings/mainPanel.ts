@@ -12,7 +12,8 @@ export const HEADER_STRINGS = {
 export const PAD_STRINGS = {
   freeze: 'Freeze',
   interrupted: { status: 'Paused', hint: 'Press Play to bring the sound back' },
-  silentTap: { status: 'Only silence to freeze', hint: 'Play something, then tap again' },
+  silentTap: { status: 'Only silence to freeze', hint: 'Make a sound, then tap again' },
+  stoppedTap: { status: 'Only silence to freeze', hint: 'Press Play first, then tap again' },
   nothingPlaying: { status: 'Nothing playing', hint: 'Press Play, then tap here' },
   ready: { status: 'Ready', hint: 'Tap to hold what you hear' },
   autoFreeze: { status: 'Listening', hint: 'Each new note freezes by itself' },
