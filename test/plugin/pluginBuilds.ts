@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { machine } from 'node:os';
 import { join, resolve } from 'node:path';
 import {
@@ -21,7 +22,9 @@ export function buildTestProgram(name: string, build: PluginBuild = NATIVE_BUILD
 
 /** Builds the plugins and the test host, and returns the command line that hosts each format. */
 export function buildHostCommands(build: PluginBuild = NATIVE_BUILD): HostCommands {
-  buildPlugin(build);
+  // These hosts open no editor, so an existing page will do, and saves relinking every format.
+  if (existsSync('build/editor/index.html')) buildPluginTarget(build, 'all');
+  else buildPlugin(build);
   const host = buildTestProgram('nilas_plugin_host', build);
   const directory = getOutputDirectory(build);
   return {
