@@ -4,6 +4,7 @@ import { FactoryResetCard } from '../components/about/FactoryResetCard';
 import { IdentityCard } from '../components/about/IdentityCard';
 import { KeysCard } from '../components/about/KeysCard';
 import { MidiBindingsCard } from '../components/about/MidiBindingsCard';
+import { NoticesCard } from '../components/about/NoticesCard';
 import { SensitivityCard } from '../components/about/SensitivityCard';
 import { Card } from '../components/Card';
 import { Screen } from '../components/Screen';
@@ -24,6 +25,7 @@ export function AboutScreen(): ReactElement {
         <Text>{STRINGS.privacyNote}</Text>
       </Card>
       <FactoryResetCard />
+      <NoticesCard />
     </Screen>
   );
 }

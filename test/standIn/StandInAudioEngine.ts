@@ -19,6 +19,8 @@ import { Emitter } from '../../src/audio/Emitter';
 import { StandInEffectEngine } from './StandInEffectEngine';
 
 const EXPORT_STEP_COUNT = 10;
+/** A real recording holds at least one audio block. */
+const MIN_RECORDING_SEC = 0.01;
 
 export const NOT_AUDIO_URI = 'stand-in://songs/not-audio.wav';
 
@@ -217,7 +219,7 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
   }
 
   async startRecording(): Promise<void> {
-    this.recordedSec = 0;
+    this.recordedSec = MIN_RECORDING_SEC;
     this.updatePlayback({ recording: true });
   }
 
