@@ -9,6 +9,7 @@ import {
   type RenderOptions,
 } from '../engine/renderEffect';
 import { MAX_BLOCK_SIZE, type EffectParams } from '../engine/WasmEffect';
+import { findByName, parseInteger, parseNumber } from '../process/parseArguments';
 
 const GESTURE_NAMES = Object.keys(GESTURES) as Gesture[];
 
@@ -18,25 +19,6 @@ const USAGE = `Usage: npm run render -- IN.wav OUT.wav [--preset NAME] [--set KE
 export interface RenderRequest extends Omit<RenderOptions, 'input' | 'sampleRate'> {
   readonly inputPath: string;
   readonly outputPath: string;
-}
-
-function parseNumber(name: string, text: string, min: number, max = Infinity): number {
-  const value = text.trim() === '' ? NaN : Number(text);
-  if (Number.isFinite(value) && value >= min && value <= max) return value;
-  const range = max === Infinity ? `of at least ${min}` : `from ${min} to ${max}`;
-  throw new Error(`Invalid ${name} "${text}": expected a number ${range}.`);
-}
-
-/** The item that `getName` names as `text`, ignoring case. */
-function findByName<Item>(
-  kind: string,
-  text: string,
-  items: readonly Item[],
-  getName: (item: Item) => string,
-): Item {
-  const match = items.find((item) => getName(item).toLowerCase() === text.toLowerCase());
-  if (match !== undefined) return match;
-  throw new Error(`Invalid ${kind} "${text}": expected one of ${items.map(getName).join(', ')}.`);
 }
 
 function splitOnce(text: string, separator: string, expectedForm: string): [string, string] {
@@ -72,12 +54,6 @@ function parseEvent(text: string): RenderEvent {
   };
 }
 
-function parseBlockSize(text: string): number {
-  const blockSize = parseNumber('--block', text, 1, MAX_BLOCK_SIZE);
-  if (Number.isInteger(blockSize)) return blockSize;
-  throw new Error(`Invalid --block "${text}": expected an integer.`);
-}
-
 export function parseRenderArgs(args: string[]): RenderRequest {
   const { positionals, values } = parseArgs({
     args,
@@ -100,6 +76,9 @@ export function parseRenderArgs(args: string[]): RenderRequest {
     params: Object.assign({}, preset.params, ...values.set.map(parseAssignment)),
     events: values.at.map(parseEvent),
     lengthSec: values.length === undefined ? undefined : parseNumber('--length', values.length, 0),
-    blockSize: values.block === undefined ? undefined : parseBlockSize(values.block),
+    blockSize:
+      values.block === undefined
+        ? undefined
+        : parseInteger('--block', values.block, 1, MAX_BLOCK_SIZE),
   };
 }
