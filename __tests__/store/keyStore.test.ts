@@ -32,9 +32,9 @@ test('z undoes a Clear', async () => {
   expect(hold.getState().frozen).toBe(true);
 });
 
-test('n and p step through the presets', async () => {
+test('n and b step through the presets', async () => {
   const { sound, typeKeys } = await launchPlaying();
-  typeKeys('n', 'n', 'n', 'p');
+  typeKeys('n', 'n', 'n', 'b');
   expect(sound.getState().presetId).toBe(FACTORY_PRESETS[1].id);
 });
 

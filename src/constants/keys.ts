@@ -16,8 +16,8 @@ export const KEY_BINDINGS: readonly KeyBinding[] = [
   { action: 'freeze', label: 'Freeze', keys: ['f'], panelKeys: ['ArrowRight', 'ArrowDown', 'PageDown'] },
   { action: 'clear', label: 'Clear', keys: ['c'], panelKeys: ['ArrowLeft', 'ArrowUp', 'PageUp'] },
   { action: 'undo', label: 'Undo', keys: ['z'], panelKeys: [] },
-  { action: 'play', label: 'Play or Stop', keys: [], panelKeys: [' '] },
+  { action: 'play', label: 'Play or Stop', keys: ['p'], panelKeys: [' '] },
   { action: 'record', label: 'Record', keys: ['r'], panelKeys: [] },
   { action: 'nextPreset', label: 'Next preset', keys: ['n', ']'], panelKeys: [] },
-  { action: 'previousPreset', label: 'Previous preset', keys: ['p', '['], panelKeys: [] },
+  { action: 'previousPreset', label: 'Previous preset', keys: ['b', '['], panelKeys: [] },
 ];

@@ -12,6 +12,7 @@ test.each([
   ['Air Bell', 'AIR BELL'],
   ['Air Bell', '  Air \u00a0 Bell '],
   ['Caf\u00e9', 'Cafe\u0301'],
+  ['Air Bell', 'Air\tBell\0'],
   ['Pad', '\uff30\uff41\uff44'],
   ['Straße', 'STRASSE'],
 ])('%j clashes with %j', (left, right) => {

@@ -6,9 +6,12 @@ export const MAX_NAME_LENGTH = 32;
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-/** Composes accents, trims, and replaces each run of whitespace with one space. */
+/** Composes accents, trims, and replaces each run of whitespace or controls with one space. */
 export function normalizeName(name: string): string {
-  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return name
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** Two names clash when their keys are equal. Upper case first, so that "ß" equals "SS". */
