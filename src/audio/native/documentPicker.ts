@@ -8,12 +8,9 @@ import {
 } from '@react-native-documents/picker';
 
 import { convertUriToPath } from './fileUris';
+import { COPY_FILE_NAME, isCopyDirectoryName } from './songUris';
 import NativeNilasFiles from './specs/NativeNilasFiles';
 import NativeNilasPlatform from './specs/NativeNilasPlatform';
-import { isCopyDirectoryName } from './songUris';
-
-/** Every copy has this name, so a picked file's own name never reaches the file system. */
-export const COPY_FILE_NAME = 'content';
 
 /** Turns the rejection of a dismissed picker or save dialog into `null`. */
 export function ignoreDismissal(error: unknown): null {

@@ -12,11 +12,23 @@ interface Notifications {
   readonly microphone: boolean;
 }
 
+/** Android starts with every control disabled, and iOS with every control enabled. */
+const CONTROLS = [
+  ['play', true],
+  ['pause', true],
+  ['nextTrack', false],
+  ['previousTrack', false],
+  ['skipForward', false],
+  ['skipBackward', false],
+  ['seekTo', false],
+] as const;
+
 async function showPlaybackNotification(state: Notifications['playback']): Promise<void> {
   if (state === 'hidden') return PlaybackNotificationManager.hide();
   await PlaybackNotificationManager.show({ title: PHONE_STRINGS.notificationTitle, state });
-  await PlaybackNotificationManager.enableControl('play', true);
-  await PlaybackNotificationManager.enableControl('pause', true);
+  for (const [control, enabled] of CONTROLS) {
+    await PlaybackNotificationManager.enableControl(control, enabled);
+  }
 }
 
 /** Android silences a microphone in the background unless this notification is showing. */

@@ -1,7 +1,6 @@
 import type { ImportResult } from '../AudioEngine';
 import { identifyFile } from '../formats/identifyFile';
-import { COPY_FILE_NAME } from './documentPicker';
-import { parseSongUri } from './songUris';
+import { COPY_FILE_NAME, parseSongUri } from './songUris';
 import NativeNilasFiles from './specs/NativeNilasFiles';
 import NativeNilasPlatform from './specs/NativeNilasPlatform';
 import NativeNilasPlayer, { type SongFile } from './specs/NativeNilasPlayer';

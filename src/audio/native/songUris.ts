@@ -6,6 +6,9 @@ export interface StoredSong {
   readonly name: string;
 }
 
+/** Every copy has this name, so a picked file's own name never reaches the file system. */
+export const COPY_FILE_NAME = 'content';
+
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const SONG_URI_PATTERN = /^nilas-song:([^/]+)\/(.*)$/s;
 
