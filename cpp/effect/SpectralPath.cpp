@@ -95,6 +95,7 @@ void SpectralPath::sculpt(PartialSet& partials, const Parameters& parameters, co
   warp_.apply(partials, parameters.get(ParameterId::warp));
   sparkle_.apply(partials, parameters.get(ParameterId::sparkle), tone);
   applySpread(partials, parameters.get(ParameterId::spread));
+  blur_.markSourcesChanging();
 }
 
 void SpectralPath::setHold(const HoldSnapshot& hold, std::int64_t tapPosition, FadeTimes fades) {

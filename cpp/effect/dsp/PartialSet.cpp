@@ -12,6 +12,14 @@ void PartialSet::finish() {
 }
 
 void PartialSet::removeSilentPartials() {
+  const auto isSilentFrom = [this](int index) {
+    return simd::sumLanes(amplitudes.load<simd::Float4>(index).getPower() +
+                          amplitudes.load<simd::Float4>(index + 4).getPower()) == 0.0f;
+  };
+  while (count > 0 && isSilentFrom(count - simd::kMaxLaneCount)) count -= simd::kMaxLaneCount;
+  // A bin is identified by its index, so only those at the end can go.
+  if (holdsBins) return;
+
   const int previousCount = count;
   count = 0;
   for (int index = 0; index < previousCount; ++index) {

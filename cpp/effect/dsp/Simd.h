@@ -40,7 +40,13 @@ NILAS_INLINE inline void store(Element* destination, V vector) {
 
 template <typename V>
 NILAS_INLINE inline V broadcast(float value) {
-  return value - V{};
+  if constexpr (kLaneCount<V> == 8) {
+    // GCC would build `value - V{}` one lane at a time, as this function is not itself AVX2 code.
+    const Float4 half = value - Float4{};
+    return __builtin_shufflevector(half, half, 0, 0, 0, 0, 0, 0, 0, 0);
+  } else {
+    return value - V{};
+  }
 }
 
 template <typename V>

@@ -104,7 +104,17 @@ NILAS_INLINE inline V log2(V vector) {
 template <typename V>
 NILAS_INLINE inline V convertDecibelsToGain(V decibels) {
   const V x = decibels * 0.11512925f;  // ln(10) / 20
-  return 1.0f + x * (1.0f + x * (1.0f / 2 + x * (1.0f / 6 + x * (1.0f / 24))));
+  const V square = x * x;
+  return (1.0f + x) + square * ((1.0f / 2 + x * (1.0f / 6)) + square * (1.0f / 24));
+}
+
+/// For exponents within ±126.
+template <typename V>
+NILAS_INLINE inline V exp2(V exponent) {
+  constexpr float kDecibelsPerDoubling = 6.0206f;
+  const V whole = round(exponent);
+  const V power = reinterpret_cast<V>((__builtin_convertvector(whole, IntOf<V>) + 127) << 23);
+  return power * convertDecibelsToGain((exponent - whole) * kDecibelsPerDoubling);
 }
 
 }  // namespace nilas::simd

@@ -20,8 +20,9 @@ StereoFft::StereoFft(int size)
     : size_(size),
       setup_(pffft_new_setup(size, PFFFT_REAL), pffft_destroy_setup),
       window_(size),
-      left_(size / 4),
-      right_(size / 4),
+      leftBins_(size / 4),
+      rightBins_(size / 4),
+      frame_(size / 4),
       scratch_(size / 4) {
   for (int index = 0; index < size; ++index) {
     window_[index] = static_cast<float>(0.5 - 0.5 * std::cos(2 * std::numbers::pi * index / size));
@@ -29,22 +30,23 @@ StereoFft::StereoFft(int size)
 }
 
 void StereoFft::analyze(const float* left, const float* right, std::span<StereoBin> bins) {
-  const auto transform = [this](const float* input, float* frame) {
+  const auto transform = [this](const float* input, float* packedBins) {
+    float* frame = getSamples(frame_);
     simd::vectorize([=, size = size_, window = window_.data()]<typename V>() NILAS_INLINE {
       for (int index = 0; index < size; index += simd::kLaneCount<V>) {
         simd::store(frame + index, simd::load<V>(input + index) * simd::load<V>(window + index));
       }
     });
-    pffft_transform_ordered(setup_.get(), frame, frame, getSamples(scratch_), PFFFT_FORWARD);
-    frame[1] = 0.0f;  // pffft packs Nyquist into the imaginary part of bin 0.
+    pffft_transform_ordered(setup_.get(), frame, packedBins, getSamples(scratch_), PFFFT_FORWARD);
+    packedBins[1] = 0.0f;  // pffft packs Nyquist into the imaginary part of bin 0.
   };
-  transform(left, getSamples(left_));
-  transform(right, getSamples(right_));
+  transform(left, getSamples(leftBins_));
+  transform(right, getSamples(rightBins_));
 
   // Negating the odd bins moves the phase reference from the frame's start to its centre.
   const float scale = 4.0f / static_cast<float>(size_);
-  const Float4* leftPairs = left_.data();
-  const Float4* rightPairs = right_.data();
+  const Float4* leftPairs = leftBins_.data();
+  const Float4* rightPairs = rightBins_.data();
   for (std::size_t pair = 0; pair < bins.size() / 2; ++pair) {
     const Float4 leftPair = leftPairs[pair];
     const Float4 rightPair = rightPairs[pair];
@@ -54,18 +56,19 @@ void StereoFft::analyze(const float* left, const float* right, std::span<StereoB
 }
 
 void StereoFft::overlapAdd(const StereoBin* bins, float* left, float* right, int startIndex) {
-  Float4* leftPairs = left_.data();
-  Float4* rightPairs = right_.data();
-  for (std::size_t pair = 0, pairCount = left_.size(); pair < pairCount; ++pair) {
+  Float4* leftPairs = leftBins_.data();
+  Float4* rightPairs = rightBins_.data();
+  for (std::size_t pair = 0, pairCount = leftBins_.size(); pair < pairCount; ++pair) {
     const StereoBin even = bins[2 * pair];
     const StereoBin odd = -bins[2 * pair + 1];
     leftPairs[pair] = __builtin_shufflevector(even, odd, 0, 1, 4, 5);
     rightPairs[pair] = __builtin_shufflevector(even, odd, 2, 3, 6, 7);
   }
 
-  const auto transform = [this, startIndex](float* frame, float* ring) {
-    frame[1] = 0.0f;
-    pffft_transform_ordered(setup_.get(), frame, frame, getSamples(scratch_), PFFFT_BACKWARD);
+  const auto transform = [this, startIndex](float* packedBins, float* ring) {
+    float* frame = getSamples(frame_);
+    packedBins[1] = 0.0f;
+    pffft_transform_ordered(setup_.get(), packedBins, frame, getSamples(scratch_), PFFFT_BACKWARD);
     simd::vectorize([=, size = size_, window = window_.data()]<typename V>() NILAS_INLINE {
       // The round trip has a gain of 4, and four overlapping squared Hann windows sum to 1.5.
       constexpr float kScale = 1.0f / (4.0f * 1.5f);
@@ -79,8 +82,8 @@ void StereoFft::overlapAdd(const StereoBin* bins, float* left, float* right, int
       addRange(size - startIndex, size, ring);
     });
   };
-  transform(getSamples(left_), left);
-  transform(getSamples(right_), right);
+  transform(getSamples(leftBins_), left);
+  transform(getSamples(rightBins_), right);
 }
 
 }  // namespace nilas

@@ -30,8 +30,9 @@ class StereoFft {
   std::unique_ptr<PFFFT_Setup, void (*)(PFFFT_Setup*)> setup_;
   std::vector<float> window_;
   // Vectors of Float4 have the alignment that pffft needs.
-  std::vector<simd::Float4> left_;
-  std::vector<simd::Float4> right_;
+  std::vector<simd::Float4> leftBins_;
+  std::vector<simd::Float4> rightBins_;
+  std::vector<simd::Float4> frame_;
   std::vector<simd::Float4> scratch_;
 };
 

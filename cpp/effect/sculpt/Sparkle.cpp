@@ -38,7 +38,7 @@ void Sparkle::apply(PartialSet& partials, float amount, const Tone& tone) {
     return std::sqrt(simd::sumLanes(totalPower) / (simd::sumLanes(keptPower) + 1e-30f));
   });
   partials.applyGains(gains_, makeUpGain);
-  if (!partials.holdsBins) partials.removeSilentPartials();
+  partials.removeSilentPartials();
 }
 
 }  // namespace nilas

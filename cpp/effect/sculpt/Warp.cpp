@@ -91,7 +91,10 @@ void Warp::computeBandGains(float amount) {
   for (int band = 0; band < kBandCount; ++band) {
     const float shifted = (1.0f - fraction) * getEnvelope(band + wholeShift) +
                           fraction * getEnvelope(band + wholeShift + 1);
-    bandGains_[band] = std::exp2(0.5f * (shifted - envelope_[band]));
+    bandGains_[band] = 0.5f * (shifted - envelope_[band]);
+  }
+  for (int band = 0; band < kBandCount; band += 4) {
+    simd::store(&bandGains_[band], simd::exp2(simd::load<simd::Float4>(&bandGains_[band])));
   }
   const float gainLimit = kMaxGain / computeMakeUpGain();
   for (float& gain : bandGains_) gain = std::min(gain, gainLimit);

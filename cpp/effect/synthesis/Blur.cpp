@@ -7,7 +7,10 @@ namespace nilas {
 namespace {
 
 /// One frame's length, over which overlap-add crossfades anyway.
-constexpr int kUpdateHopCount = kFrameSize / kHopSize;
+constexpr int kChangingUpdateHopCount = kFrameSize / kHopSize;
+/// Under a steady hold only Motion and Shimmer's swells move the noise, by 1.5 dB at most in this
+/// time.
+constexpr int kSteadyUpdateHopCount = 2 * kChangingUpdateHopCount;
 /// Frames with unrelated phases add in power, so a noise bin needs this times a sinusoid's power.
 constexpr float kNoisePowerGain = 6.0f;
 
@@ -31,10 +34,14 @@ void Blur::reset() {
   for (std::uint32_t& bits : randomBits_) bits = random.drawBits() | 1U;
 }
 
+void Blur::markSourcesChanging() {
+  hopsUntilUpdate_ = std::min(hopsUntilUpdate_, kChangingUpdateHopCount);
+}
+
 void Blur::advance(std::span<const VoicedPartials> sources, float amount, const Motion& motion,
                    const Tone& tone) {
   if (--hopsUntilUpdate_ > 0) return;
-  hopsUntilUpdate_ = kUpdateHopCount;
+  hopsUntilUpdate_ = kSteadyUpdateHopCount;
   width_ = 1.0f + amount * kMaxExtraWidth;
   if (width_ == 1.0f) return;
 

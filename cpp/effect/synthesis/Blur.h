@@ -20,6 +20,8 @@ class Blur {
 
   /// Makes the next `advance` follow a sudden change of the sources at once.
   void requestUpdate() { hopsUntilUpdate_ = 0; }
+  /// Brings the next update forward, for a fade, a moving knob or Smear.
+  void markSourcesChanging();
   /// Moves on by one hop. The noise spectrum changes slowly, so it is not rebuilt in every hop.
   void advance(std::span<const VoicedPartials> sources, float amount, const Motion& motion,
                const Tone& tone);

@@ -58,25 +58,34 @@ int Synthesizer::transposeBatch(const PartialSet& partials, const StereoAmplitud
   return simd::vectorize([&, voice, tone, beginIndex]<typename V>() NILAS_INLINE {
     const int maxCount = std::min(kBatchSize, partials.count - beginIndex);
     const float limitHz = highestFrequencyHz_ / std::max(1.0f, voice.ratio);
+    const V limit = simd::broadcast<V>(limitHz);
     const V octaveShift = simd::log2(simd::broadcast<V>(voice.ratio));
     const float stepPerHz = stepPerHz_;
-    const float positionsPerHz = binsPerHz_ * kLobeStepCount;
+    const float positionsPerHz = voice.ratio * binsPerHz_ * kLobeStepCount;
+    const auto loadSourceHz = [&](int index) NILAS_INLINE {
+      return simd::min(simd::load<V>(&partials.frequencyHz[index]), limit);
+    };
 
+    // Two short loops let the processor overlap more iterations than one long one.
+    std::array<float, kBatchSize> gains;
     int count = 0;
     for (; count < maxCount; count += simd::kLaneCount<V>) {
       const int index = beginIndex + count;
       if (partials.frequencyHz[index] >= limitHz) break;
-      const V sourceHz =
-          simd::min(simd::load<V>(&partials.frequencyHz[index]), simd::broadcast<V>(limitHz));
-      const V shiftedHz = sourceHz * voice.ratio;
+      const V sourceHz = loadSourceHz(index);
       const V shiftedOctave = simd::load<V>(&partials.octave[index]) + octaveShift;
       const V gain = voice.computeGain(simd::load<V>(&partials.startSeconds[index])) *
-                     simd::sqrt(tone.computePowerGain(shiftedHz, shiftedOctave));
+                     simd::sqrt(tone.computePowerGain(sourceHz * voice.ratio, shiftedOctave));
+      simd::store(&gains[count], sourceHz < limit ? gain : V{});
+    }
+    for (int offset = 0; offset < count; offset += simd::kLaneCount<V>) {
+      const int index = beginIndex + offset;
+      const V sourceHz = loadSourceHz(index);
       const auto phasor = simd::computePhasor(voice.clock.computeTurns(sourceHz * stepPerHz))
-                              .scale(sourceHz < limitHz ? gain : V{});
-      amplitudes.load<V>(index).rotate(phasor, phasor).storeBins(&batchAmplitudes_[count]);
-      simd::store(&batchPositions_[count],
-                  __builtin_convertvector(shiftedHz * positionsPerHz, simd::IntOf<V>));
+                              .scale(simd::load<V>(&gains[offset]));
+      amplitudes.load<V>(index).rotate(phasor, phasor).storeBins(&batchAmplitudes_[offset]);
+      simd::store(&batchPositions_[offset],
+                  __builtin_convertvector(sourceHz * positionsPerHz, simd::IntOf<V>));
     }
     return count;
   });
