@@ -23,6 +23,7 @@ export function getLaunchOptions(microphoneFile?: string): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
+      '--autoplay-policy=document-user-activation-required',
       '--use-fake-device-for-media-stream',
       ...(microphoneFile ? [`--use-file-for-fake-audio-capture=${microphoneFile}`] : []),
     ],

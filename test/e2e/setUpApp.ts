@@ -12,6 +12,12 @@ import { installOutputTap } from './outputTap';
 export const DESKTOP = { viewport: { width: 1440, height: 900 } };
 export const PHONE = { viewport: { width: 390, height: 780 }, hasTouch: true, isMobile: true };
 
+/** For `describe.each`. */
+export const INPUT_METHODS = [
+  { inputMethod: 'mouse', device: DESKTOP },
+  { inputMethod: 'touch', device: PHONE },
+];
+
 export interface OpenAppOptions extends BrowserContextOptions {
   /** Runs before the first navigation, for init scripts and listeners. */
   prepareContext?(context: BrowserContext): Promise<unknown> | unknown;
@@ -23,6 +29,12 @@ export async function openWindow(context: BrowserContext): Promise<Page> {
   await page.goto('./');
   await page.getByRole('button', { name: 'Freeze', exact: true }).first().waitFor();
   return page;
+}
+
+/** Closes the window without warning, as quitting does, and opens a new one. */
+export async function restartApp(page: Page): Promise<Page> {
+  await page.close();
+  return openWindow(page.context());
 }
 
 /**
@@ -44,16 +56,27 @@ export function setUpApp({ microphoneFile }: { microphoneFile?: string } = {}) {
 
   afterAll(() => browser.close());
 
-  async function openApp({ prepareContext, ...options }: OpenAppOptions = {}): Promise<Page> {
+  async function createContext({ prepareContext, ...options }: OpenAppOptions = {}) {
     const baseURL = process.env.NILAS_APP_URL;
-    const context = await browser.newContext({ baseURL, ...DESKTOP, ...options });
+    const context = await browser.newContext({
+      baseURL,
+      serviceWorkers: 'block',
+      ...DESKTOP,
+      ...options,
+    });
     context.on('weberror', (webError) => pageErrors.push(String(webError.error().stack)));
     context.on('console', (message) => {
       if (message.type() === 'error') pageErrors.push(message.text());
     });
     await context.addInitScript(installOutputTap);
+    // Some systems have a share sheet, which a test cannot operate. Without one, files download.
+    await context.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'canShare'));
     await prepareContext?.(context);
-    return openWindow(context);
+    return context;
+  }
+
+  async function openApp(options?: OpenAppOptions): Promise<Page> {
+    return openWindow(await createContext(options));
   }
 
   /** Returns and forgets the errors so far, for a test that provokes one. */
@@ -61,5 +84,5 @@ export function setUpApp({ microphoneFile }: { microphoneFile?: string } = {}) {
     return pageErrors.splice(0);
   }
 
-  return { openApp, takePageErrors };
+  return { createContext, openApp, takePageErrors };
 }

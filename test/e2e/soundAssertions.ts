@@ -1,0 +1,21 @@
+import { getIntervalCents, measureEnvelopeDb, measurePitchHz, measureRmsDb } from '../signal';
+import type { RecordedOutput } from './outputTap';
+
+const AUDIBLE_DB = -45;
+
+export function expectAudible(samples: Float32Array): void {
+  expect(measureRmsDb(samples)).toBeGreaterThan(AUDIBLE_DB);
+}
+
+/** The default tolerance allows for the Motion and the modulated reverb of the Default preset. */
+export function expectPitch(samples: Float32Array, expectedHz: number, toleranceCents = 5): void {
+  expectAudible(samples);
+  const errorCents = getIntervalCents(measurePitchHz(samples), expectedHz);
+  expect(Math.abs(errorCents)).toBeLessThan(toleranceCents);
+}
+
+/** For a tone at a multiple of 200 Hz. One missing render quantum lowers a window by over 1 dB. */
+export function expectSteadyLevel(output: RecordedOutput): void {
+  const levelsDb = measureEnvelopeDb(output, 0.005);
+  expect(Math.max(...levelsDb) - Math.min(...levelsDb)).toBeLessThan(0.5);
+}
