@@ -9,6 +9,9 @@
 namespace nilas {
 namespace {
 
+constexpr unsigned kDefaultWidth = 1100;
+constexpr unsigned kDefaultHeight = 700;
+
 unsigned scaleLength(unsigned length, double factor) {
   return static_cast<unsigned>(std::lround(length * factor));
 }
@@ -16,12 +19,16 @@ unsigned scaleLength(unsigned length, double factor) {
 /// Connects DPF's editor callbacks to the system's window and the session.
 class DpfEditor final : public DISTRHO::UI, private EditorHost {
  public:
-  DpfEditor()
-      : scale_(getScaleFactor()),
-        window_(createEditorWindow(getParentWindowHandle(), getGeometry())),
-        session_(static_cast<DISTRHO::NilasPlugin*>(getPluginInstancePointer())->getHostedEffect(),
-                 *this, *window_, getUserStorageDirectory()) {
+  // DPF would report DISTRHO_UI_DEFAULT_WIDTH to hosts without the scale. With that macro undefined
+  // it measures a temporary editor, which has no parent and is never shown.
+  DpfEditor() : scale_(getScaleFactor()) {
     constrainSize();
+    setSize(scaleLength(kDefaultWidth, scale_), scaleLength(kDefaultHeight, scale_));
+    window_ = createEditorWindow(getParentWindowHandle(), getGeometry());
+    auto* plugin = static_cast<DISTRHO::NilasPlugin*>(getPluginInstancePointer());
+    EditorHost& host = *this;
+    session_ = std::make_unique<EditorSession>(plugin->getHostedEffect(), host, *window_,
+                                               getUserStorageDirectory());
   }
 
   std::uintptr_t getNativeWindowHandle() const noexcept override {
@@ -31,14 +38,14 @@ class DpfEditor final : public DISTRHO::UI, private EditorHost {
  private:
   void uiIdle() override {
     window_->processEvents();
-    session_.reportChanges();
+    session_->reportChanges();
     if (window_->isCloseRequested()) hide();
   }
 
   void parameterChanged(std::uint32_t index, float value) override {
     // DPF also reports the latency port of LV2, which follows the parameters.
-    if (index < kParameterCount)
-      session_.reportHostParameter(static_cast<ParameterId>(index), value);
+    if (index >= kParameterCount) return;
+    session_->reportHostParameter(static_cast<ParameterId>(index), value);
   }
 
   /// The session reads the preset id from the effect.
@@ -46,7 +53,7 @@ class DpfEditor final : public DISTRHO::UI, private EditorHost {
 
   /// The base class would ask the host for the size that the host has just set.
   void sizeChanged(unsigned /*width*/, unsigned /*height*/) override {
-    window_->setGeometry(getGeometry());
+    if (window_) window_->setGeometry(getGeometry());
   }
 
   void uiScaleFactorChanged(double scale) override {
@@ -80,7 +87,7 @@ class DpfEditor final : public DISTRHO::UI, private EditorHost {
 
   double scale_;
   std::unique_ptr<EditorWindow> window_;
-  EditorSession session_;
+  std::unique_ptr<EditorSession> session_;
 };
 
 }  // namespace

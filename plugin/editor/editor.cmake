@@ -27,8 +27,6 @@ patch_dpf(FILE src/DistrhoPluginCLAP.cpp REPLACE "return gui->canResize();" WITH
 function(nilas_add_editor target)
   target_sources(${target} PRIVATE ${NILAS_EDITOR_DIR}/DpfEditor.cpp)
   target_link_libraries(${target} PRIVATE nilas_editor_window)
-  target_compile_definitions(${target} PRIVATE
-    DISTRHO_UI_DEFAULT_WIDTH=1100 DISTRHO_UI_DEFAULT_HEIGHT=680)
   if(APPLE)
     target_sources(${target} PRIVATE ${PATCHED_DPF_DIR}/distrho/DistrhoUI_macOS.mm)
   endif()

@@ -4,6 +4,7 @@
 
 #include <X11/Xlib.h>
 #include <poll.h>
+#include <unistd.h>
 
 #include <deque>
 #include <iostream>
@@ -33,6 +34,7 @@ class WindowedHost {
     std::size_t index = 0;
     arguments >> command >> index;
     if (command == "create") return std::to_string(createTrack());
+    if (command == "processId") return std::to_string(getpid());
     if (command == "keyPressCount") return std::to_string(keyPressCount_);
     if (command == "describe") return tracks_.at(index).describe();
     runTrackCommand(command, index, arguments);
