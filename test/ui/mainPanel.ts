@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export function pressControl(role: string, name: string | RegExp) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  return act(async () => void fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export function getKnob(name: string) {
