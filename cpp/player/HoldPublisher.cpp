@@ -4,8 +4,8 @@ namespace nilas {
 
 void HoldPublisher::applyCommand(const Command& command) {
   if (command.type == CommandType::markPassHold) {
-    marked_.getWriteSlot() =
-        passHolds_[static_cast<std::uint32_t>(command.first) % passHolds_.size()];
+    const auto passIndex = static_cast<std::uint32_t>(command.first);
+    marked_.getWriteSlot().copyFrom(passHolds_[passIndex % passHolds_.size()]);
     marked_.publish();
   } else if (command.type == CommandType::loadSong) {
     marked_.getWriteSlot().layerCount = 0;

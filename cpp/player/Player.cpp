@@ -84,13 +84,14 @@ void Player::renderChunk(const InputChannels& inputs, StereoChunk& output, int f
   const bool isMicrophone = sources_.getSource() == Source::mic;
   feedbackGuard_.setEnabled(isMicrophone && sources_.isAudible() &&
                             parameters.getMode() == Mode::smear);
-  feedbackGuard_.processInput(input, frameCount);
+  StereoChunk ducked = input;
+  feedbackGuard_.duckInput(ducked, frameCount);
 
   // The microphone's dry signal bypasses the effect, whose latency a player would hear as an echo.
   effect_.setDryMuted(isMicrophone);
-  effect_.process(input.left.data(), input.right.data(), output.left.data(), output.right.data(),
+  effect_.process(ducked.left.data(), ducked.right.data(), output.left.data(), output.right.data(),
                   frameCount);
-  const StereoChunk& dry = isMicrophone ? input : kSilentChunk;
+  const StereoChunk& dry = isMicrophone ? ducked : kSilentChunk;
   const float dryGain = isMicrophone ? parameters.getDryGain() : 0.0f;
 
   StereoChunk recorded = output;
@@ -98,8 +99,8 @@ void Player::renderChunk(const InputChannels& inputs, StereoChunk& output, int f
   recordingTap_.write(recorded, frameCount);
 
   monitorMixer_.process(dry, monitor_ ? dryGain : 0.0f, output, frameCount);
-  feedbackGuard_.processOutput(output, frameCount);
   outputFade_.process(output, frameCount);
+  feedbackGuard_.observeLoop(input, output, frameCount);
   outputMeter_.update(findPeakLevel(output, frameCount), frameCount);
 }
 

@@ -1,5 +1,7 @@
 #include "player/SourceSelector.h"
 
+#include <algorithm>
+
 namespace nilas {
 
 SourceSelector::SourceSelector(double sampleRate)
@@ -32,13 +34,15 @@ void SourceSelector::applyCommand(const Command& command) {
 
 void SourceSelector::render(const InputChannels& inputs, StereoChunk& output, int frameCount) {
   song_.receiveChunks();
-  if (fade_.isSilent()) active_ = requested_;
+  if (remainingGapFrames_ == 0) active_ = requested_;
   if (fade_.isSilent() || active_.source != Source::song) applySongJump();
   fade_.setOpen(canPlay(inputs));
   if (fade_.isSilent()) {
+    remainingGapFrames_ = std::max(0, remainingGapFrames_ - frameCount);
     output = {};
     return;
   }
+  remainingGapFrames_ = kChunkSize;
   switch (active_.source) {
     case Source::demo:
       demo_.render(output, frameCount);

@@ -42,6 +42,8 @@ class SourceSelector {
   Selection active_;
   Selection requested_;
   bool playing_ = false;
+  /// The effect applies its dry mute to a whole chunk, so a chunk of silence separates two sources.
+  int remainingGapFrames_ = 0;
   std::uint32_t songEndCount_ = 0;
 };
 

@@ -19,7 +19,7 @@ constexpr std::array<std::array<int, kNoteCount>, kChordCount> kChords{{
     {43, 50, 59, 66, 69},  // Gmaj9
     {45, 52, 62, 67, 71},  // A9sus4
     {42, 52, 61, 69, 71},  // F#m11
-    {43, 54, 59, 69, 74},  // Gmaj9
+    {43, 59, 66, 69, 74},  // Gmaj9
     {40, 55, 62, 66, 71},  // Em9
     {45, 52, 61, 66, 71},  // A6/9
 }};

@@ -1,6 +1,7 @@
 #pragma once
 
 #include "effect/dsp/StereoChunk.h"
+#include "player/dsp/SmoothedGain.h"
 
 namespace nilas {
 
@@ -16,11 +17,10 @@ class DryMixer {
  private:
   float getLimiterDivisor(float peak);
 
-  float gainSmoothing_;
+  SmoothedGain dryGain_;
   float releaseFactor_;
   int holdFrameCount_;
 
-  float gain_ = 0.0f;
   /// How far the limiter's envelope is above full scale.
   float overshoot_ = 0.0f;
   int remainingHoldFrames_ = 0;

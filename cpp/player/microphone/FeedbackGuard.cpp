@@ -8,93 +8,71 @@
 namespace nilas {
 namespace {
 
-constexpr float kLevelSmoothingSeconds = 0.03f;
+constexpr float kSmoothingSeconds = 0.03f;
 constexpr float kSilentPower = 1e-12f;
-constexpr float kFullScalePeak = 0.95f;
 
-/// Each confirmed runaway ducks one step further.
-constexpr float kDuckStepDb = 12.0f;
-constexpr float kMaxDuckDb = 48.0f;
-/// The room has probably not changed, so the level returns slowly.
-constexpr float kDuckHoldSeconds = 30.0f;
-constexpr float kDuckReleaseDbPerSec = 0.25f;
+/// With an echo, a ducked input over this RMS level is lowered at once, to kMarginDb below it.
+constexpr float kRunawayDb = -16.0f;
+constexpr float kMarginDb = 6.0f;
+/// A growing howl buries the noise floor in which its echo showed.
+constexpr float kEchoMemorySeconds = 5.0f;
+/// Louder than a full-scale sine. A howl that clips this hard hides its echo and its growth, so the
+/// gain falls for as long as it lasts.
+constexpr float kClippedDb = -2.5f;
+/// Longer than an overdriven syllable or drum hit.
+constexpr float kMinClippedSeconds = 0.12f;
+constexpr float kClippedDbPerSec = 30.0f;
+constexpr float kMinGainDb = -48.0f;
 
-constexpr float kProbeReleaseDbPerSec = 40.0f;
-/// After a runaway the howl is still in the Smear buffer and the reverb.
-constexpr float kRunawayReleaseDbPerSec = 8.0f;
-
-/// Updates `power` with the chunk and returns it in decibels.
-float followLevel(float& power, const StereoChunk& chunk, int frameCount, float sampleRate) {
-  const float weight =
-      std::min(1.0f, static_cast<float>(frameCount) / (kLevelSmoothingSeconds * sampleRate));
-  power = std::max(kSilentPower, std::lerp(power, measurePower(chunk, frameCount), weight));
-  return 10.0f * std::log10(power);
-}
-
-/// Ramps `gain` to `targetDb` across the chunk.
-void applyGain(float& gain, float targetDb, StereoChunk& chunk, int frameCount) {
-  if (gain == 1.0f && targetDb == 0.0f) return;
-  const float targetGain = std::pow(10.0f, targetDb / 20.0f);
-  const float step = (targetGain - gain) / static_cast<float>(frameCount);
-  for (int frame = 0; frame < frameCount; ++frame) {
-    gain += step;
-    chunk.left[frame] *= gain;
-    chunk.right[frame] *= gain;
-  }
-  gain = targetGain;
-}
+/// The room has probably not changed, so the gain returns late and slowly.
+constexpr float kHoldSeconds = 30.0f;
+constexpr float kReleaseDbPerSec = 0.5f;
 
 }  // namespace
 
 void FeedbackGuard::setEnabled(bool enabled) {
+  if (enabled == enabled_) return;
   enabled_ = enabled;
-  if (enabled) return;
-  detector_ = {};
-  probe_.reset();
-  duckDb_ = 0.0f;
+  gainDb_ = 0.0f;
+  echoDetector_.reset();
 }
 
-void FeedbackGuard::processInput(StereoChunk& input, int frameCount) {
-  if (enabled_) levels_.inputDb = followLevel(inputPower_, input, frameCount, sampleRate_);
-  applyGain(inputGain_, duckDb_, input, frameCount);
+void FeedbackGuard::duckInput(StereoChunk& input, int frameCount) {
+  appliedGain_.setTarget(std::pow(10.0f, gainDb_ / 20.0f));
+  if (appliedGain_.isConstantAt(1.0f)) return;
+  for (int frame = 0; frame < frameCount; ++frame) {
+    const float gain = appliedGain_.getNextGain();
+    input.left[frame] *= gain;
+    input.right[frame] *= gain;
+  }
 }
 
-void FeedbackGuard::processOutput(StereoChunk& output, int frameCount) {
+void FeedbackGuard::observeLoop(const StereoChunk& input, const StereoChunk& output,
+                                int frameCount) {
+  if (!enabled_) return;
+  echoDetector_.process(input, output, frameCount);
   const float elapsedSec = static_cast<float>(frameCount) / sampleRate_;
-  if (enabled_) {
-    levels_.outputDb = followLevel(outputPower_, output, frameCount, sampleRate_);
-    levels_.isOutputAtFullScale = findPeakLevel(output, frameCount) > kFullScalePeak;
-    updateProbe(elapsedSec);
-  }
-  updateGains(elapsedSec);
-  applyGain(outputGain_, outputGainDb_, output, frameCount);
+  const float weight = std::min(1.0f, elapsedSec / kSmoothingSeconds);
+  inputPower_ = std::lerp(inputPower_, measurePower(input, frameCount) + kSilentPower, weight);
+  updateGain(10.0f * std::log10(inputPower_), elapsedSec);
 }
 
-void FeedbackGuard::updateProbe(float elapsedSec) {
-  detector_.update(levels_, elapsedSec);
-  if (!probe_) {
-    if (detector_.isSuspicious(levels_)) probe_.emplace(levels_);
-    return;
-  }
-  const FeedbackProbe::Result result = probe_->update(levels_.inputDb, elapsedSec);
-  if (result == FeedbackProbe::Result::pending) return;
-  if (result == FeedbackProbe::Result::feedback) {
-    duckDb_ = std::max(duckDb_ - kDuckStepDb, -kMaxDuckDb);
-    remainingDuckSec_ = kDuckHoldSeconds;
+void FeedbackGuard::updateGain(float inputDb, float elapsedSec) {
+  clippedSec_ = inputDb > kClippedDb ? clippedSec_ + elapsedSec : 0.0f;
+  remainingEchoSec_ = echoDetector_.hasEcho() ? kEchoMemorySeconds : remainingEchoSec_ - elapsedSec;
+
+  const bool isClipped = clippedSec_ > kMinClippedSeconds;
+  const bool isLoud = inputDb + gainDb_ > kRunawayDb;
+  if (isClipped || (isLoud && remainingEchoSec_ > 0.0f)) {
+    const float nextGainDb =
+        isLoud ? kRunawayDb - kMarginDb - inputDb : gainDb_ - kClippedDbPerSec * elapsedSec;
+    gainDb_ = std::max(nextGainDb, kMinGainDb);
+    remainingHoldSec_ = kHoldSeconds;
+  } else if (remainingHoldSec_ > 0.0f) {
+    remainingHoldSec_ -= elapsedSec;
   } else {
-    detector_.trustLevel(probe_->getHighestInputDb());
+    gainDb_ = std::min(0.0f, gainDb_ + kReleaseDbPerSec * elapsedSec);
   }
-  probe_.reset();
-}
-
-void FeedbackGuard::updateGains(float elapsedSec) {
-  remainingDuckSec_ = std::max(0.0f, remainingDuckSec_ - elapsedSec);
-  if (remainingDuckSec_ == 0.0f)
-    duckDb_ = std::min(0.0f, duckDb_ + kDuckReleaseDbPerSec * elapsedSec);
-
-  const float releaseDbPerSec = isDucking() ? kRunawayReleaseDbPerSec : kProbeReleaseDbPerSec;
-  outputGainDb_ = std::min(0.0f, probe_ ? probe_->getOutputCeilingDb() - levels_.outputDb
-                                        : outputGainDb_ + releaseDbPerSec * elapsedSec);
 }
 
 }  // namespace nilas

@@ -5,6 +5,7 @@ export class Microphone {
   private deviceId: string | null = null;
   private openInput: { readonly deviceId: string | null } | null = null;
   private isAudible = false;
+  private pendingOpenCount = 0;
   private lastOpen: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -17,12 +18,18 @@ export class Microphone {
     this.deviceId = deviceId;
   }
 
-  open(): Promise<MicrophoneResult> {
+  /** The input closes again unless it is in use once `applyResult` has run. */
+  async open(applyResult: (result: MicrophoneResult) => void): Promise<MicrophoneResult> {
+    this.pendingOpenCount += 1;
     const opening = this.lastOpen
       .then(() => this.openSelectedDevice())
       .catch((): MicrophoneResult => 'noInput');
     this.lastOpen = opening;
-    return opening;
+    const result = await opening;
+    applyResult(result);
+    this.pendingOpenCount -= 1;
+    this.closeIfUnused();
+    return result;
   }
 
   setAudible(isAudible: boolean): void {
@@ -31,7 +38,7 @@ export class Microphone {
   }
 
   closeIfUnused(): void {
-    if (!this.isInUse() && !this.isAudible) this.close();
+    if (this.pendingOpenCount === 0 && !this.isInUse() && !this.isAudible) this.close();
   }
 
   private close(): void {

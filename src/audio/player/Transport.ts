@@ -46,18 +46,17 @@ export class Transport {
     this.sourceRequestCount += 1;
     const requestIndex = this.sourceRequestCount;
     const isLatest = (): boolean => requestIndex === this.sourceRequestCount;
+    const applyResult = (result: SourceResult): SourceResult => {
+      if (isLatest()) this.applySource(result === 'ok' ? source : 'demo');
+      return result;
+    };
 
-    let result: SourceResult = 'ok';
-    if (source === 'mic') {
-      result = await this.microphone.open();
-    } else if (source === 'song') {
-      const found = await this.songStream.findSong(uri);
-      if (typeof found === 'string') result = found;
-      else if (isLatest()) this.songStream.load(found);
-    }
-    if (isLatest()) this.applySource(result === 'ok' ? source : 'demo');
-    this.microphone.closeIfUnused();
-    return result;
+    if (source === 'demo') return applyResult('ok');
+    if (source === 'mic') return this.microphone.open(applyResult);
+    const found = await this.songStream.findSong(uri);
+    if (typeof found === 'string') return applyResult(found);
+    if (isLatest()) this.songStream.load(found);
+    return applyResult('ok');
   }
 
   async setInput({ deviceId, channel }: InputSelection): Promise<SourceResult> {
@@ -93,15 +92,16 @@ export class Transport {
   private applySource(source: Source): void {
     this.commands.send('setSource', SOURCES.indexOf(source));
     this.playback.update({ source });
+    this.microphone.closeIfUnused();
   }
 
   private async reopenMicrophone(): Promise<void> {
     if (this.playback.get().source !== 'mic') return;
-    const result = await this.microphone.open();
-    this.microphone.closeIfUnused();
-    if (result === 'ok' || this.playback.get().source !== 'mic') return;
-    this.abandonSource('mic');
-    this.interrupt('inputLost');
+    await this.microphone.open((result) => {
+      if (result === 'ok' || this.playback.get().source !== 'mic') return;
+      this.abandonSource('mic');
+      this.interrupt('inputLost');
+    });
   }
 
   /** Stops first, so that the demo does not start unasked in the middle of a performance. */
