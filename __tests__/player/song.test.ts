@@ -40,6 +40,16 @@ test.each([8000, 44100, 96000])('resamples a %i Hz song cleanly', async (sampleR
   expect(measureStrayEnergyDb(spectrum, [1000])).toBeLessThan(-80);
 });
 
+test('a 44.1 kHz song is flat to 20 kHz', async () => {
+  await player.playSong([generateTone(20000, 2, { sampleRate: 44100 })], 44100);
+  expect(measureRmsDb(sliceSeconds(player.render(1).left, 0.5, 1))).toBeCloseTo(-23.01, 1);
+});
+
+test('ultrasound in a 96 kHz song does not alias', async () => {
+  await player.playSong([generateTone(30000, 2, { sampleRate: 96000, amplitude: 1 })], 96000);
+  expect(measureRmsDb(sliceSeconds(player.render(1).left, 0.5, 1))).toBeLessThan(-125);
+});
+
 test.each([3, 4, 5, 6, 7, 8, 12])('every channel of %i is audible', async (channelCount) => {
   for (let active = 0; active < channelCount; active++) {
     await player.playSong(

@@ -1,15 +1,28 @@
 #include "player/song/Resampler.h"
 
+// The SIMD FFT matters most in wasm, where the rest of r8brain is scalar. Native builds must keep
+// the default, because react-native-audio-api links the same inline classes.
+#ifdef __wasm__
+#define R8B_PFFFT 1
+#endif
 #include <audioapi/dsp/r8brain/CDSPResampler.h>
 
 #include <algorithm>
 
 namespace nilas {
+namespace {
+
+/// Of the lower Nyquist frequency: a 44.1 kHz song is flat to 20 kHz.
+constexpr double kTransitionBandPercent = 4.0;
+constexpr double kStopbandDb = 136.0;
+
+}  // namespace
 
 Resampler::Resampler(double inputRate, double outputRate) {
   if (inputRate == outputRate) return;
   for (auto& converter : converters_) {
-    converter = std::make_unique<r8b::CDSPResampler24>(inputRate, outputRate, kBlockSize);
+    converter = std::make_unique<r8b::CDSPResampler>(inputRate, outputRate, kBlockSize,
+                                                     kTransitionBandPercent, kStopbandDb);
   }
 }
 

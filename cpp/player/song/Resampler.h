@@ -7,7 +7,7 @@
 #include "player/song/FrameQueue.h"
 
 namespace r8b {
-class CDSPResampler24;
+class CDSPResampler;
 }
 
 namespace nilas {
@@ -29,7 +29,7 @@ class Resampler {
 
   void convertBlock(const FrameQueue& input, int frameCount, FrameQueue& output);
 
-  std::array<std::unique_ptr<r8b::CDSPResampler24>, kChannelCount> converters_;
+  std::array<std::unique_ptr<r8b::CDSPResampler>, kChannelCount> converters_;
   std::array<std::array<double, kBlockSize>, kChannelCount> blocks_{};
 };
 
