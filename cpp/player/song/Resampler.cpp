@@ -1,10 +1,5 @@
 #include "player/song/Resampler.h"
 
-// The SIMD FFT matters most in wasm, where the rest of r8brain is scalar. Native builds must keep
-// the default, because react-native-audio-api links the same inline classes.
-#ifdef __wasm__
-#define R8B_PFFFT 1
-#endif
 #include <audioapi/dsp/r8brain/CDSPResampler.h>
 
 #include <algorithm>
