@@ -8,7 +8,7 @@ namespace nilas {
 std::unique_ptr<SongDecoder> openPcmDecoder(const std::string& path, const PcmLayout& layout);
 
 /// WAV, FLAC, Ogg Vorbis and Opus.
-std::unique_ptr<SongDecoder> openMiniaudioDecoder(const std::string& path);
+std::unique_ptr<SongDecoder> openMiniaudioDecoder(const SongFile& file);
 
 /// MP3 and M4A. Naming the demuxer keeps FFmpeg from treating a file as a network playlist.
 std::unique_ptr<SongDecoder> openFfmpegDecoder(const std::string& path, const char* demuxerName);

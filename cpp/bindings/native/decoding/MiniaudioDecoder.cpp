@@ -11,16 +11,20 @@
 namespace nilas {
 namespace {
 
+/// In a FLAC without a seek table, about one of miniaudio's seeks in ten rescans the file from its
+/// start. Decoding through shorter gaps than this limits a waveform to one pass over the file.
+constexpr std::int64_t kMaxFlacSkipSec = 40;
+
 /// Calls miniaudio directly: react-native-audio-api's wrapper crashes on an undecodable file.
 class MiniaudioDecoder final : public SongDecoder {
  public:
-  explicit MiniaudioDecoder(std::string path) : path_(std::move(path)) {
+  explicit MiniaudioDecoder(SongFile file) : file_(std::move(file)) {
     std::array backends{ma_decoding_backend_libvorbis, ma_decoding_backend_libopus};
     // Zeros keep the file's channel count and rate. Vorbis channels are reordered to WAV order.
     ma_decoder_config config = ma_decoder_config_init(ma_format_f32, 0, 0);
     config.ppCustomBackendVTables = backends.data();
     config.customBackendCount = backends.size();
-    checkResult(ma_decoder_init_file(path_.c_str(), &config, &decoder_), "open");
+    checkResult(ma_decoder_init_file(file_.path.c_str(), &config, &decoder_), "open");
   }
 
   ~MiniaudioDecoder() override { ma_decoder_uninit(&decoder_); }
@@ -33,10 +37,12 @@ class MiniaudioDecoder final : public SongDecoder {
   }
 
   std::int64_t countFrames() override {
-    std::int64_t frameCount = getHeaderFrameCount();
-    if (frameCount > 0) return frameCount;
+    // The header of a streamed file has no length, and that of a truncated file overstates it.
+    const std::int64_t headerFrameCount = getHeaderFrameCount();
+    if (headerFrameCount > 0 && containsFrame(headerFrameCount - 1)) return headerFrameCount;
 
-    MiniaudioDecoder scanner(path_);
+    std::int64_t frameCount = 0;
+    MiniaudioDecoder scanner(file_);
     for (auto block = scanner.readBlock(); !block.empty(); block = scanner.readBlock()) {
       frameCount += getBlockFrameCount(block);
     }
@@ -44,9 +50,15 @@ class MiniaudioDecoder final : public SongDecoder {
   }
 
   void skipToFrame(std::int64_t frameIndex) override {
-    if (frameIndex == 0) return;
-    // A seek fails past the last frame, which a truncated file has earlier than its header says.
-    ended_ = ma_decoder_seek_to_pcm_frame(&decoder_, frameIndex) != MA_SUCCESS;
+    const std::int64_t skippedFrameCount = frameIndex - std::exchange(frameIndex_, frameIndex);
+    if (skippedFrameCount == 0) return;
+    const bool skipsByDecoding = file_.container == "flac" &&
+                                 skippedFrameCount < kMaxFlacSkipSec * decoder_.outputSampleRate;
+    const ma_result result =
+        skipsByDecoding ? ma_decoder_read_pcm_frames(&decoder_, nullptr, skippedFrameCount, nullptr)
+                        : ma_decoder_seek_to_pcm_frame(&decoder_, frameIndex);
+    // Either call fails past the last frame.
+    ended_ = result != MA_SUCCESS;
   }
 
   std::span<const float> readBlock() override {
@@ -56,11 +68,17 @@ class MiniaudioDecoder final : public SongDecoder {
     const ma_result result =
         ma_decoder_read_pcm_frames(&decoder_, samples_.data(), kBlockFrameCount, &frameCount);
     if (frameCount == 0 && result != MA_AT_END) checkResult(result, "decode");
+    frameIndex_ += static_cast<std::int64_t>(frameCount);
     return std::span(samples_).first(frameCount * decoder_.outputChannels);
   }
 
  private:
-  /// Returns 0 for a file that was written as a stream.
+  bool containsFrame(std::int64_t frameIndex) const {
+    MiniaudioDecoder scanner(file_);
+    scanner.skipToFrame(frameIndex);
+    return !scanner.readBlock().empty();
+  }
+
   std::int64_t getHeaderFrameCount() {
     ma_uint64 frameCount = 0;
     ma_decoder_get_length_in_pcm_frames(&decoder_, &frameCount);
@@ -69,20 +87,21 @@ class MiniaudioDecoder final : public SongDecoder {
 
   void checkResult(ma_result result, const char* operation) const {
     if (result == MA_SUCCESS) return;
-    throw std::runtime_error(std::string("Cannot ") + operation + " " + path_ + ": " +
+    throw std::runtime_error(std::string("Cannot ") + operation + " " + file_.path + ": " +
                              ma_result_description(result));
   }
 
-  std::string path_;
+  SongFile file_;
   ma_decoder decoder_{};
+  std::int64_t frameIndex_ = 0;
   bool ended_ = false;
   std::vector<float> samples_;
 };
 
 }  // namespace
 
-std::unique_ptr<SongDecoder> openMiniaudioDecoder(const std::string& path) {
-  return std::make_unique<MiniaudioDecoder>(path);
+std::unique_ptr<SongDecoder> openMiniaudioDecoder(const SongFile& file) {
+  return std::make_unique<MiniaudioDecoder>(file);
 }
 
 }  // namespace nilas

@@ -8,7 +8,7 @@ std::unique_ptr<SongDecoder> openSongDecoder(const SongFile& file) {
   if (file.pcm) return openPcmDecoder(file.path, *file.pcm);
   if (file.container == "mp3") return openFfmpegDecoder(file.path, "mp3");
   if (file.container == "mp4") return openFfmpegDecoder(file.path, "mov");
-  return openMiniaudioDecoder(file.path);
+  return openMiniaudioDecoder(file);
 }
 
 }  // namespace nilas

@@ -25,7 +25,7 @@ class SongDecoder {
   virtual ~SongDecoder() = default;
 
   virtual SongFormat getFormat() const = 0;
-  /// Scans the file if its header has no length.
+  /// Scans the file if its header has no reliable length.
   virtual std::int64_t countFrames() = 0;
   /// `frameIndex` is not before the next frame that `readBlock` would return.
   virtual void skipToFrame(std::int64_t frameIndex) = 0;

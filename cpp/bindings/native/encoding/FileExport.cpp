@@ -1,7 +1,9 @@
 #include "bindings/native/encoding/FileExport.h"
 
 #include <filesystem>
+#include <future>
 #include <system_error>
+#include <utility>
 
 #include "bindings/native/decoding/SongDecoder.h"
 #include "bindings/native/encoding/M4aFileWriter.h"
@@ -12,6 +14,8 @@ namespace nilas {
 namespace {
 
 constexpr double kProgressStep = 0.01;
+/// Half a second of stereo.
+constexpr std::size_t kBatchSampleCount = kExportSampleRate;
 
 /// A temporary path beside `finalPath`. The destructor removes what `publish` did not move.
 class PartialFile {
@@ -56,6 +60,17 @@ void supplySong(SongDecoder& decoder, ExportRenderer& renderer) {
   }
 }
 
+/// `decoder` is null if the export has no song.
+std::vector<float> renderBatch(SongDecoder* decoder, ExportRenderer& renderer) {
+  std::vector<float> batch;
+  while (batch.size() < kBatchSampleCount && !renderer.isFinished()) {
+    if (decoder != nullptr) supplySong(*decoder, renderer);
+    const std::span<const float> block = renderer.renderBlock();
+    batch.insert(batch.end(), block.begin(), block.end());
+  }
+  return batch;
+}
+
 }  // namespace
 
 bool renderFileExport(const FileExport& request, const CancellationFlag& cancelled,
@@ -66,16 +81,21 @@ bool renderFileExport(const FileExport& request, const CancellationFlag& cancell
   const PartialFile file(request.path);
   const auto writer = createWriter(request.encoding, file.getPath());
 
+  // One batch is encoded and written on another thread while the next is rendered.
+  std::future<void> pendingWrite;
   double reportedProgress = 0.0;
   while (!renderer->isFinished()) {
     if (cancelled) return false;
-    if (decoder) supplySong(*decoder, *renderer);
-    writer->write(renderer->renderBlock());
+    std::vector<float> batch = renderBatch(decoder.get(), *renderer);
+    if (pendingWrite.valid()) pendingWrite.get();
+    pendingWrite = std::async(std::launch::async,
+                              [&writer, batch = std::move(batch)] { writer->write(batch); });
     if (renderer->getProgress() >= reportedProgress + kProgressStep) {
       reportedProgress = renderer->getProgress();
       onProgress(reportedProgress);
     }
   }
+  if (pendingWrite.valid()) pendingWrite.get();
   writer->finish();
   if (cancelled) return false;
   file.publish();

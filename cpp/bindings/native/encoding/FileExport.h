@@ -24,7 +24,7 @@ struct FileExport {
   std::optional<SongFile> song;
 };
 
-/// Renders on the calling thread, and calls `onProgress` with each whole percent as a fraction.
+/// Renders on the calling thread, and calls `onProgress` with a fraction at most once a percent.
 /// Returns false if cancelled. Throws WriteError, or what SongDecoder throws. Only a killed process
 /// leaves the temporary file, `path` with ".partial" appended.
 bool renderFileExport(const FileExport& request, const CancellationFlag& cancelled,
