@@ -69,7 +69,7 @@ function findSustainedTimes(signal: StereoSignal): number[] {
   const minLevelDb = measureRmsDb(signal) - 10;
   const endSec = signal.left.length / SAMPLE_RATE - HALF_WINDOW_SEC;
   const timesSec: number[] = [];
-  for (let timeSec = 0.5; timeSec < endSec; timeSec += 0.05) {
+  for (let timeSec = 0.5; timeSec < endSec; timeSec += 0.1) {
     if (isSustained(signal, timeSec, minLevelDb)) timesSec.push(timeSec);
   }
   const count = Math.min(MAX_TAP_COUNT, timesSec.length);

@@ -28,7 +28,6 @@ Blur::Blur(double sampleRate, std::uint32_t seed)
 }
 
 void Blur::reset() {
-  width_ = 1.0f;
   hopsUntilUpdate_ = 0;
   Random random(seed_);
   for (std::uint32_t& bits : randomBits_) bits = random.drawBits() | 1U;
@@ -43,6 +42,8 @@ void Blur::advance(std::span<const VoicedPartials> sources, float amount, const 
   if (--hopsUntilUpdate_ > 0) return;
   hopsUntilUpdate_ = kSteadyUpdateHopCount;
   width_ = 1.0f + amount * kMaxExtraWidth;
+  // At 1 the kernel is flat. A flat kernel at 0.02 would already turn half of a chord into noise.
+  tonalShare_ = 1.0f / (1.0f + amount * amount * kMaxExtraWidth);
   if (width_ == 1.0f) return;
 
   power_.clear();
@@ -104,7 +105,7 @@ void Blur::computeNoiseAmplitudes(const Motion& motion, const Tone& tone) {
     const float halfWidth = (width_ - 1.0f) / 2.0f;
     const int radius = static_cast<int>(halfWidth);
     const float edgeWeight = halfWidth - static_cast<float>(radius);
-    const float powerScale = kNoisePowerGain * (1.0f - 1.0f / width_) / width_;
+    const float powerScale = kNoisePowerGain * (1.0f - tonalShare_) / width_;
     const float binWidthHz = 1.0f / binsPerHz_;
 
     for (int bin = 0; bin < kUsedBinCount; bin += kLanes) {

@@ -10,9 +10,9 @@
 
 namespace nilas {
 
-/// Spreads each partial's energy evenly over 1 + amount × 64 bins. The share that stays in its own
-/// bin remains a pure tone. The rest becomes noise, with new random phases in each hop, since fixed
-/// phases would buzz at the hop rate.
+/// Spreads each partial's energy over 1 + amount × 64 bins. The kernel is flat, with a peak at its
+/// centre that remains a pure tone and shrinks as the amount grows. The rest becomes noise, with
+/// new random phases in each hop, since fixed phases would buzz at the hop rate.
 class Blur {
  public:
   Blur(double sampleRate, std::uint32_t seed);
@@ -27,7 +27,7 @@ class Blur {
                const Tone& tone);
 
   /// The gain of what remains a pure tone.
-  float getTonalGain() const { return 1.0f / std::sqrt(width_); }
+  float getTonalGain() const { return std::sqrt(tonalShare_); }
   /// Overwrites the spectrum with this hop's noise.
   void writeNoise(PaddedBins<StereoBin>& spectrum);
 
@@ -43,6 +43,7 @@ class Blur {
   float binsPerHz_;
   float highestFrequencyHz_;
   float width_ = 1.0f;
+  float tonalShare_ = 1.0f;
   int hopsUntilUpdate_ = 0;
   std::array<std::uint32_t, simd::kMaxLaneCount> randomBits_{};
   /// For each bin: left power, right power and the real part of the channels' cross power.
