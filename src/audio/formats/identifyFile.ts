@@ -16,6 +16,8 @@ function nameUnsupported(formatName: string): FileIdentity {
 const SIGNATURES: readonly (readonly [RegExp, FileIdentity])[] = [
   [/^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/, { container: 'wav' }],
   [/^fLaC/, { container: 'flac' }],
+  [/^OggS[^]{24}Speex/, nameUnsupported('Speex')],
+  [/^OggS[^]{25}FLAC/, nameUnsupported('Ogg FLAC')],
   [/^OggS/, { container: 'ogg' }],
   [/^[^]{4}ftyp/, { container: 'mp4' }],
   [/^\x1a\x45\xdf\xa3/, { container: 'matroska' }],
