@@ -7,10 +7,9 @@ import {
 } from 'playwright-core';
 
 import { getLaunchOptions } from './chromium';
-import { installOutputTap } from './outputTap';
+import { DESKTOP, openWindow, PHONE, prepareWindows } from './windows';
 
-export const DESKTOP = { viewport: { width: 1440, height: 900 } };
-export const PHONE = { viewport: { width: 390, height: 780 }, hasTouch: true, isMobile: true };
+export { DESKTOP, openWindow, PHONE, restartApp } from './windows';
 
 /** For `describe.each`. */
 export const INPUT_METHODS = [
@@ -21,20 +20,6 @@ export const INPUT_METHODS = [
 export interface OpenAppOptions extends BrowserContextOptions {
   /** Runs before the first navigation, for init scripts and listeners. */
   prepareContext?(context: BrowserContext): Promise<unknown> | unknown;
-}
-
-/** Opens one more window of the app, on the storage of `context`. */
-export async function openWindow(context: BrowserContext): Promise<Page> {
-  const page = await context.newPage();
-  await page.goto('./');
-  await page.getByRole('button', { name: 'Freeze', exact: true }).first().waitFor();
-  return page;
-}
-
-/** Closes the window without warning, as quitting does, and opens a new one. */
-export async function restartApp(page: Page): Promise<Page> {
-  await page.close();
-  return openWindow(page.context());
 }
 
 /**
@@ -68,9 +53,7 @@ export function setUpApp({ microphoneFile }: { microphoneFile?: string } = {}) {
     context.on('console', (message) => {
       if (message.type() === 'error') pageErrors.push(message.text());
     });
-    await context.addInitScript(installOutputTap);
-    // Some systems have a share sheet, which a test cannot operate. Without one, files download.
-    await context.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'canShare'));
+    await prepareWindows(context);
     await prepareContext?.(context);
     return context;
   }

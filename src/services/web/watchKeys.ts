@@ -2,12 +2,14 @@ import type { Subscribe } from '../../audio/EffectEngine';
 import { Emitter } from '../../audio/Emitter';
 import type { KeyEvent } from '../Services';
 
+const OPEN_DIALOG = '[aria-modal=true]';
 const TEXT_FIELDS = 'textarea, input:not([type=checkbox], [type=radio])';
 const SPACE_CONTROLS = 'button, input, [role=button], [role=radio], [role=switch], [role=tab]';
 
 function isConsumed(event: KeyboardEvent): boolean {
   const { target, key } = event;
   if (event.defaultPrevented || event.ctrlKey || event.metaKey || event.altKey) return true;
+  if (document.querySelector(OPEN_DIALOG) !== null) return true;
   if (!(target instanceof Element)) return false;
   return target.matches(TEXT_FIELDS) || (key === ' ' && target.matches(SPACE_CONTROLS));
 }

@@ -1,0 +1,26 @@
+import type { BrowserContext, Page } from 'playwright-core';
+
+import { installOutputTap } from './outputTap';
+
+export const DESKTOP = { viewport: { width: 1440, height: 900 } };
+export const PHONE = { viewport: { width: 390, height: 780 }, hasTouch: true, isMobile: true };
+
+export async function prepareWindows(context: BrowserContext): Promise<void> {
+  await context.addInitScript(installOutputTap);
+  // Some systems have a share sheet, which a test cannot operate. Without one, files download.
+  await context.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'canShare'));
+}
+
+/** Opens one more window of the app, on the storage of `context`. */
+export async function openWindow(context: BrowserContext): Promise<Page> {
+  const page = await context.newPage();
+  await page.goto('./');
+  await page.getByRole('button', { name: 'Freeze', exact: true }).first().waitFor();
+  return page;
+}
+
+/** Closes the window without warning, as quitting does, and opens a new one. */
+export async function restartApp(page: Page): Promise<Page> {
+  await page.close();
+  return openWindow(page.context());
+}
