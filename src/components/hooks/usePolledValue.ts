@@ -2,7 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-/** After this long without a change, polling drops from every frame to IDLE_POLL_INTERVAL_MS. */
+/** Every second frame at 60 Hz, which leaves the time in between to gestures. */
+const DISPLAY_POLL_INTERVAL_MS = 1000 / 30;
+/** After this long without a change, polling slows to IDLE_POLL_INTERVAL_MS. */
 const IDLE_TIMEOUT_MS = 250;
 const IDLE_POLL_INTERVAL_MS = 100;
 
@@ -11,7 +13,10 @@ const IDLE_POLL_INTERVAL_MS = 100;
  * (by shallow comparison). Polling stops while the screen is covered. `readValue` must be memoized;
  * it receives the time since its previous call.
  */
-export function usePolledValue<Value>(readValue: (elapsedMs: number) => Value): Value {
+export function usePolledValue<Value>(
+  readValue: (elapsedMs: number) => Value,
+  intervalMs = DISPLAY_POLL_INTERVAL_MS,
+): Value {
   const focused = useIsFocused();
   const [value, setValue] = useState(() => readValue(0));
 
@@ -22,9 +27,18 @@ export function usePolledValue<Value>(readValue: (elapsedMs: number) => Value): 
     let previousValue = readValue(0);
     let pollTimeMs = performance.now();
     let changeTimeMs = pollTimeMs;
+    let polledIntervalIndex = -1;
 
     function requestPoll(): void {
-      frameId = requestAnimationFrame(pollValue);
+      frameId = requestAnimationFrame(handleFrame);
+    }
+
+    // Intervals count from the clock's origin, so that all displays redraw in the same frame.
+    function handleFrame(frameTimeMs: number): void {
+      const intervalIndex = Math.floor(frameTimeMs / intervalMs);
+      if (intervalIndex === polledIntervalIndex) requestPoll();
+      else pollValue();
+      polledIntervalIndex = intervalIndex;
     }
 
     function pollValue(): void {
@@ -46,7 +60,7 @@ export function usePolledValue<Value>(readValue: (elapsedMs: number) => Value): 
       cancelAnimationFrame(frameId);
       clearTimeout(timeoutId);
     };
-  }, [focused, readValue]);
+  }, [focused, intervalMs, readValue]);
 
   return value;
 }

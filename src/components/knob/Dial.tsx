@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { COLORS } from '../../constants/theme';
@@ -39,16 +40,20 @@ const TRACK_AND_CAP = (
 
 export const Dial = memo(function Dial(props: DialProps) {
   const { size, position, origin, arcColor, pointerColor } = props;
+  const dimensions = { width: size, height: size * 0.9 };
   return (
-    <Svg width={size} height={size * 0.9} viewBox="-50 -50 100 90">
-      {TRACK_AND_CAP}
-      <Path d={buildArcPath(origin, position)} stroke={arcColor} {...ARC_STYLE} />
-      <Path
-        d={`M${formatPoint(position, 13)}L${formatPoint(position, 26)}`}
-        stroke={pointerColor}
-        strokeWidth={4.5}
-        strokeLinecap="round"
-      />
-    </Svg>
+    <View style={dimensions}>
+      {/* Out of the flow, because a browser lays out the whole panel when a flex item's drawing changes. */}
+      <Svg {...dimensions} viewBox="-50 -50 100 90" style={StyleSheet.absoluteFill}>
+        {TRACK_AND_CAP}
+        <Path d={buildArcPath(origin, position)} stroke={arcColor} {...ARC_STYLE} />
+        <Path
+          d={`M${formatPoint(position, 13)}L${formatPoint(position, 26)}`}
+          stroke={pointerColor}
+          strokeWidth={4.5}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
   );
 });

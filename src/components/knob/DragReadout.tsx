@@ -5,17 +5,25 @@ import { PARAMETER_BY_ID, type NumberParameterId } from '../../constants/paramet
 import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useSound } from '../../store';
 import { useAccent } from '../AccentContext';
+import { ISOLATED_LAYER_STYLE } from '../renderingHints';
 import { Text } from '../Text';
 import { formatValue } from './formatValue';
 import { getEffectiveValue } from './knobValues';
+import { ValueText } from './ValueText';
+
+const VALUE_WIDTH = 86;
 
 function ReadoutValue({ id }: { readonly id: NumberParameterId }): ReactElement {
   const accent = useAccent();
   const value = useSound((state) => getEffectiveValue(state.params, id));
   return (
-    <Text variant="title" color={accent} style={styles.value}>
-      {formatValue(PARAMETER_BY_ID[id], value)}
-    </Text>
+    <ValueText
+      text={formatValue(PARAMETER_BY_ID[id], value)}
+      variant="title"
+      color={accent}
+      width={VALUE_WIDTH}
+      textAlign="right"
+    />
   );
 }
 
@@ -48,6 +56,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   readout: {
+    ...ISOLATED_LAYER_STYLE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -58,5 +67,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
-  value: { minWidth: 80, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

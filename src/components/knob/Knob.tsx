@@ -13,6 +13,11 @@ import { Dial } from './Dial';
 import { formatValue } from './formatValue';
 import { getArcOrigin, getEffectiveValue } from './knobValues';
 import { useKnobInput } from './useKnobInput';
+import { ValueText } from './ValueText';
+
+const VALUE_WIDTH = 58;
+/** No inline knob shows a frequency, the longest kind of value. */
+const INLINE_VALUE_WIDTH = 50;
 
 interface KnobProps {
   readonly id: NumberParameterId;
@@ -64,15 +69,21 @@ export const Knob = memo(function Knob({ id, size, inline, dimmed, style }: Knob
         arcColor={dimmed ? COLORS.inactive : accent}
         pointerColor={dragging ? accent : labelColor}
       />
-      <View style={inline ? styles.inlineTexts : styles.texts}>
+      <View style={!inline && styles.texts}>
         <Text variant="smallLabel" color={labelColor}>
           {parameter.label}
         </Text>
-        <Text variant="value" color={getValueColor()}>
-          {learning
-            ? CONTROL_STRINGS.describeController(controller)
-            : formatValue(parameter, value)}
-        </Text>
+        <ValueText
+          text={
+            learning
+              ? CONTROL_STRINGS.describeController(controller)
+              : formatValue(parameter, value)
+          }
+          variant="value"
+          color={getValueColor()}
+          width={inline ? INLINE_VALUE_WIDTH : VALUE_WIDTH}
+          textAlign={inline ? 'left' : 'center'}
+        />
       </View>
       <GestureSurface gesture={gesture} />
     </View>
@@ -95,6 +106,4 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.md,
     pointerEvents: 'none',
   },
-  // Wide enough for any value, so that turning the knob does not move its neighbours.
-  inlineTexts: { minWidth: TOUCH_TARGET },
 });

@@ -69,7 +69,12 @@ export function FreezePad({ inputState, style }: FreezePadProps): ReactElement {
       onLayout={handleLayout}
       style={[styles.pad, style]}
     >
-      <PadSurface ready={inputState === 'playing'} glow={getGlow(state)} pressed={hold.pressed} />
+      <PadSurface
+        size={size}
+        ready={inputState === 'playing'}
+        glow={getGlow(state)}
+        pressed={hold.pressed}
+      />
       {longPressing && <LongPressRing {...size} />}
       <View style={[styles.content, { gap: clamp(size.height / 16 - 3, 2, SPACING.lg) }]}>
         <Text

@@ -8,6 +8,7 @@ import type { Size } from '../hooks/useLayoutSize';
 import { usePolledValue } from '../hooks/usePolledValue';
 import { RING_DELAY_MS } from './usePadInput';
 
+const FRAME_INTERVAL_MS = 1000 / 60;
 const INSET = SPACING.sm;
 const CORNER_RADIUS = RADIUS.pad - INSET;
 
@@ -19,6 +20,7 @@ export function LongPressRing({ width, height }: Size): ReactElement {
       () => Math.min(1, (performance.now() - startTimeMs) / (LONG_PRESS_MS - RING_DELAY_MS)),
       [startTimeMs],
     ),
+    FRAME_INTERVAL_MS,
   );
 
   const edgeWidth = width - 2 * RADIUS.pad;

@@ -4,7 +4,9 @@ import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { addAlpha, COLORS, RADIUS } from '../../constants/theme';
 import { useAccent, useDeepAccent } from '../AccentContext';
+import type { Size } from '../hooks/useLayoutSize';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { ISOLATED_LAYER_STYLE } from '../renderingHints';
 import { FACETS_PATH, FRACTURES_PATH, ICE_PATTERN_SIZE } from './icePattern';
 
 const FADE_IN_MS = 50;
@@ -38,7 +40,13 @@ function FadingLayer({ opacity, style, children }: FadingLayerProps): ReactEleme
 }
 
 /** `brightness` is from 0 to 1. The fractures fade towards the centre, behind the text. */
-const Ice = memo(function Ice({ brightness }: { readonly brightness: number }) {
+const Ice = memo(function Ice({
+  size,
+  brightness,
+}: {
+  readonly size: Size;
+  readonly brightness: number;
+}) {
   const accent = useAccent();
   const deepAccent = useDeepAccent();
   const glowId = useId();
@@ -46,8 +54,8 @@ const Ice = memo(function Ice({ brightness }: { readonly brightness: number }) {
   return (
     <View style={[styles.layer, styles.ice, { borderColor: addAlpha(accent, brightness) }]}>
       <Svg
-        width="100%"
-        height="100%"
+        {...size}
+        style={StyleSheet.absoluteFill}
         viewBox={`0 0 ${ICE_PATTERN_SIZE} ${ICE_PATTERN_SIZE}`}
         preserveAspectRatio="xMidYMid slice"
       >
@@ -77,6 +85,7 @@ const Ice = memo(function Ice({ brightness }: { readonly brightness: number }) {
 });
 
 interface PadSurfaceProps {
+  readonly size: Size;
   /** Input is playing, so a tap would capture it. */
   readonly ready: boolean;
   /** From 0 (nothing held) to 1. */
@@ -84,13 +93,13 @@ interface PadSurfaceProps {
   readonly pressed: boolean;
 }
 
-export function PadSurface({ ready, glow, pressed }: PadSurfaceProps): ReactElement {
+export function PadSurface({ size, ready, glow, pressed }: PadSurfaceProps): ReactElement {
   const deepAccent = useDeepAccent();
   return (
     <>
-      <Ice brightness={ready ? 0.45 : 0.3} />
+      <Ice size={size} brightness={ready ? 0.45 : 0.3} />
       <FadingLayer opacity={glow} style={{ boxShadow: `0 0 22px ${addAlpha(deepAccent, 0.45)}` }}>
-        <Ice brightness={1} />
+        <Ice size={size} brightness={1} />
       </FadingLayer>
       <FadingLayer
         opacity={pressed ? 1 : 0}
@@ -101,6 +110,6 @@ export function PadSurface({ ready, glow, pressed }: PadSurfaceProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, borderRadius: RADIUS.pad },
+  layer: { ...ISOLATED_LAYER_STYLE, position: 'absolute', inset: 0, borderRadius: RADIUS.pad },
   ice: { overflow: 'hidden', backgroundColor: COLORS.card, borderWidth: 1 },
 });

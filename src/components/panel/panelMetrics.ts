@@ -34,7 +34,8 @@ export function getPanelMetrics(size: Size, systemFontScale: number): PanelMetri
     const isShort = height < (arrangement === 'portrait' ? 700 : 410);
     const gap = isShort ? SPACING.xs : SPACING.sm;
     const knobSize = columnWidth < 360 ? 42 : 50;
-    return { arrangement, compact: true, gap, padding: SPACING.sm, knobSize, fontScale };
+    const padding = isShort ? 6 : SPACING.sm;
+    return { arrangement, compact: true, gap, padding, knobSize, fontScale };
   }
   const isSmall = arrangement === 'desktop' && (width < 1180 || height < 720);
   return isSmall

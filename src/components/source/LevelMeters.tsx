@@ -7,12 +7,13 @@ import { COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useStandaloneServices } from '../../store';
 import { clamp } from '../clamp';
 import { usePolledValue } from '../hooks/usePolledValue';
+import { ISOLATED_LAYER_STYLE } from '../renderingHints';
 import { usePanelMetrics } from '../panel/panelMetrics';
 import { Text } from '../Text';
 
 const SIGNALS = ['input', 'output'] as const;
 const FLOOR_DB = -60;
-const WARNING_DB = -6;
+const WARNING_DB = -3;
 const CLIPPING_DB = -0.5;
 const FALL_DB_PER_MS = 0.04;
 const RESOLUTION_DB = 0.25;
@@ -108,5 +109,5 @@ const styles = StyleSheet.create({
   track: { overflow: 'hidden', backgroundColor: COLORS.line, borderRadius: RADIUS.round },
   horizontalTrack: { flex: 1, height: THICKNESS },
   verticalTrack: { width: THICKNESS, height: TOUCH_TARGET - SPACING.sm },
-  fill: { flex: 1, transformOrigin: 'left bottom' },
+  fill: { ...ISOLATED_LAYER_STYLE, flex: 1, transformOrigin: 'left bottom' },
 });

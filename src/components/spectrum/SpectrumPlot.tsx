@@ -7,6 +7,7 @@ import { useServices } from '../../store';
 import { useAccent, useDeepAccent } from '../AccentContext';
 import type { Size } from '../hooks/useLayoutSize';
 import { usePolledValue } from '../hooks/usePolledValue';
+import { ALIASED_SHAPE_PROPS, ISOLATED_LAYER_STYLE } from '../renderingHints';
 import { PATH_UNITS_PER_POINT, SpectrumTrace } from './SpectrumTrace';
 
 /** The only part of the display that renders on each frame. */
@@ -34,17 +35,25 @@ function Traces({
   return (
     <>
       {paths.live !== '' && (
-        <Path testID="live-spectrum" d={paths.live} fill={COLORS.secondary} fillOpacity={0.26} />
+        <Path
+          testID="live-spectrum"
+          d={paths.live}
+          fill={COLORS.secondary}
+          fillOpacity={0.26}
+          {...ALIASED_SHAPE_PROPS}
+        />
       )}
       {paths.held !== '' && (
-        <Path
-          testID="held-spectrum"
-          d={paths.held}
-          fill={heldFill}
-          stroke={accent}
-          strokeWidth={1.25 * PATH_UNITS_PER_POINT}
-          strokeLinejoin="bevel"
-        />
+        <>
+          <Path testID="held-spectrum" d={paths.held} fill={heldFill} {...ALIASED_SHAPE_PROPS} />
+          <Path
+            d={paths.held}
+            fill="none"
+            stroke={accent}
+            strokeWidth={PATH_UNITS_PER_POINT}
+            strokeLinejoin="bevel"
+          />
+        </>
       )}
     </>
   );
@@ -59,7 +68,7 @@ export const SpectrumPlot = memo(function SpectrumPlot({ size }: { readonly size
       width={size.width}
       height={size.height}
       viewBox={`0 0 ${size.width * PATH_UNITS_PER_POINT} ${size.height * PATH_UNITS_PER_POINT}`}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, ISOLATED_LAYER_STYLE]}
     >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>

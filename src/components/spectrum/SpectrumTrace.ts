@@ -5,8 +5,8 @@ import type { Size } from '../hooks/useLayoutSize';
 const MIN_FREQUENCY_HZ = 30;
 const MAX_FREQUENCY_HZ = 20_000;
 const OCTAVE_COUNT = Math.log2(MAX_FREQUENCY_HZ / MIN_FREQUENCY_HZ);
-const FLOOR_DB = -84;
-const CEILING_DB = -3;
+const FLOOR_DB = -80;
+const CEILING_DB = -10;
 /** Music falls with frequency. This slope around 1 kHz draws it roughly level. */
 const SLOPE_DB_PER_OCTAVE = 3;
 const ATTACK_MS = 25;
