@@ -1,0 +1,69 @@
+import {
+  createTouchScreen,
+  getCenter,
+  getKnob,
+  waitForKnobText,
+} from '../../../test/e2e/panelActions';
+import { PHONE, setUpApp } from '../../../test/e2e/setUpApp';
+
+const SCROLLING_VIEWPORT = { width: 320, height: 540 };
+
+const { openApp } = setUpApp();
+
+async function dragUpWithMouse(page, knobName: string, distance: number) {
+  const { x, y } = await getCenter(getKnob(page, knobName));
+  await page.mouse.move(x, y + 4);
+  await page.mouse.down();
+  // The drag counts from the point where it activates.
+  await page.mouse.move(x, y);
+  await page.mouse.move(x, y - distance, { steps: 5 });
+}
+
+test('a mouse drag turns a knob and shows its exact value', async () => {
+  const page = await openApp();
+  await dragUpWithMouse(page, 'Pitch', 70);
+  await waitForKnobText(page, 'Pitch', '+7 st');
+  expect(await page.getByTestId('drag-readout').textContent()).toBe('Pitch+7 st');
+});
+
+test("a drag leaves no focus on the knob, so a pedal's arrow keys do not turn it", async () => {
+  const page = await openApp();
+  await dragUpWithMouse(page, 'Pitch', 70);
+  await page.mouse.up();
+  await page.keyboard.press('ArrowDown');
+  expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('7');
+});
+
+test('a double click resets a knob', async () => {
+  const page = await openApp();
+  await getKnob(page, 'Mix').press('End');
+  await waitForKnobText(page, 'Mix', '100 %');
+  await getKnob(page, 'Mix').dblclick();
+  await waitForKnobText(page, 'Mix', '50 %');
+});
+
+test('the wheel turns a knob and does not scroll the panel', async () => {
+  const page = await openApp({ viewport: SCROLLING_VIEWPORT });
+  const center = await getCenter(getKnob(page, 'Mix'));
+  await page.mouse.move(center.x, center.y);
+  await page.mouse.wheel(0, 100);
+  await waitForKnobText(page, 'Mix', '48 %');
+  expect(await getCenter(getKnob(page, 'Mix'))).toEqual(center);
+});
+
+test('a touch drag turns a knob and does not scroll the panel', async () => {
+  const page = await openApp({ ...PHONE, viewport: SCROLLING_VIEWPORT });
+  const center = await getCenter(getKnob(page, 'Mix'));
+  const touchScreen = await createTouchScreen(page);
+  const touch = await touchScreen.beginTouch(getKnob(page, 'Mix'));
+  await touch.dragUp(200);
+  await waitForKnobText(page, 'Mix', '100 %');
+  expect(await getCenter(getKnob(page, 'Mix'))).toEqual(center);
+});
+
+test('Tab moves a visible focus ring to the next knob', async () => {
+  const page = await openApp();
+  await getKnob(page, 'Blur').press('Tab');
+  const outline = await getKnob(page, 'Sparkle').evaluate((knob) => getComputedStyle(knob).outline);
+  expect(outline).toContain('solid 2px');
+});
