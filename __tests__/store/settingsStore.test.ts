@@ -66,3 +66,11 @@ test('a change whose write failed is stored with the next one', async () => {
   await flushPromises();
   expect(readStoredSettings(app)).toEqual({ mixLock: true, loop: false });
 });
+
+test('a write failure does not hide another error', async () => {
+  const app = await launchStores();
+  app.services.storage.failWrites = true;
+  app.notices.getState().showError('Recording stopped');
+  await enableMixLock(app);
+  expect(getNoticeMessage(app)).toBe('Recording stopped');
+});

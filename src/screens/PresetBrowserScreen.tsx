@@ -26,6 +26,7 @@ export function PresetBrowserScreen(): ReactElement {
   const updateSettings = useSettings((state) => state.updateSettings);
   const [query, setQuery] = useState('');
   const [dialogRequest, setDialogRequest] = useState<PresetDialogRequest | null>(null);
+  const [draftNames] = useState(() => new Map<string, string>());
 
   useSuspendedPanelKeys();
   useEffect(() => void refreshPresets(), [refreshPresets]);
@@ -70,7 +71,11 @@ export function PresetBrowserScreen(): ReactElement {
       </View>
       <PresetList query={query} onOpenDialog={setDialogRequest} />
       {dialogRequest && (
-        <PresetDialog request={dialogRequest} onClose={() => setDialogRequest(null)} />
+        <PresetDialog
+          request={dialogRequest}
+          draftNames={draftNames}
+          onClose={() => setDialogRequest(null)}
+        />
       )}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ImportedSong, ImportResult } from '../audio/AudioEngine';
 import { describeError } from '../audio/player/describeError';
+import { MAX_SONG_HOURS } from '../audio/player/songImport';
 import { IMPORT_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
 import type { PlaybackStore } from './playbackStore';
@@ -51,6 +52,8 @@ export function createImportStore(
         void showCandidate(result.song);
       } else if (result.status === 'unsupported') {
         set({ errorMessage: IMPORT_MESSAGES.unsupported(result.formatName) });
+      } else if (result.status === 'tooLong') {
+        set({ errorMessage: IMPORT_MESSAGES.tooLong(MAX_SONG_HOURS) });
       } else if (result.status !== 'cancelled') {
         set({ errorMessage: IMPORT_MESSAGES[result.status] });
       }

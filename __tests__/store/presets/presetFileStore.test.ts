@@ -97,6 +97,7 @@ describe('bad files', () => {
       'Preset 2 in this file has no valid "params.regen"',
     ],
     ['without a name', buildFile([{ name: ' ', params: {} }]), 'no valid "name"'],
+    ['too many presets', buildFile(buildPresets(2001)), 'limit of 2000 presets'],
     ['oversized', AIR_BELL_FILE.padEnd(10_000_001), 'over 10 MB'],
   ])('%s: names the cause and stores nothing', async (_description, text, expected) => {
     const app = await launchStores();

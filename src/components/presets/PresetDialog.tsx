@@ -17,13 +17,15 @@ export interface PresetDialogRequest {
 
 interface PresetDialogProps {
   readonly request: PresetDialogRequest;
+  /** Names that were typed in a dialog and then dismissed rather than cancelled, by preset id. */
+  readonly draftNames: Map<string, string>;
   readonly onClose: () => void;
 }
 
 type DialogContent = Omit<ComponentProps<typeof Dialog>, 'visible' | 'onDismiss'>;
 
 /** All steps share one dialog, since iOS cannot present a modal while it dismisses another. */
-export function PresetDialog({ request, onClose }: PresetDialogProps): ReactElement {
+export function PresetDialog({ request, draftNames, onClose }: PresetDialogProps): ReactElement {
   const { preset } = request;
   const findNameClash = usePresets((state) => state.findNameClash);
   const renamePreset = usePresets((state) => state.renamePreset);
@@ -32,11 +34,23 @@ export function PresetDialog({ request, onClose }: PresetDialogProps): ReactElem
   const savePresetAs = useSound((state) => state.savePresetAs);
 
   const [step, setStep] = useState(request.kind);
-  const [name, setName] = useState(preset.isFactory ? '' : preset.name);
+  const [name, setName] = useState(
+    draftNames.get(preset.id) ?? (preset.isFactory ? '' : preset.name),
+  );
   const [submitted, setSubmitted] = useState(false);
   const [clashingPreset, setClashingPreset] = useState<Preset | null>(null);
   const nameError = getNameError(name);
-  const cancelAction = { label: COMMON_STRINGS.cancel, onPress: onClose };
+  const cancelAction = { label: COMMON_STRINGS.cancel, onPress: closeDialog };
+
+  function closeDialog(): void {
+    draftNames.delete(preset.id);
+    onClose();
+  }
+
+  function dismissDialog(): void {
+    draftNames.set(preset.id, name);
+    onClose();
+  }
 
   function commitName(): void {
     if (step === 'rename') {
@@ -44,7 +58,7 @@ export function PresetDialog({ request, onClose }: PresetDialogProps): ReactElem
     } else {
       savePresetAs(name);
     }
-    onClose();
+    closeDialog();
   }
 
   async function submitName(): Promise<void> {
@@ -60,7 +74,7 @@ export function PresetDialog({ request, onClose }: PresetDialogProps): ReactElem
 
   function deletePreset(): void {
     deletePresets([preset.id]);
-    onClose();
+    closeDialog();
   }
 
   function getContent(): DialogContent {
@@ -98,7 +112,7 @@ export function PresetDialog({ request, onClose }: PresetDialogProps): ReactElem
             <Button
               icon="tray-arrow-up"
               label={STRINGS.exportOne}
-              onPress={() => exportPresets([preset]).then(onClose)}
+              onPress={() => exportPresets([preset]).then(closeDialog)}
             />
             <Button
               icon="delete-outline"
@@ -120,6 +134,7 @@ export function PresetDialog({ request, onClose }: PresetDialogProps): ReactElem
           selectTextOnFocus
           autoCapitalize="words"
           returnKeyType="done"
+          submitBehavior="submit"
           label={STRINGS.name}
           value={name}
           errorMessage={submitted ? nameError : null}
@@ -130,5 +145,5 @@ export function PresetDialog({ request, onClose }: PresetDialogProps): ReactElem
     };
   }
 
-  return <Dialog visible onDismiss={onClose} {...getContent()} />;
+  return <Dialog visible onDismiss={dismissDialog} {...getContent()} />;
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
 import type { Preset } from '../../constants/factoryPresets';
-import { PARAMETER_BY_ID, type ParameterSet } from '../../constants/parameters';
 import { PRESET_STRINGS as STRINGS } from '../../constants/strings/presetBrowser';
 import { addAlpha, COLORS, MODE_ACCENTS, RADIUS, SPACING } from '../../constants/theme';
 import { Button } from '../Button';
@@ -12,17 +11,8 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { PresetDialogRequest } from './PresetDialog';
-import { PresetThumbnail } from './PresetThumbnail';
-
-const SUMMARY_PARAMETER_IDS = [
-  'layer',
-  'autoFreeze',
-  'momentary',
-  'pitchSemitones',
-  'blur',
-  'sparkle',
-  'warp',
-] as const;
+import { PresetThumbnail, THUMBNAIL_WIDTH } from './PresetThumbnail';
+import { summarizeParams } from './summarizeParams';
 
 interface PresetRowProps {
   readonly preset: Preset;
@@ -32,21 +22,11 @@ interface PresetRowProps {
   readonly onOpenDialog: (request: PresetDialogRequest) => void;
 }
 
-/** The mode, then the controls that set the preset apart from a plain freeze. */
-function summarizeParams(params: ParameterSet): string {
-  const choiceIds = params.mode === 'shimmer' ? (['mode', 'interval'] as const) : ['mode' as const];
-  const choiceLabels = choiceIds.map(
-    (id) => PARAMETER_BY_ID[id].choices.find(({ value }) => value === params[id])?.label,
-  );
-  const activeIds = SUMMARY_PARAMETER_IDS.filter((id) => params[id]);
-  return [...choiceLabels, ...activeIds.map((id) => PARAMETER_BY_ID[id].label)]
-    .slice(0, 3)
-    .join(' · ');
-}
-
 function RowContent(props: PresetRowProps): ReactElement {
   const { preset, selected, modified, onLoad, onOpenDialog } = props;
   const accent = MODE_ACCENTS[preset.params.mode];
+  const summary = modified ? STRINGS.modified : summarizeParams(preset.params);
+  const hints = [selected && STRINGS.current, preset.isFactory && STRINGS.locked, summary];
   return (
     <View
       style={[styles.row, selected && [styles.selected, { borderColor: addAlpha(accent, 0.7) }]]}
@@ -54,30 +34,35 @@ function RowContent(props: PresetRowProps): ReactElement {
       <Touchable
         aria-label={preset.name}
         aria-current={selected}
-        accessibilityState={{ selected }}
-        accessibilityHint={preset.isFactory ? STRINGS.locked : undefined}
+        accessibilityHint={hints.filter(Boolean).join('. ')}
         onPress={() => onLoad(preset)}
         style={styles.loadButton}
       >
         <PresetThumbnail params={preset.params} />
-        <View style={styles.fill}>
-          <Text variant="label" numberOfLines={1} color={selected ? accent : COLORS.text}>
-            {preset.name}
-          </Text>
-          <Text
-            variant="value"
-            numberOfLines={1}
-            color={modified ? COLORS.warning : COLORS.secondary}
-          >
-            {modified ? STRINGS.modified : summarizeParams(preset.params)}
-          </Text>
-        </View>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          color={selected ? accent : COLORS.text}
+          style={styles.name}
+        >
+          {preset.name}
+        </Text>
         {preset.isFactory && (
           <View testID="preset-lock" style={styles.lock}>
             <Icon name="lock-outline" size={16} color={COLORS.secondary} />
           </View>
         )}
       </Touchable>
+      {/* Outside the button, whose visible text must match its accessible name for voice control. */}
+      <View aria-hidden style={styles.summary}>
+        <Text
+          variant="value"
+          numberOfLines={1}
+          color={modified ? COLORS.warning : COLORS.secondary}
+        >
+          {summary}
+        </Text>
+      </View>
       {!preset.isFactory && (
         <IconButton
           icon="dots-horizontal"
@@ -154,6 +139,14 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.sm,
     borderRadius: RADIUS.card,
     outlineOffset: -2,
+  },
+  name: { flex: 1, transform: [{ translateY: '-45%' }] },
+  summary: {
+    position: 'absolute',
+    top: '52%',
+    left: SPACING.sm + THUMBNAIL_WIDTH + SPACING.md,
+    right: SPACING.xxl + SPACING.xs,
+    pointerEvents: 'none',
   },
   lock: { paddingRight: 14 },
   swipeActions: { flexDirection: 'row', gap: SPACING.xs, paddingLeft: SPACING.xs },

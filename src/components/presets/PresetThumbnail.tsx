@@ -5,8 +5,8 @@ import Svg, { Path } from 'react-native-svg';
 import type { Interval, ParameterSet } from '../../constants/parameters';
 import { addAlpha, COLORS, MODE_ACCENTS } from '../../constants/theme';
 
-const WIDTH = 56;
-const HEIGHT = 36;
+export const THUMBNAIL_WIDTH = 56;
+const THUMBNAIL_HEIGHT = 36;
 const MIN_HZ = 30;
 const OCTAVE_COUNT = 8.5;
 const RANGE_DB = 30;
@@ -31,8 +31,8 @@ function listPartials(params: ParameterSet): { frequencyHz: number; level: numbe
 function buildPath(params: ParameterSet): string {
   const partials = listPartials(params);
   const lobeOctaves = 0.13 + 0.6 * params.blur;
-  const levels = Array.from({ length: WIDTH + 1 }, (_, x) => {
-    const hz = MIN_HZ * 2 ** ((x / WIDTH) * OCTAVE_COUNT);
+  const levels = Array.from({ length: THUMBNAIL_WIDTH + 1 }, (_, x) => {
+    const hz = MIN_HZ * 2 ** ((x / THUMBNAIL_WIDTH) * OCTAVE_COUNT);
     const lobes = partials.map(
       ({ frequencyHz, level }) =>
         level * Math.exp(-((Math.log2(hz / frequencyHz) / lobeOctaves) ** 2)),
@@ -43,10 +43,11 @@ function buildPath(params: ParameterSet): string {
   });
   const maxLevel = Math.max(...levels);
   const points = levels.map((level, x) => {
-    const height = 0.8 * HEIGHT * Math.max(0, 1 + (20 * Math.log10(level / maxLevel)) / RANGE_DB);
-    return `L${x} ${(HEIGHT - height).toFixed(1)}`;
+    const height =
+      0.8 * THUMBNAIL_HEIGHT * Math.max(0, 1 + (20 * Math.log10(level / maxLevel)) / RANGE_DB);
+    return `L${x} ${(THUMBNAIL_HEIGHT - height).toFixed(1)}`;
   });
-  return `M-2 ${HEIGHT + 1}${points.join('')}L${WIDTH + 2} ${HEIGHT + 1}`;
+  return `M-2 ${THUMBNAIL_HEIGHT + 1}${points.join('')}L${THUMBNAIL_WIDTH + 2} ${THUMBNAIL_HEIGHT + 1}`;
 }
 
 /** An illustration, not a measurement, of how `params` shape the spectrum of one held note. */
@@ -54,7 +55,7 @@ export function PresetThumbnail({ params }: { readonly params: ParameterSet }): 
   const accent = MODE_ACCENTS[params.mode];
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg width={THUMBNAIL_WIDTH} height={THUMBNAIL_HEIGHT}>
         <Path
           d={buildPath(params)}
           fill={addAlpha(accent, 0.24)}

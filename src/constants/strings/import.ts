@@ -2,7 +2,7 @@ const CHANNEL_LAYOUT_NAMES: Record<number, string | undefined> = { 1: 'Mono', 2:
 
 export const IMPORT_STRINGS = {
   emptyTitle: 'Freeze a song of your own',
-  formats: 'WAV, AIFF, FLAC, MP3, M4A, Ogg, Opus or CAF, up to 4 hours. It stays on this device.',
+  formats: 'WAV, AIFF, FLAC, MP3, M4A, Ogg, Opus or CAF. The file stays on this device.',
   dropHint: 'Or drop a file anywhere in this window.',
   choose: 'Choose file…',
   chooseAnother: 'Choose another file…',

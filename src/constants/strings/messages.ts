@@ -6,9 +6,9 @@ export function formatCount(count: number, noun: string): string {
 
 export const STORAGE_MESSAGES = {
   presetsReadFailed: "Your saved presets couldn't be read. They haven't been changed.",
-  presetsWriteFailed: "Couldn't save your presets. The change lasts until you close Nilas.",
+  presetsWriteFailed: "Couldn't save your presets. Storage may be full.",
   settingsReadFailed: "Your settings couldn't be read. Nilas is using its defaults.",
-  settingsWriteFailed: "Couldn't save your settings. Free some space on this device.",
+  settingsWriteFailed: "Couldn't save your settings. Storage may be full.",
   retry: 'Retry',
 } as const;
 
@@ -23,6 +23,8 @@ type ImportCounts = Record<'importedCount' | 'renamedCount' | 'skippedCount', nu
 export const PRESET_FILE_MESSAGES = {
   tooLarge: (megabytes: number): string =>
     `This file is over ${megabytes} MB, too large to be a preset file.`,
+  tooMany: (maxCount: number): string =>
+    `This file would take you over the limit of ${maxCount} presets. Nothing was imported.`,
   empty: 'This file is empty.',
   notJson: "This isn't a preset file, or it's damaged: it isn't valid UTF-8 JSON.",
   wrongFormat: "This isn't a Nilas preset file.",
@@ -43,7 +45,7 @@ export const IMPORT_MESSAGES = {
   unreadable: "This file can't be opened as audio.",
   unsupported: (formatName: string): string =>
     `Nilas can't play ${formatName} files on this device. Convert it to WAV or FLAC.`,
-  tooLong: 'This file is longer than the limit of 4 hours.',
+  tooLong: (maxHours: number): string => `This file is longer than the limit of ${maxHours} hours.`,
   missing: "This file can't be found. It may have been moved or deleted.",
   noSpace: "There isn't enough space to import this file.",
   failed: (cause: string): string => `The file couldn't be imported: ${cause}`,

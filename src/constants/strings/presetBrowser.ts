@@ -10,6 +10,7 @@ export const PRESET_STRINGS = {
   readFailed: "Your saved presets couldn't be read",
   unreadable: (count: number): string =>
     `${formatCount(count, 'stored record')} can't be read. Nilas leaves such records untouched.`,
+  current: 'Current preset',
   locked: 'Factory preset',
   modified: 'Modified',
   save: 'Save',

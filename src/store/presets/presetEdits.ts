@@ -23,12 +23,15 @@ export function addPresets(records: PresetRecords, presets: readonly Preset[]): 
   const existingPresets = [...FACTORY_PRESETS, ...readPresets(records)];
   const existingIds = new Set(existingPresets.map(({ id }) => id));
   const nameKeys = new Set(existingPresets.map(({ name }) => getNameKey(name)));
+  const lastCopyNumbers = new Map<string, number>();
   const result = [...records];
   for (const preset of presets.filter(({ id }) => !existingIds.has(id))) {
     let { name } = preset;
-    for (let copyNumber = 2; nameKeys.has(getNameKey(name)); copyNumber++) {
-      name = addCopyNumber(preset.name, copyNumber);
+    let copyNumber = lastCopyNumbers.get(name) ?? 1;
+    while (nameKeys.has(getNameKey(name))) {
+      name = addCopyNumber(preset.name, ++copyNumber);
     }
+    lastCopyNumbers.set(preset.name, copyNumber);
     nameKeys.add(getNameKey(name));
     result.push({ ...preset, name });
   }

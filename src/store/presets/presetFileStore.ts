@@ -10,8 +10,9 @@ import { excludeDuplicates, parsePresetFile, serializePresetFile } from './prese
 import { createUserPreset } from './presetRecords';
 import type { PresetStore } from './presetStore';
 
-/** About 10,000 presets. */
-export const MAX_FILE_MEGABYTES = 10;
+const MAX_FILE_MEGABYTES = 10;
+/** Keeps the stored value under 2 MB. Android can write a larger one but not read it back. */
+const MAX_PRESET_COUNT = 2000;
 
 export interface PresetFileState {
   /** Call it directly from a press: a browser opens its file picker only then. */
@@ -41,6 +42,10 @@ export function createPresetFileStore(
     const { userPresets, addPresets } = presets.getState();
     const existingPresets = [...FACTORY_PRESETS, ...userPresets];
     const newPresets = excludeDuplicates(content.presets, existingPresets).map(createUserPreset);
+    if (userPresets.length + newPresets.length > MAX_PRESET_COUNT) {
+      showError(MESSAGES.tooMany(MAX_PRESET_COUNT));
+      return;
+    }
     addPresets(newPresets);
 
     const namesById = new Map(presets.getState().userPresets.map(({ id, name }) => [id, name]));

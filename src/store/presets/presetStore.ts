@@ -14,7 +14,6 @@ import {
   PRESETS_KEY,
   readPresets,
   serializeRecords,
-  type PresetRecords,
 } from './presetRecords';
 
 /** Every change shows in `userPresets` at once, and stays there if it cannot be written. */
@@ -53,20 +52,26 @@ function getTimestamp(): string {
 }
 
 export function createPresetStore(storage: KeyValueStorage, notices: NoticeStore): PresetStore {
-  let storedRecords: PresetRecords = [];
+  let storedText: string | null = null;
+  /** The serialized records that `userPresets` was read from. */
+  let publishedText: string | null = null;
 
   const writeQueue = new WriteQueue<edits.PresetEdit>(async (pendingEdits) => {
-    let editedRecords = storedRecords;
+    let editedText = storedText;
     await storage.update(PRESETS_KEY, (text) => {
-      editedRecords = edits.applyEdits(parseRecords(text), pendingEdits);
-      return serializeRecords(editedRecords);
+      editedText = serializeRecords(edits.applyEdits(parseRecords(text), pendingEdits));
+      return editedText;
     });
-    storedRecords = editedRecords;
+    storedText = editedText;
   });
 
   return createStore<PresetState>((set, get) => {
     function publishPresets(): void {
-      const records = edits.applyEdits(storedRecords, writeQueue.getPendingChanges());
+      const records = edits.applyEdits(parseRecords(storedText), writeQueue.getPendingChanges());
+      const text = serializeRecords(records);
+      // Most refreshes change nothing, and must not validate and render every preset again.
+      if (text === publishedText) return;
+      publishedText = text;
       const userPresets = sortByName(readPresets(records));
       set({ userPresets, unreadableCount: records.length - userPresets.length });
     }
@@ -84,12 +89,12 @@ export function createPresetStore(storage: KeyValueStorage, notices: NoticeStore
       writeFailed: false,
 
       async refreshPresets() {
-        const recordsBeforeRead = storedRecords;
+        const textBeforeRead = storedText;
         try {
           const text = await storage.read(PRESETS_KEY);
-          // A write that completed during the read holds newer records than `text`.
-          if (storedRecords === recordsBeforeRead) {
-            storedRecords = parseRecords(text);
+          // A write that completed during the read is newer than `text`.
+          if (storedText === textBeforeRead) {
+            storedText = text;
           }
           set({ readFailed: false });
           publishPresets();

@@ -32,8 +32,10 @@ export function createSettingsStore(storage: KeyValueStorage, notices: NoticeSto
 
   async function saveSettings(): Promise<void> {
     const succeeded = await writeQueue.flush();
-    // Every knob move is a write, so only the first of consecutive failures is reported.
-    if (!succeeded && lastWriteSucceeded) {
+    // Every knob move is a write, so only the first of consecutive failures is reported. It must
+    // not hide the error of a preset or a recording that failed for the same reason.
+    const errorVisible = notices.getState().notice?.kind === 'error';
+    if (!succeeded && lastWriteSucceeded && !errorVisible) {
       notices.getState().showError(STORAGE_MESSAGES.settingsWriteFailed);
     }
     lastWriteSucceeded = succeeded;
