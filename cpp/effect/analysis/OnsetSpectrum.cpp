@@ -2,7 +2,6 @@
 
 #include <algorithm>
 #include <cmath>
-#include <numbers>
 
 namespace nilas {
 namespace {
@@ -23,15 +22,9 @@ float flushToZero(float sample) {
 }  // namespace
 
 void OnsetSpectrum::prepare(double sampleRate) {
-  fft_.reset(pffft_new_setup(kWindowSize, PFFFT_REAL));
   decimationFactor_ = roundToCount(sampleRate / kNominalRateHz);
   chunksPerHop_ = roundToCount(kNominalHopSeconds * sampleRate / kChunkSize);
   hopSeconds_ = chunksPerHop_ * kChunkSize / sampleRate;
-  const double scale = 2.0 * std::numbers::sqrt2 / (kWindowSize * decimationFactor_);
-  for (int index = 0; index < kWindowSize; ++index) {
-    const double sine = std::sin(std::numbers::pi * index / kWindowSize);
-    window_[index] = static_cast<float>(scale * sine * sine);
-  }
   reset();
 }
 
@@ -46,9 +39,10 @@ bool OnsetSpectrum::process(const StereoChunk& input) {
   decimate(input);
   if (++chunkCountInHop_ < chunksPerHop_) return false;
   chunkCountInHop_ = 0;
-  powers_.fill(0.0f);
-  addPowers(leftRing_);
-  addPowers(rightRing_);
+  fft_.analyze(&leftRing_[ringIndex_], &rightRing_[ringIndex_], bins_);
+  const float scale =
+      1.0f / static_cast<float>(kChannelCount * decimationFactor_ * decimationFactor_);
+  for (int bin = 0; bin < kPowerBinCount; ++bin) powers_[bin] = scale * computePower(bins_[bin]);
   return true;
 }
 
@@ -58,20 +52,11 @@ void OnsetSpectrum::decimate(const StereoChunk& input) {
     leftSum_ += input.left[frame];
     rightSum_ += input.right[frame];
     if (++summedFrameCount_ < decimationFactor_) continue;
-    leftRing_[ringIndex_] = flushToZero(leftSum_);
-    rightRing_[ringIndex_] = flushToZero(rightSum_);
+    leftRing_[ringIndex_] = leftRing_[ringIndex_ + kWindowSize] = flushToZero(leftSum_);
+    rightRing_[ringIndex_] = rightRing_[ringIndex_ + kWindowSize] = flushToZero(rightSum_);
     ringIndex_ = (ringIndex_ + 1) % kWindowSize;
     summedFrameCount_ = 0;
     leftSum_ = rightSum_ = 0.0f;
-  }
-}
-
-void OnsetSpectrum::addPowers(const Frame& ring) {
-  std::rotate_copy(ring.begin(), ring.begin() + ringIndex_, ring.end(), frame_.begin());
-  for (int index = 0; index < kWindowSize; ++index) frame_[index] *= window_[index];
-  pffft_transform_ordered(fft_.get(), frame_.data(), frame_.data(), nullptr, PFFFT_FORWARD);
-  for (std::size_t bin = 1; bin < kPowerBinCount; ++bin) {
-    powers_[bin] += frame_[2 * bin] * frame_[2 * bin] + frame_[2 * bin + 1] * frame_[2 * bin + 1];
   }
 }
 

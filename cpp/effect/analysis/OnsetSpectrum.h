@@ -1,11 +1,9 @@
 #pragma once
 
-#include <audioapi/libs/pffft/pffft.h>
-
 #include <array>
-#include <memory>
 
 #include "effect/dsp/StereoChunk.h"
+#include "effect/dsp/StereoFft.h"
 
 namespace nilas {
 
@@ -26,26 +24,25 @@ class OnsetSpectrum {
   const Powers& getPowers() const { return powers_; }
 
  private:
-  using Frame = std::array<float, kWindowSize>;
+  /// Each sample is stored twice, a window apart, so the latest window is always contiguous.
+  using Ring = std::array<float, kWindowSize + kWindowSize>;
 
   void decimate(const StereoChunk& input);
-  void addPowers(const Frame& ring);
 
-  std::unique_ptr<PFFFT_Setup, decltype(&pffft_destroy_setup)> fft_{nullptr, pffft_destroy_setup};
+  StereoFft fft_{kWindowSize};
   int decimationFactor_ = 1;
   int chunksPerHop_ = 1;
   double hopSeconds_ = 0.0;
-  Frame window_{};
 
   int summedFrameCount_ = 0;
   float leftSum_ = 0.0f;
   float rightSum_ = 0.0f;
-  Frame leftRing_{};
-  Frame rightRing_{};
+  Ring leftRing_{};
+  Ring rightRing_{};
   int ringIndex_ = 0;
   int chunkCountInHop_ = 0;
 
-  alignas(32) Frame frame_{};
+  std::array<StereoBin, kPowerBinCount> bins_{};
   Powers powers_{};
 };
 

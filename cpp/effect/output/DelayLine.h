@@ -6,6 +6,7 @@
 #include <vector>
 
 #include "effect/dsp/StereoChunk.h"
+#include "effect/output/ChunkKernels.h"
 
 namespace nilas {
 
@@ -40,21 +41,22 @@ class DelayLine {
   /// The chunk that starts `delayFrames`, at least kChunkSize, before the write position.
   const float* getReadPointer(int delayFrames) const {
     const int index = writeIndex_ - delayFrames;
-    return samples_ + (index < 0 ? index + capacity_ : index);
+    // A multiplication, because a branch on the wrap is often mispredicted.
+    return samples_ + (index + static_cast<int>(index < 0) * capacity_);
   }
 
   /// Fill this chunk, then call `advance`.
   float* getWritePointer() { return samples_ + writeIndex_; }
 
   void advance() {
-    if (writeIndex_ == 0) std::copy_n(samples_, kChunkSize, samples_ + capacity_);
+    if (writeIndex_ == 0) copyChunk(samples_, samples_ + capacity_);
     writeIndex_ += kChunkSize;
     if (writeIndex_ == capacity_) writeIndex_ = 0;
   }
 
   /// Writes the chunk `input` and returns the signal `delayFrames` earlier, for any delay from 0.
   const float* delayChunk(const float* input, int delayFrames) {
-    std::copy_n(input, kChunkSize, getWritePointer());
+    copyChunk(input, getWritePointer());
     advance();
     return getReadPointer(delayFrames + kChunkSize);
   }

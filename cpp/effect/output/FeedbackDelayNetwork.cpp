@@ -77,7 +77,7 @@ void FeedbackDelayNetwork::prepare(double sampleRate) {
 void FeedbackDelayNetwork::reset() {
   for (Line& line : lines_) {
     line.delay.reset();
-    line.filter = line.previousFilter = {};
+    line.filter = {};
   }
   for (int index = 0; index < kPairCount; ++index) {
     rotations_[index] = {.cosine = std::cos(index + 1.0), .sine = std::sin(index + 1.0)};
@@ -85,7 +85,7 @@ void FeedbackDelayNetwork::reset() {
 }
 
 void FeedbackDelayNetwork::setCutoff(float radiansPerFrame) {
-  // A filter's response is gain * (1 - depth * sin^2(tapSpacing * radiansPerFrame / 2)).
+  // A filter's power response is gain^2 * (1 - depth * sin^2(tapSpacing * radiansPerFrame / 2)).
   float totalFrames = 0.0f;
   float weightedSquaredSines = 0.0f;
   for (int index = 0; index < kLineCount; ++index) {
@@ -97,11 +97,14 @@ void FeedbackDelayNetwork::setCutoff(float radiansPerFrame) {
     totalFrames += static_cast<float>(line.delayFrames);
     weightedSquaredSines += static_cast<float>(line.delayFrames) * sine * sine;
   }
-  depthPerNeper_ = (kDecayRateAtCutoff - 1.0f) * totalFrames / weightedSquaredSines;
+  depthPerNeper_ = 2.0f * (kDecayRateAtCutoff - 1.0f) * totalFrames / weightedSquaredSines;
 }
 
 void FeedbackDelayNetwork::setDecay(float decaySeconds, float cutoffRadiansPerFrame) {
+  for (Line& line : lines_) line.previousFilter = line.filter;
+  isCrossfading_ = true;
   setCutoff(cutoffRadiansPerFrame);
+
   constexpr float kNepersIn60Db = 3.0f * std::numbers::ln10_v<float>;
   const float nepersPerFrame = kNepersIn60Db / (decaySeconds * static_cast<float>(sampleRate_));
   float firstPassPower = 0.0f;
@@ -110,8 +113,8 @@ void FeedbackDelayNetwork::setDecay(float decaySeconds, float cutoffRadiansPerFr
     const float nepers = nepersPerFrame * static_cast<float>(line.delayFrames);
     const float gain = std::exp(-nepers);
     const float depth = std::min(1.0f, depthPerNeper_ * nepers);
-    line.filter.centerGain = gain * (1.0f - 0.5f * depth);
-    line.filter.sideGain = gain * 0.25f * depth;
+    line.filter.olderGain = 0.5f * gain * (1.0f - std::sqrt(1.0f - depth));
+    line.filter.newerGain = gain - line.filter.olderGain;
     firstPassPower += line.inputGain * line.inputGain * gain * gain;
     meanLoss += (1.0f - gain * gain) / kLineCount;
   }
@@ -126,10 +129,8 @@ void FeedbackDelayNetwork::process(StereoChunk& chunk) {
   for (int pairIndex = 0; pairIndex < kPairCount; ++pairIndex) readPair(pairIndex);
   feedBack(0, chunk.left.data());
   feedBack(1, chunk.right.data());
-  for (Line& line : lines_) {
-    line.delay.advance();
-    line.previousFilter = line.filter;
-  }
+  for (Line& line : lines_) line.delay.advance();
+  isCrossfading_ = false;
 }
 
 FeedbackDelayNetwork::Phasor FeedbackDelayNetwork::advanceRotation(int pairIndex) {
@@ -166,7 +167,7 @@ void FeedbackDelayNetwork::readPair(int pairIndex) {
 
     const LossFilterReader<V> evenReader(even.filter, even.delay, even.delayFrames);
     const LossFilterReader<V> oddReader(odd.filter, odd.delay, odd.delayFrames);
-    if (even.filter == even.previousFilter && odd.filter == odd.previousFilter) {
+    if (!isCrossfading_) {
       for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
         storeRotated(frame, evenReader.read(frame), oddReader.read(frame));
       }

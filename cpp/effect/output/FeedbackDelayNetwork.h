@@ -51,6 +51,7 @@ class FeedbackDelayNetwork {
 
   double sampleRate_ = 0.0;
   int maxTapSpacing_ = 1;
+  bool isCrossfading_ = false;
   float depthPerNeper_ = 0.0f;
   float powerGain_ = 1.0f;
   double rotationRadiansPerChunk_ = 0.0;

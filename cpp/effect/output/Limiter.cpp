@@ -5,7 +5,7 @@
 #include <numbers>
 #include <numeric>
 
-#include "effect/output/Peak.h"
+#include "effect/output/ChunkKernels.h"
 #include "effect/output/Ramp.h"
 
 namespace nilas {
@@ -19,9 +19,10 @@ constexpr double kReleaseSeconds = 0.2;
 /// A release that has come within 0.001 dB of unity snaps to it.
 constexpr float kMinReleasingReduction = 1e-4f;
 
-/// A window with unit sum. Over 5 ms, the exponent ends its main lobe just above 300 Hz.
+/// A power of a sine, with unit sum. The exponent minimises the sidebands of bass above 300 Hz: a
+/// Hann window's wider main lobe adds 5 dB to them.
 std::vector<float> createAttackWindow(int length) {
-  constexpr double kExponent = 1.5;
+  constexpr double kExponent = 0.7;
   std::vector<float> window(length);
   for (int index = 0; index < length; ++index) {
     const double sine = std::sin(std::numbers::pi * (index + 1) / (length + 1));
@@ -63,40 +64,35 @@ void Limiter::reset() {
 void Limiter::process(StereoChunk& chunk) {
   const float* delayedLeft = leftDelay_.delayChunk(chunk.left.data(), lookaheadFrames_);
   const float* delayedRight = rightDelay_.delayChunk(chunk.right.data(), lookaheadFrames_);
-  if (isLimiting_ || findPeak(chunk) > kThreshold) {
-    applyGains(smoothIntoGains(trackReduction(chunk)), delayedLeft, delayedRight, chunk);
+  const float chunkPeak = findPeak(chunk);
+  if (isLimiting_ || chunkPeak > kThreshold) {
+    applyGains(smoothIntoGains(trackReduction(chunk, chunkPeak)), delayedLeft, delayedRight, chunk);
     // A reduction outlasts the history, so zeros at both of its ends mean zeros throughout.
     isLimiting_ = reductionHistory_.front() > 0.0f || reductionHistory_.back() > 0.0f;
   } else {
-    std::copy_n(delayedLeft, kChunkSize, chunk.left.begin());
-    std::copy_n(delayedRight, kChunkSize, chunk.right.begin());
+    copyChunk(delayedLeft, chunk.left.data());
+    copyChunk(delayedRight, chunk.right.data());
   }
 }
 
 /// The reduction that each segment needs: an instant attack, the hold and the release.
-Limiter::SegmentValues Limiter::trackReduction(const StereoChunk& chunk) {
-  SegmentValues peaks;
-  simd::vectorize([&]<typename V>() NILAS_INLINE {
-    for (int segment = 0; segment < kSegmentCount; ++segment) {
-      peaks[segment] = findPeak<V>(chunk, segment * kSegmentSize, kSegmentSize);
-    }
-  });
-
+Limiter::SegmentValues Limiter::trackReduction(const StereoChunk& chunk, float chunkPeak) {
   float heldPeak = kThreshold;
   for (const float peak : heldPeaks_) heldPeak = std::max(heldPeak, peak);
 
   SegmentValues reductions;
-  float chunkPeak = kThreshold;
   for (int segment = 0; segment < kSegmentCount; ++segment) {
-    chunkPeak = std::max(chunkPeak, peaks[segment]);
-    const float required = 1.0f - kThreshold / std::max(heldPeak, chunkPeak);
+    if (chunkPeak > heldPeak) {
+      heldPeak = std::max(heldPeak, findPeak(chunk, segment * kSegmentSize, kSegmentSize));
+    }
+    const float required = 1.0f - kThreshold / heldPeak;
     const float releasing = required + (reduction_ - required) * releaseCoefficient_;
     reduction_ = releasing < kMinReleasingReduction ? required : std::max(required, releasing);
     reductions[segment] = reduction_;
   }
 
   heldPeaks_[heldPeakIndex_] = chunkPeak;
-  heldPeakIndex_ = (heldPeakIndex_ + 1) % heldPeaks_.size();
+  if (++heldPeakIndex_ == heldPeaks_.size()) heldPeakIndex_ = 0;
   return reductions;
 }
 
@@ -121,7 +117,7 @@ Limiter::SegmentValues Limiter::smoothIntoGains(const SegmentValues& reductions)
 
 void Limiter::applyGains(const SegmentValues& gains, const float* left, const float* right,
                          StereoChunk& output) {
-  simd::vectorize([&]<typename V>() NILAS_INLINE {
+  simd::vectorize([&, left, right]<typename V>() NILAS_INLINE {
     // The clamp removes only rounding error.
     const V ceiling = simd::broadcast<V>(kThreshold);
     for (int segment = 0; segment < kSegmentCount; ++segment) {

@@ -26,7 +26,7 @@ class Limiter {
   static constexpr int kSegmentCount = kChunkSize / kSegmentSize;
   using SegmentValues = std::array<float, kSegmentCount>;
 
-  SegmentValues trackReduction(const StereoChunk& chunk);
+  SegmentValues trackReduction(const StereoChunk& chunk, float chunkPeak);
   SegmentValues smoothIntoGains(const SegmentValues& reductions);
   void applyGains(const SegmentValues& gains, const float* left, const float* right,
                   StereoChunk& output);

@@ -1,6 +1,6 @@
 #include "effect/output/Mixer.h"
 
-#include <algorithm>
+#include "effect/output/ChunkKernels.h"
 
 namespace nilas {
 namespace {
@@ -36,12 +36,12 @@ void Mixer::process(const float* dryLeft, const float* dryRight, const StereoChu
   sideGain_.advance(0.5f * wetGain * parameters.get(ParameterId::width));
 
   if (dryGain_.isConstantAt(1.0f) && midGain_.isConstantAt(0.0f) && sideGain_.isConstantAt(0.0f)) {
-    std::copy_n(dryLeft, kChunkSize, sum.left.begin());
-    std::copy_n(dryRight, kChunkSize, sum.right.begin());
+    copyChunk(dryLeft, sum.left.data());
+    copyChunk(dryRight, sum.right.data());
     return;
   }
 
-  simd::vectorize([&]<typename V>() NILAS_INLINE {
+  simd::vectorize([&, dryLeft, dryRight]<typename V>() NILAS_INLINE {
     VectorRamp<V> dryGains(dryGain_);
     VectorRamp<V> midGains(midGain_);
     VectorRamp<V> sideGains(sideGain_);

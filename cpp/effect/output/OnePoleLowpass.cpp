@@ -30,7 +30,8 @@ void OnePoleLowpass::configure(float radiansPerFrame, float relativePower) {
   }
 }
 
-void OnePoleLowpass::process(StereoChunk& chunk) {
+void OnePoleLowpass::process(const StereoChunk& input, const ChunkRamp& outputGain,
+                             StereoChunk& output) {
   simd::vectorize([&]<typename V>() NILAS_INLINE {
     constexpr int kLaneCount = simd::kLaneCount<V>;
     std::array<V, kLaneCount> responses;
@@ -38,6 +39,7 @@ void OnePoleLowpass::process(StereoChunk& chunk) {
       responses[lane] = simd::load<V>(&paddedImpulseResponse_[simd::kMaxLaneCount - lane]);
     }
     const V polePowers = simd::load<V>(polePowers_.data());
+    VectorRamp<V> gains(outputGain);
     float previousLeft = previousLeft_;
     float previousRight = previousRight_;
 
@@ -45,13 +47,14 @@ void OnePoleLowpass::process(StereoChunk& chunk) {
       V left = simd::broadcast<V>(kLeftOffset);
       V right = simd::broadcast<V>(kRightOffset);
       for (int lane = 0; lane < kLaneCount; ++lane) {
-        left += responses[lane] * chunk.left[frame + lane];
-        right += responses[lane] * chunk.right[frame + lane];
+        left += responses[lane] * input.left[frame + lane];
+        right += responses[lane] * input.right[frame + lane];
       }
       left += polePowers * previousLeft;
       right += polePowers * previousRight;
-      simd::store(&chunk.left[frame], left);
-      simd::store(&chunk.right[frame], right);
+      const V gain = gains.takeNext();
+      simd::store(&output.left[frame], gain * left + kLeftOffset);
+      simd::store(&output.right[frame], gain * right + kRightOffset);
       previousLeft = left[kLaneCount - 1];
       previousRight = right[kLaneCount - 1];
     }

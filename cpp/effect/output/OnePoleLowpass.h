@@ -4,6 +4,7 @@
 
 #include "effect/dsp/Simd.h"
 #include "effect/dsp/StereoChunk.h"
+#include "effect/output/Ramp.h"
 
 namespace nilas {
 
@@ -14,7 +15,7 @@ class OnePoleLowpass {
   void reset();
   /// The power response is 1 at DC and `relativePower`, below 1, at `radiansPerFrame`.
   void configure(float radiansPerFrame, float relativePower);
-  void process(StereoChunk& chunk);
+  void process(const StereoChunk& input, const ChunkRamp& outputGain, StereoChunk& output);
 
  private:
   /// The impulse response after kMaxLaneCount zeros. A shifted load gives one input's contribution.

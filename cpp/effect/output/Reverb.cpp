@@ -4,7 +4,7 @@
 #include <cmath>
 #include <numbers>
 
-#include "effect/output/Peak.h"
+#include "effect/output/ChunkKernels.h"
 
 namespace nilas {
 namespace {
@@ -46,26 +46,27 @@ void Reverb::reset() {
        {&size_, &damp_, &amount_, &sendGate_, &sendGain_, &directGain_, &tailGain_}) {
     ramp->reset();
   }
-  isDecayConfigured_ = false;
+  isFirstChunk_ = true;
   remainingTailFrames_ = 0;
 }
 
 void Reverb::process(StereoChunk& wet, const Parameters& parameters) {
   updateDecay(parameters);
   updateGains(parameters.get(ParameterId::reverb));
+  isFirstChunk_ = false;
 
-  const bool hasInput = !sendGate_.isConstantAt(0.0f) && findPeak(wet) > kSilenceThreshold;
-  if (!hasInput && remainingTailFrames_ <= 0) return;
+  const bool wasIdle = remainingTailFrames_ <= 0;
+  if (wasIdle && (sendGate_.isConstantAt(0.0f) || findPeak(wet) <= kSilenceThreshold)) return;
 
-  fillSend(wet);
-  lowpass_.process(tail_);
+  lowpass_.process(wet, sendGain_, tail_);
   diffuser_.process(tail_);
   leveler_.measureInput(tail_);
   network_.process(tail_);
   leveler_.measureTail(tail_);
   mixTail(wet);
 
-  const bool isSounding = hasInput || findPeak(tail_) > kSilenceThreshold;
+  const bool isSounding =
+      wasIdle || leveler_.getSignalPower() > kSilenceThreshold * kSilenceThreshold;
   remainingTailFrames_ =
       isSounding ? network_.getMaxDelayFrames() : remainingTailFrames_ - kChunkSize;
 }
@@ -73,8 +74,7 @@ void Reverb::process(StereoChunk& wet, const Parameters& parameters) {
 void Reverb::updateDecay(const Parameters& parameters) {
   size_.advance(parameters.get(ParameterId::size));
   damp_.advance(parameters.get(ParameterId::damp));
-  if (isDecayConfigured_ && !size_.isMoving() && !damp_.isMoving()) return;
-  isDecayConfigured_ = true;
+  if (!isFirstChunk_ && !size_.isMoving() && !damp_.isMoving()) return;
 
   Parameters smoothed = parameters;
   smoothed.set(ParameterId::size, size_.getEnd());
@@ -86,27 +86,20 @@ void Reverb::updateDecay(const Parameters& parameters) {
   const float decaySeconds = smoothed.getMapped(ParameterId::size);
   network_.setDecay(decaySeconds, cutoffRadiansPerFrame);
   leveler_.setDecay(decaySeconds, network_.getPowerGain());
+  // Normalising the send rather than the tail lets a ringing tail keep its level when Size moves.
+  unitySendGain_ = 1.0f / std::sqrt(Diffuser::kPowerGain * network_.getPowerGain());
 }
 
 void Reverb::updateGains(float amount) {
   amount_.advance(amount);
   sendGate_.advance(amount > 0.0f ? 1.0f : 0.0f);
-  // Normalising the send rather than the tail lets a ringing tail keep its level when Size moves.
-  const float unityGain = 1.0f / std::sqrt(Diffuser::kPowerGain * network_.getPowerGain());
-  sendGain_.advance(unityGain * sendGate_.getEnd());
-  directGain_.advance(std::cos(kMaxCrossfadeRadians * amount_.getEnd()));
-  tailGain_.advance(std::sin(kMaxCrossfadeRadians * amount_.getEnd()) * leveler_.getGain());
-}
-
-void Reverb::fillSend(const StereoChunk& wet) {
-  simd::vectorize([&]<typename V>() NILAS_INLINE {
-    VectorRamp<V> gains(sendGain_);
-    for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
-      const V gain = gains.takeNext();
-      simd::store(&tail_.left[frame], gain * simd::load<V>(&wet.left[frame]));
-      simd::store(&tail_.right[frame], gain * simd::load<V>(&wet.right[frame]));
-    }
-  });
+  if (isFirstChunk_ || amount_.isMoving()) {
+    directAmount_ = std::cos(kMaxCrossfadeRadians * amount_.getEnd());
+    tailAmount_ = std::sin(kMaxCrossfadeRadians * amount_.getEnd());
+  }
+  sendGain_.advance(unitySendGain_ * sendGate_.getEnd());
+  directGain_.advance(directAmount_);
+  tailGain_.advance(tailAmount_ * leveler_.getGain());
 }
 
 void Reverb::mixTail(StereoChunk& wet) const {

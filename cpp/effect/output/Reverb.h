@@ -20,7 +20,6 @@ class Reverb {
  private:
   void updateDecay(const Parameters& parameters);
   void updateGains(float amount);
-  void fillSend(const StereoChunk& wet);
   void mixTail(StereoChunk& wet) const;
 
   float sampleRate_ = 0.0f;
@@ -35,11 +34,14 @@ class Reverb {
   ChunkRamp amount_;
   /// Closes at Reverb 0, so that the network can ring out and stop.
   ChunkRamp sendGate_;
-  /// These follow the ramps above, and interpolate within one chunk.
+  float unitySendGain_ = 0.0f;
+  float directAmount_ = 1.0f;
+  float tailAmount_ = 0.0f;
+  /// These follow the values above, and interpolate within one chunk.
   ChunkRamp sendGain_;
   ChunkRamp directGain_;
   ChunkRamp tailGain_;
-  bool isDecayConfigured_ = false;
+  bool isFirstChunk_ = true;
 
   /// Counts down while the send and the tail are silent. At 0 the network stops running.
   int remainingTailFrames_ = 0;

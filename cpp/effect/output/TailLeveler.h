@@ -18,6 +18,7 @@ class TailLeveler {
   /// Call once a chunk, before `measureTail`.
   void measureInput(const StereoChunk& input);
   void measureTail(const StereoChunk& tail);
+  double getSignalPower() const { return inputPower_ + tailPower_; }
   float getGain() const { return static_cast<float>(gain_); }
 
  private:
