@@ -1,8 +1,6 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
-import createLimiter from 'p-limit';
 import { compileObject } from './buildWasm/compileObject';
 import {
   C_FLAGS,
@@ -15,14 +13,12 @@ import {
   WASM_PATH,
 } from './buildWasm/configuration';
 import { hashInputs, readOptionalText } from './buildWasm/hashing';
+import { mapOnAllCores } from './process/mapOnAllCores';
 import { runCommand } from './process/runCommand';
 import { runMain } from './process/runMain';
 
 async function buildModule(sourcePaths: readonly string[]): Promise<void> {
-  const limitConcurrency = createLimiter(availableParallelism());
-  const objectPaths = await Promise.all(
-    sourcePaths.map((path) => limitConcurrency(compileObject, path)),
-  );
+  const objectPaths = await Promise.all(mapOnAllCores(sourcePaths, compileObject));
   mkdirSync(dirname(WASM_PATH), { recursive: true });
   await runCommand(COMPILER, [...LINK_FLAGS, ...objectPaths, '-o', WASM_PATH]);
 }

@@ -9,7 +9,7 @@ export const OBJECT_DIRECTORY = 'build/wasm';
 export const COMPILER = process.env.WASM_CXX ?? 'clang++-19';
 
 const SOURCE_DIRECTORIES = ['cpp/effect/', 'cpp/player/', 'cpp/bindings/wasm/'];
-const AUDIO_API_DIRECTORY = 'node_modules/react-native-audio-api/common/cpp';
+export const AUDIO_API_DIRECTORY = 'node_modules/react-native-audio-api/common/cpp';
 const PFFFT_DIRECTORY = `${AUDIO_API_DIRECTORY}/audioapi/libs/pffft`;
 const R8BRAIN_DIRECTORY = `${AUDIO_API_DIRECTORY}/audioapi/dsp/r8brain`;
 const PFFFT_SOURCE_PATH = `${PFFFT_DIRECTORY}/pffft.c`;
