@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { captureOutput } from '../process/runCommand';
 
-const PATCH_DIRECTORY = resolve('scripts/bench/peers');
+const PATCH_DIRECTORY = resolve('scripts/peers');
 
 /** An offline render of a stereo 48 kHz WAV file, in blocks of 128 frames. Paths are absolute. */
 export interface PeerRender {
