@@ -3,6 +3,9 @@ import { viteSingleFile } from 'vite-plugin-singlefile';
 
 import { createBaseConfig } from '../../vite.base.mts';
 
+// Tests build the release plugins too, and Jest's NODE_ENV would select React's development build.
+process.env.NODE_ENV = 'production';
+
 export default defineConfig((environment) =>
   mergeConfig(createBaseConfig('editor', environment), {
     root: import.meta.dirname,

@@ -48,16 +48,20 @@ function get_value(insert, label)
   return (ARDOUR.LuaAPI.get_plugin_insert_param(insert, find_parameter_index(insert, label), false))
 end
 
+function set_automation_state(insert, label, state)
+  local port = insert:plugin(0):nth_parameter(find_parameter_index(insert, label), false)
+  local parameter = Evoral.Parameter(ARDOUR.AutomationType.PluginAutomation, 0, port)
+  insert:to_automatable():automation_control(parameter, false)
+    :set_automation_state(state)
+end
+
 -- `points` is a list of {seconds, value}.
 function automate(insert, label, points)
   local _, events = ARDOUR.LuaAPI.plugin_automation(insert, find_parameter_index(insert, label))
   for _, point in ipairs(points) do
     events:add(Temporal.timepos_t(math.floor(point[1] * SAMPLE_RATE)), point[2], false, false)
   end
-  local port = insert:plugin(0):nth_parameter(find_parameter_index(insert, label), false)
-  local parameter = Evoral.Parameter(ARDOUR.AutomationType.PluginAutomation, 0, port)
-  insert:to_automatable():automation_control(parameter, false)
-    :set_automation_state(ARDOUR.AutoState.Play)
+  set_automation_state(insert, label, ARDOUR.AutoState.Play)
 end
 
 -- The test's timeout ends a wait for a condition that never holds.

@@ -1,0 +1,88 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import { DEFAULT_PARAMS } from '../../../src/constants/parameters';
+import { createStores } from '../../../src/store/createStores';
+import { connectServices, encodeField } from '../../../test/plugin/editor/FakeSession';
+import { setUpSessions } from '../../../test/plugin/editor/setUpSessions';
+
+const KEY = 'presets/v1';
+const { startSession, getStorageDirectory } = setUpSessions();
+const getPresetPath = () => join(getStorageDirectory(), 'presets-v1.json');
+const openServices = () => connectServices(startSession().openPage());
+
+async function openStorageWith(text: string) {
+  const { storage } = await openServices();
+  await storage.update(KEY, () => text);
+  return storage;
+}
+
+test('an opening editor creates no file', async () => {
+  await createStores(await openServices());
+
+  expect(existsSync(getStorageDirectory())).toBe(false);
+});
+
+test('any text is stored as UTF-8 and read back unchanged', async () => {
+  const { storage } = await openServices();
+  const property = fc.asyncProperty(fc.string({ unit: 'binary', minLength: 1 }), async (text) => {
+    await storage.update(KEY, () => text);
+
+    expect(readFileSync(getPresetPath(), 'utf8')).toBe(text);
+    expect(await storage.read(KEY)).toBe(text);
+  });
+  await fc.assert(property, { seed: 1 });
+});
+
+test('four processes that save 25 presets each at the same time lose none', async () => {
+  async function savePresets(prefix: string) {
+    const { presets } = await createStores(await openServices());
+    for (let index = 0; index < 25; index++) {
+      presets.getState().createPreset(`${prefix} "氷" ${index}`, DEFAULT_PARAMS);
+      await presets.getState().flushPresets();
+    }
+  }
+  await Promise.all(['A', 'B', 'C', 'D'].map(savePresets));
+
+  const { presets } = await createStores(await openServices());
+  expect(presets.getState().userPresets).toHaveLength(100);
+});
+
+test('a writer does not wait for a lock that another process holds', async () => {
+  mkdirSync(getStorageDirectory());
+  const lockHolder = spawn('flock', [join(getStorageDirectory(), '.lock'), '-c', 'echo; cat']);
+  await once(lockHolder.stdout, 'data');
+  const session = startSession();
+  await session.send('1 ready');
+  const replies = await session.send(`2 swapStorage ${encodeField('presets-v1')}  QQ==`);
+  lockHolder.stdin.end();
+
+  expect(replies).toEqual(['ok 2 0']);
+});
+
+test('a failed write is reported and leaves the stored presets intact', async () => {
+  const storage = await openStorageWith('old');
+  mkdirSync(`${getPresetPath()}.tmp`);
+
+  await expect(storage.update(KEY, () => 'new')).rejects.toThrow('Is a directory');
+  expect(await storage.read(KEY)).toBe('old');
+});
+
+test('an unreadable file is an error, not an empty list', async () => {
+  mkdirSync(getPresetPath(), { recursive: true });
+  const { storage } = await openServices();
+
+  await expect(storage.read(KEY)).rejects.toThrow('Is a directory');
+});
+
+test('a preset file that is a symbolic link is written through', async () => {
+  const targetPath = join(getStorageDirectory(), 'synchronized.json');
+  mkdirSync(getStorageDirectory());
+  writeFileSync(targetPath, 'old');
+  symlinkSync(targetPath, getPresetPath());
+  await openStorageWith('new');
+
+  expect(readFileSync(targetPath, 'utf8')).toBe('new');
+});
