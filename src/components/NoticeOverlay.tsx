@@ -1,5 +1,6 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +9,7 @@ import { useNotices } from '../store';
 import { Banner } from './Banner';
 
 export const INFO_NOTICE_TIMEOUT_MS = 6000;
-const HEADER_CLEARANCE = TOUCH_TARGET + SPACING.xl;
+const PANEL_HEADER_CLEARANCE = TOUCH_TARGET + SPACING.xl;
 
 /**
  * The current notice, above the focused screen. On the Main Panel it lies over the spectrum and
@@ -19,6 +20,8 @@ export function NoticeOverlay(): ReactElement | null {
   const notice = useNotices((state) => (focused ? state.notice : null));
   const dismissNotice = useNotices((state) => state.dismissNotice);
   const insets = useSafeAreaInsets();
+  const hasNavigationHeader = Boolean(useContext(HeaderHeightContext));
+  const top = hasNavigationHeader ? SPACING.sm : insets.top + PANEL_HEADER_CLEARANCE;
 
   useEffect(() => {
     if (notice?.kind !== 'info' || notice.action) return undefined;
@@ -35,7 +38,7 @@ export function NoticeOverlay(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.overlay, { top: insets.top + HEADER_CLEARANCE }]}>
+    <View style={[styles.overlay, { top }]}>
       <Banner
         key={id}
         message={message}

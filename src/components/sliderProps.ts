@@ -71,6 +71,9 @@ export function createSliderProps(options: SliderOptions): SliderProps {
       ...(reset ? [{ name: 'reset', label: reset.label }] : []),
     ],
     onAccessibilityAction: ({ nativeEvent }) => runCommand(nativeEvent.actionName, false),
+    // A page-turner pedal sends arrow keys, so a pointer lends the focus only while it hovers.
+    onPointerDown: (event) => event.nativeEvent.pointerType === 'touch' && event.preventDefault(),
+    onPointerLeave: ({ currentTarget }) => currentTarget.blur(),
     onKeyDown: (event) => {
       if (runCommand(event.key, event.shiftKey)) {
         event.preventDefault();

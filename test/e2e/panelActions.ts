@@ -48,7 +48,7 @@ export async function createTouchScreen(page: Page) {
       await setTouch('touchStart', id, { x, y });
       return {
         async dragUp(distance: number) {
-          // gesture-handler skips the move that activates a pan and the one that leaves the view.
+          // gesture-handler skips the move that leaves the view, so that one must not be the last.
           for (const offset of [20, 60, distance]) {
             await setTouch('touchMove', id, { x, y: y - offset });
           }

@@ -11,6 +11,10 @@ export function getKnob(name: string) {
 }
 
 export function getPad() {
+  return screen.getByTestId('freeze-pad');
+}
+
+export function getPadButton() {
   return screen.getByRole('button', { name: 'Freeze' });
 }
 

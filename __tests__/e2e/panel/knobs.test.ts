@@ -12,10 +12,8 @@ const { openApp } = setUpApp();
 
 async function dragUpWithMouse(page, knobName: string, distance: number) {
   const { x, y } = await getCenter(getKnob(page, knobName));
-  await page.mouse.move(x, y + 4);
-  await page.mouse.down();
-  // The drag counts from the point where it activates.
   await page.mouse.move(x, y);
+  await page.mouse.down();
   await page.mouse.move(x, y - distance, { steps: 5 });
 }
 
@@ -32,6 +30,22 @@ test("a drag leaves no focus on the knob, so a pedal's arrow keys do not turn it
   await page.mouse.up();
   await page.keyboard.press('ArrowDown');
   expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('7');
+});
+
+test('a clicked knob takes the arrow keys until the mouse leaves it', async () => {
+  const page = await openApp();
+  await getKnob(page, 'Pitch').click();
+  await page.keyboard.press('ArrowUp');
+  await page.getByRole('button', { name: 'About' }).hover();
+  await page.keyboard.press('ArrowUp');
+  expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('1');
+});
+
+test('a tapped knob does not take the arrow keys', async () => {
+  const page = await openApp(PHONE);
+  await getKnob(page, 'Blur').tap();
+  await page.keyboard.press('ArrowUp');
+  expect(await getKnob(page, 'Blur').getAttribute('aria-valuenow')).toBe('0');
 });
 
 test('a double click resets a knob', async () => {

@@ -7,7 +7,7 @@ import {
   advanceTimers,
   createKeyEvent,
   fireAccessibilityAction,
-  getPad,
+  getPad, getPadButton,
   pressControl,
 } from '../../../test/ui/mainPanel';
 import { DESKTOP_SIZE, renderApp } from '../../../test/ui/renderApp';
@@ -117,23 +117,23 @@ test('Undo restores what Clear released', async () => {
 
 test('an auto-repeating key captures once', async () => {
   const engine = await renderPlayingPanel();
-  fireEvent(getPad(), 'keyDown', createKeyEvent('Enter'));
-  fireEvent(getPad(), 'keyDown', createKeyEvent('Enter'));
-  fireEvent(getPad(), 'keyUp', createKeyEvent('Enter'));
+  fireEvent(getPadButton(), 'keyDown', createKeyEvent('Enter'));
+  fireEvent(getPadButton(), 'keyDown', createKeyEvent('Enter'));
+  fireEvent(getPadButton(), 'keyUp', createKeyEvent('Enter'));
   expect(engine.layers).toEqual([1]);
 });
 
 test('a screen reader freezes with one activation', async () => {
   const engine = await renderPlayingPanel();
-  fireAccessibilityAction(getPad(), 'activate');
+  fireAccessibilityAction(getPadButton(), 'activate');
   expect(engine.layers).toEqual([1]);
 });
 
 test("a screen reader toggles Smear's hold", async () => {
   await renderPlayingPanel();
   await pressControl('radio', 'Smear');
-  fireAccessibilityAction(getPad(), 'activate');
+  fireAccessibilityAction(getPadButton(), 'activate');
   expect(getPad()).toHaveTextContent(/Holding the wash/);
-  fireAccessibilityAction(getPad(), 'activate');
+  fireAccessibilityAction(getPadButton(), 'activate');
   expect(getPad()).toHaveTextContent(/Smearing/);
 });

@@ -60,21 +60,26 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
 
   const gesture = useMemo(() => {
     let position = 0;
-    // A page-turner pedal sends arrow keys, which a knob that kept the focus would consume.
+    let touchDownPoint = { x: 0, y: 0 };
+    function moveKnob(deltaX: number, deltaY: number): void {
+      const travel = ((deltaX - deltaY) * sensitivity) / getDragDistance(parameter);
+      position = clamp(position + travel, 0, 1);
+      changeValue(getValueAtPosition(parameter, position));
+    }
+    // Only a plain click selects the knob for the arrow keys.
     const releaseFocus = (): void => viewRef.current?.blur();
     const drag = Gesture.Pan()
       .runOnJS(true)
       .withTestId(`${id}-drag`)
       .minDistance(DRAG_THRESHOLD)
-      .onBegin(() => {
+      .onBegin(({ absoluteX, absoluteY }) => {
+ touchDownPoint = { x: absoluteX, y: absoluteY };
         position = convertValueToPosition(parameter, valueRef.current);
         hostGesture.begin();
       })
-      .onChange(({ changeX, changeY }) => {
-        const travel = ((changeX - changeY) * sensitivity) / getDragDistance(parameter);
-        position = clamp(position + travel, 0, 1);
-        changeValue(getValueAtPosition(parameter, position));
-      })
+      // A pan's translation omits the move that activates it, which is long in a quick flick.
+      .onStart(({ absoluteX, absoluteY }) => moveKnob(absoluteX - touchDownPoint.x, absoluteY - touchDownPoint.y))
+      .onChange(({ changeX, changeY }) => moveKnob(changeX, changeY))
       .onEnd(releaseFocus)
       .onFinalize(hostGesture.end);
     const doubleTap = Gesture.Tap()

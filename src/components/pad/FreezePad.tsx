@@ -59,15 +59,8 @@ export function FreezePad({ inputState, style }: FreezePadProps): ReactElement {
   const letterSpacing = titleSize * 0.32;
 
   return (
-    <View
-      {...viewProps}
-      accessible
-      tabIndex={0}
-      role="button"
-      aria-label={PAD_STRINGS.freeze}
-      accessibilityHint={`${padStatus.status}. ${padStatus.hint}`}
-      onLayout={handleLayout}
-      style={[styles.pad, style]}
+    <View testID="freeze-pad" onLayout={handleLayout}
+      style={style}
     >
       <PadSurface
         size={size}
@@ -78,7 +71,7 @@ export function FreezePad({ inputState, style }: FreezePadProps): ReactElement {
       {longPressing && <LongPressRing {...size} />}
       <View style={[styles.content, { gap: clamp(size.height / 16 - 3, 2, SPACING.lg) }]}>
         <Text
-          allowFontScaling={false}
+aria-hidden allowFontScaling={false}
           // The padding balances the spacing after the last letter.
           style={[
             styles.title,
@@ -106,13 +99,14 @@ export function FreezePad({ inputState, style }: FreezePadProps): ReactElement {
         </View>
         <LayerPips layerCount={hold.layerCount} />
       </View>
-      <GestureSurface gesture={gesture} />
+{/* Beside the status, because a screen reader does not read a button's children. */}
+<View {...viewProps} accessible tabIndex={0} role="button" aria-label={PAD_STRINGS.freeze} accessibilityHint={padStatus.hint} style={styles.button}><GestureSurface gesture={gesture} /></View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pad: { borderRadius: RADIUS.pad },
+  button: { position: 'absolute', inset: 0, borderRadius: RADIUS.pad },
   // Out of the flow, so that a change of text never resizes the pad under a finger.
   content: {
     position: 'absolute',

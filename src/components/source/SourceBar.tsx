@@ -77,8 +77,9 @@ const styles = StyleSheet.create({
   bar: { flexWrap: 'wrap', alignItems: 'center' },
   fill: { flex: 1 },
   description: { paddingHorizontal: SPACING.xs },
-  growing: { flexGrow: 1 },
+  growing: { flexGrow: 12 },
   wideSources: { minWidth: 240 },
   wideMeters: { width: '16%' },
-  narrowButton: { paddingHorizontal: SPACING.md },
+  // It fills its row when large text wraps it.
+ narrowButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

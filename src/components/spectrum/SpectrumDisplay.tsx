@@ -25,7 +25,7 @@ interface SpectrumDisplayProps {
 function GridLine({ frequencyHz }: { readonly frequencyHz: number }): ReactElement {
   return (
     <View style={[styles.gridLine, { left: `${getFrequencyPosition(frequencyHz) * 100}%` }]}>
-      <Text variant="value" color={COLORS.secondary}>
+      <Text allowFontScaling={false} variant="value" color={COLORS.secondary}>
         {frequencyHz < 1000 ? frequencyHz : `${frequencyHz / 1000}k`}
       </Text>
     </View>
@@ -42,7 +42,7 @@ function LegendItem({
   return (
     <View style={styles.legendItem}>
       <View style={[styles.swatch, { backgroundColor: color }]} />
-      <Text variant="value" color={COLORS.secondary}>
+      <Text allowFontScaling={false} variant="value" color={COLORS.secondary}>
         {label}
       </Text>
     </View>
