@@ -11,7 +11,14 @@ export function fireGesture(testId: string, event = {}) {
 /** Puts a finger down on the pan `testId`. Unlike `fireGestureHandler`, it leaves the pan open. */
 export function beginPan(testId: string) {
   const { handlerTag } = getByGestureTestId(testId);
-  let event = { handlerTag, state: State.UNDETERMINED as State, absoluteX: 0, absoluteY: 0, translationX: 0, translationY: 0 };
+  let event = {
+    handlerTag,
+    state: State.UNDETERMINED as State,
+    absoluteX: 0,
+    absoluteY: 0,
+    translationX: 0,
+    translationY: 0,
+  };
 
   function changeState(state: State) {
     const oldState = event.state;

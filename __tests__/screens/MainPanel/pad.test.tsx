@@ -7,7 +7,8 @@ import {
   advanceTimers,
   createKeyEvent,
   fireAccessibilityAction,
-  getPad, getPadButton,
+  getPad,
+  getPadButton,
   pressControl,
 } from '../../../test/ui/mainPanel';
 import { DESKTOP_SIZE, renderApp } from '../../../test/ui/renderApp';

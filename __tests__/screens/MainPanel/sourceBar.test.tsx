@@ -36,7 +36,7 @@ describe('transport', () => {
     await renderApp(createStandaloneServices());
     await pressControl('button', 'Record');
     advanceTimers(65_500);
-    expect(screen.getByRole('button', { name: 'Stop recording' })).toHaveTextContent('1:05');
+    expect(screen.getByRole('timer')).toHaveTextContent('1:05');
   });
 });
 

@@ -51,7 +51,7 @@ export function usePolledValue<Value>(
         setValue(nextValue);
       }
       if (nowMs - changeTimeMs < IDLE_TIMEOUT_MS) requestPoll();
-      else timeoutId = setTimeout(requestPoll, IDLE_POLL_INTERVAL_MS);
+      else timeoutId = setTimeout(pollValue, IDLE_POLL_INTERVAL_MS);
     }
 
     setValue(previousValue);

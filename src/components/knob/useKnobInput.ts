@@ -73,12 +73,14 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
       .withTestId(`${id}-drag`)
       .minDistance(DRAG_THRESHOLD)
       .onBegin(({ absoluteX, absoluteY }) => {
- touchDownPoint = { x: absoluteX, y: absoluteY };
+        touchDownPoint = { x: absoluteX, y: absoluteY };
         position = convertValueToPosition(parameter, valueRef.current);
         hostGesture.begin();
       })
       // A pan's translation omits the move that activates it, which is long in a quick flick.
-      .onStart(({ absoluteX, absoluteY }) => moveKnob(absoluteX - touchDownPoint.x, absoluteY - touchDownPoint.y))
+      .onStart(({ absoluteX, absoluteY }) =>
+        moveKnob(absoluteX - touchDownPoint.x, absoluteY - touchDownPoint.y),
+      )
       .onChange(({ changeX, changeY }) => moveKnob(changeX, changeY))
       .onEnd(releaseFocus)
       .onFinalize(hostGesture.end);

@@ -59,9 +59,7 @@ export function FreezePad({ inputState, style }: FreezePadProps): ReactElement {
   const letterSpacing = titleSize * 0.32;
 
   return (
-    <View testID="freeze-pad" onLayout={handleLayout}
-      style={style}
-    >
+    <View testID="freeze-pad" onLayout={handleLayout} style={style}>
       <PadSurface
         size={size}
         ready={inputState === 'playing'}
@@ -71,7 +69,8 @@ export function FreezePad({ inputState, style }: FreezePadProps): ReactElement {
       {longPressing && <LongPressRing {...size} />}
       <View style={[styles.content, { gap: clamp(size.height / 16 - 3, 2, SPACING.lg) }]}>
         <Text
-aria-hidden allowFontScaling={false}
+          aria-hidden
+          allowFontScaling={false}
           // The padding balances the spacing after the last letter.
           style={[
             styles.title,
@@ -99,8 +98,18 @@ aria-hidden allowFontScaling={false}
         </View>
         <LayerPips layerCount={hold.layerCount} />
       </View>
-{/* Beside the status, because a screen reader does not read a button's children. */}
-<View {...viewProps} accessible tabIndex={0} role="button" aria-label={PAD_STRINGS.freeze} accessibilityHint={padStatus.hint} style={styles.button}><GestureSurface gesture={gesture} /></View>
+      {/* Beside the status, because a screen reader does not read a button's children. */}
+      <View
+        {...viewProps}
+        accessible
+        tabIndex={0}
+        role="button"
+        aria-label={PAD_STRINGS.freeze}
+        accessibilityHint={padStatus.hint}
+        style={styles.button}
+      >
+        <GestureSurface gesture={gesture} />
+      </View>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HEADER_STRINGS } from '../../constants/strings/mainPanel';
-import { addAlpha, COLORS, RADIUS, SPACING } from '../../constants/theme';
+import { addAlpha, COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useRecording } from '../../store';
 import { formatTime } from '../formatTime';
 import { usePolledValue } from '../hooks/usePolledValue';
@@ -14,7 +14,11 @@ function ElapsedTime({ startedAtMs }: { readonly startedAtMs: number }): ReactEl
   const elapsedTime = usePolledValue(
     useCallback(() => formatTime((Date.now() - startedAtMs) / 1000), [startedAtMs]),
   );
-  return <Text variant="value">{elapsedTime}</Text>;
+  return (
+    <Text role="timer" variant="value">
+      {elapsedTime}
+    </Text>
+  );
 }
 
 export function RecordButton(): ReactElement {
@@ -22,21 +26,32 @@ export function RecordButton(): ReactElement {
   const startedAtMs = useRecording((state) => state.startedAtMs);
   const toggleRecording = useRecording((state) => state.toggleRecording);
   const recording = startedAtMs !== null;
+  const faceStyle = [styles.face, !compact && styles.wideFace];
   return (
-    <Touchable
-      aria-label={recording ? HEADER_STRINGS.stopRecording : HEADER_STRINGS.record}
-      onPress={toggleRecording}
-      style={[styles.button, !compact && styles.wideButton, recording && styles.recordingButton]}
-    >
-      <View style={recording ? styles.stopSymbol : styles.recordSymbol} />
-      {recording && <ElapsedTime startedAtMs={startedAtMs} />}
-      {!recording && !compact && <Text variant="label">{HEADER_STRINGS.record}</Text>}
-    </Touchable>
+    <View>
+      {/* Outside the button, because a screen reader does not read a button's children. */}
+      {recording && (
+        <View style={[faceStyle, styles.recordingFace]}>
+          <View style={styles.stopSymbol} />
+          <ElapsedTime startedAtMs={startedAtMs} />
+        </View>
+      )}
+      <Touchable
+        aria-label={recording ? HEADER_STRINGS.stopRecording : HEADER_STRINGS.record}
+        onPress={toggleRecording}
+        style={recording ? styles.stopButton : faceStyle}
+      >
+        {!recording && <View style={styles.recordSymbol} />}
+        {!recording && !compact && <Text variant="label">{HEADER_STRINGS.record}</Text>}
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  face: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
@@ -45,13 +60,19 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
-  wideButton: {
+  wideFace: {
     minWidth: 100,
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  recordingButton: { backgroundColor: addAlpha(COLORS.danger, 0.12), borderColor: COLORS.danger },
+  recordingFace: { borderColor: COLORS.danger },
+  stopButton: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: addAlpha(COLORS.danger, 0.14),
+    borderRadius: RADIUS.card,
+  },
   recordSymbol: {
     width: 12,
     height: 12,

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   wideSources: { minWidth: 240 },
   wideMeters: { width: '16%' },
   // It fills its row when large text wraps it.
- narrowButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  narrowButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

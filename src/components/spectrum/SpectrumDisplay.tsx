@@ -113,5 +113,10 @@ const styles = StyleSheet.create({
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: 7, height: 7, borderRadius: RADIUS.round },
-  welcome: { marginTop: SPACING.lg, backgroundColor: COLORS.card, textAlign: 'center' },
+  welcome: {
+    marginTop: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: COLORS.card,
+    textAlign: 'center',
+  },
 });
