@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import { pressButton, waitForText } from '../../test/e2e/appActions';
-import { restartApp } from '../../test/e2e/presetActions';
+import { getKnob, waitForKnobText } from '../../test/e2e/panelActions';
+import { reloadApp } from '../../test/e2e/presetActions';
 import { setUpApp } from '../../test/e2e/setUpApp';
 import { expectPitch } from '../../test/e2e/soundAssertions';
 import {
@@ -64,7 +65,7 @@ async function freezeToneWithPedal() {
 
 async function learnController(page: Page, knobName: string, controller: number) {
   await toggleSwitch(page, 'Learn');
-  await page.getByRole('slider', { name: knobName }).click();
+  await getKnob(page, knobName).click();
   await sendMidi(page, CONTROL_CHANGE, controller, 64);
 }
 
@@ -119,7 +120,8 @@ test('a learned controller still works after a restart', async () => {
   const page = await openAppWithMidiPort();
   await toggleSwitch(page, 'MIDI');
   await learnController(page, 'Blur', 21);
-  await restartApp(page);
+  await reloadApp(page);
   await sendMidi(page, CONTROL_CHANGE, 21, 127);
-  expect(await page.getByRole('slider', { name: 'Blur' }).getAttribute('aria-valuenow')).toBe('1');
+  await waitForKnobText(page, 'Blur', '100 %');
+  expect(await getKnob(page, 'Blur').getAttribute('aria-valuenow')).toBe('1');
 });

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { FACTORY_PRESETS } from '../../src/constants/factoryPresets';
+import { serializePresetFile } from '../../src/store/presets/presetFile';
 import {
   chooseFile,
   downloadWithButton,
@@ -11,10 +12,11 @@ import {
 } from '../../test/e2e/appActions';
 import { createFile } from '../../test/e2e/audioFiles';
 import { dragPointer } from '../../test/e2e/dragPointer';
+import { getKnob } from '../../test/e2e/panelActions';
 import {
   importPresets,
   openPresetBrowser,
-  restartApp,
+  reloadApp,
   savePresetAs,
   submitPresetName,
 } from '../../test/e2e/presetActions';
@@ -29,16 +31,12 @@ async function openAppOnBrowser(device = DESKTOP) {
   return page;
 }
 
-function getKnob(page: Page, name: string) {
-  return page.getByRole('slider', { name, exact: true });
-}
-
 function readKnobValue(page: Page, name: string) {
   return getKnob(page, name).getAttribute('aria-valuenow');
 }
 
 async function listUserPresetsAfterRestart(page: Page) {
-  await restartApp(page);
+  await reloadApp(page);
   await openPresetBrowser(page);
   return getButton(page, /^Actions for /).evaluateAll((buttons) =>
     buttons.map((button) => button.ariaLabel!.replace('Actions for ', '')),
@@ -71,7 +69,7 @@ describe.each([
     await savePresetAs(page, 'Air Bell');
     await pressButton(page, 'Default');
 
-    await restartApp(page);
+    await reloadApp(page);
     expect(await readKnobValue(page, 'Blur')).not.toBe(expectedBlur);
     await openPresetBrowser(page);
     await pressButton(page, 'Air Bell');
@@ -123,10 +121,10 @@ test('unsaved changes keep their modified dot across a restart, until Save', asy
   await savePresetAs(page, 'Mine');
   await pressButton(page, 'Back');
   await getKnob(page, 'Warp').press('End');
-  await restartApp(page);
+  await reloadApp(page);
   await pressButton(page, 'Preset: Mine, modified');
   await pressButton(page, 'Save');
-  await restartApp(page);
+  await reloadApp(page);
   expect(await getButton(page, 'Preset: Mine').isVisible()).toBe(true);
   expect(await readKnobValue(page, 'Warp')).toBe('1');
 });
@@ -207,7 +205,7 @@ test('the list of 1,000 presets opens at the current one', async () => {
   await importPresets(page, buildPresets(1000));
   await page.getByLabel('Search presets').fill('take 987');
   await pressButton(page, 'Take 987');
-  await restartApp(page);
+  await reloadApp(page);
   await openPresetBrowser(page);
   const { y } = (await getButton(page, 'Take 987').boundingBox())!;
   expect(Math.abs(y - DESKTOP.viewport.height / 2)).toBeLessThan(100);
@@ -223,6 +221,14 @@ describe('preset files', () => {
     await chooseFile(receiver, 'Import presets', file);
     await waitForText(receiver, 'Imported 1 preset.');
     expect(await listUserPresetsAfterRestart(receiver)).toEqual(['Ísjaki 🧊']);
+  });
+
+  test.each(['utf8', 'utf16le'] as const)('open as %s with a byte order mark', async (encoding) => {
+    const page = await openAppOnBrowser();
+    const text = `\ufeff${serializePresetFile([buildPreset('Ísjaki 🧊')])}`;
+    await chooseFile(page, 'Import presets', createFile('a.json', Buffer.from(text, encoding)));
+    await waitForText(page, 'Imported 1 preset.');
+    expect(await getButton(page, 'Ísjaki 🧊').innerText()).toBe('Ísjaki 🧊');
   });
 
   test.each([

@@ -30,7 +30,8 @@ export const LICENSE_GROUPS: readonly LicenseGroup[] = [
     license: 'LGPL-2.1-or-later',
     title: 'GNU LGPL 2.1 or later',
     components: [
-      { name: 'FFmpeg', notice: '© the FFmpeg developers. The desktop and phone apps use it for M4A files, and the plugins do not contain it. It is loaded from files of its own, which you may replace with your own build. Its source is at ffmpeg.org, and the build steps are in @mediabunny/aac-encoder and react-native-audio-api.' },
+      { name: 'FFmpeg', notice: '© the FFmpeg developers. The desktop and phone apps use it for M4A and other compressed audio, and the plugins do not contain it. It is loaded from files of its own, which you may replace with your own build. Its source is at ffmpeg.org, and the build steps are in @mediabunny/aac-encoder and react-native-audio-api.' },
+      { name: 'GTK, WebKitGTK', notice: "© their authors. The plugin's editor on Linux loads your system's copies, and contains neither." },
     ],
   },
   {

@@ -12,8 +12,13 @@ function getTolerance(parameter: Parameter): number {
 function createValueSchema(parameter: Parameter): z.ZodMiniType {
   switch (parameter.kind) {
     case 'number': {
+      const { min, max } = parameter;
       const tolerance = getTolerance(parameter);
-      return z.number().check(z.gte(parameter.min - tolerance), z.lte(parameter.max + tolerance));
+      return z.number().check(
+        z.gte(min - tolerance),
+        z.lte(max + tolerance),
+        z.overwrite((value) => Math.min(max, Math.max(min, value))),
+      );
     }
     case 'choice':
       return z.enum(parameter.choices.map((choice) => choice.value));

@@ -69,10 +69,10 @@ export function createSongStore(
           if (lastSource === 'song') {
             await playback.getState().selectSource('song');
           }
-        } else if (lastSource === 'song') {
+        } else {
           const cause = result.status === 'missing' ? 'missing' : 'unreadable';
           notices.getState().showError(SOURCE_MESSAGES[cause]);
-          updateSettings({ lastSource: 'demo' });
+          updateSettings({ lastSource: 'demo', lastSongUri: null });
         }
       },
 

@@ -36,7 +36,7 @@ export function waitForStorageWrites(page: Page): Promise<void> {
   });
 }
 
-export async function restartApp(page: Page): Promise<void> {
+export async function reloadApp(page: Page): Promise<void> {
   await waitForStorageWrites(page);
   await page.reload();
   await getButton(page, 'Freeze').waitFor();

@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import { importSong } from './appActions';
 import { createToneFile } from './audioFiles';
 import { recordOutput } from './outputTap';
+import { getKnob } from './panelActions';
 
 export const TONE_HZ = 440;
 export const TONE_DURATION_SEC = 30;
@@ -11,7 +12,7 @@ export const TONE_DURATION_SEC = 30;
 export async function loadToneWetOnly(page: Page): Promise<void> {
   await importSong(page, createToneFile(TONE_HZ, TONE_DURATION_SEC));
   for (const [name, key] of Object.entries({ Mix: 'End', Reverb: 'Home', Motion: 'Home' })) {
-    const knob = page.getByRole('slider', { name, exact: true });
+    const knob = getKnob(page, name);
     await knob.press(key);
     await knob.blur();
   }

@@ -74,6 +74,11 @@ describe('records from other versions', () => {
     expect(app.presets.getState().userPresets[0].params).toEqual({ ...DEFAULT_PARAMS, blur: 0.4 });
   });
 
+  test('a value that a host rounded just out of range is clamped', async () => {
+    const app = await launchWithRecords([buildPreset('Rounded', { regen: 0.950001 })]);
+    expect(app.presets.getState().userPresets[0].params.regen).toBe(0.95);
+  });
+
   test('unknown fields survive an overwrite and a rename', async () => {
     const record = { ...buildPreset('New'), tags: ['pad'], params: { grain: 3 } };
     const app = await launchWithRecords([record]);
