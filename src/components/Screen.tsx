@@ -23,7 +23,6 @@ export function Screen({ children, footer, scrollable = true }: ScreenProps): Re
         keyboardVerticalOffset={headerHeight}
         style={styles.fill}
       >
-        {' '}
         {scrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
