@@ -111,15 +111,16 @@ void Player::publishSnapshot() {
   PlayerSnapshot& snapshot = snapshots_.getWriteSlot();
   PlayerStatus& status = snapshot.status;
   const EffectStatus effectStatus = effect_.getStatus();
-  status.frozen = effectStatus.frozen;
-  status.clearing = effectStatus.clearing;
-  status.canUndo = effectStatus.canUndo;
+  status.frozen = static_cast<double>(effectStatus.frozen);
+  status.clearing = static_cast<double>(effectStatus.clearing);
+  status.canUndo = static_cast<double>(effectStatus.canUndo);
   status.layerCount = effectStatus.layerCount;
   status.silentCaptureCount = effectStatus.silentCaptureCount;
   status.inputPeak = inputMeter_.getLevel();
   status.outputPeak = outputMeter_.getLevel();
-  status.microphoneAudible = sources_.getSource() == Source::mic && sources_.isAudible();
-  status.feedbackDucked = feedbackGuard_.isDucking();
+  status.microphoneAudible =
+      static_cast<double>(sources_.getSource() == Source::mic && sources_.isAudible());
+  status.feedbackDucked = static_cast<double>(feedbackGuard_.isDucking());
   status.songGeneration = sources_.getSong().getPosition().generation;
   status.songPositionSec = sources_.getSong().getPosition().timeSec;
   status.songEndCount = sources_.getSongEndCount();

@@ -5,6 +5,7 @@
 #include <algorithm>
 #include <cmath>
 #include <numbers>
+#include <span>
 
 #include "effect/generated/ParameterTable.h"
 
@@ -88,11 +89,12 @@ float EchoDetector::measureEchoEnergy() {
 
   // A periodic waveform also has peaks, but at negative lags too, where no echo can be. Those are
   // read only as far as the effect's latency, at which the output is a copy of the input.
-  const auto zeroLag = energies.begin() + kBucketsPerPartition / 2;
+  const auto negativeLags = std::span(energies).first(kBucketsPerPartition / 2);
+  const auto positiveLags = std::span(energies).subspan(negativeLags.size());
   const int negativeCount =
       std::clamp(kLatencySamples / decimation_ / kLagsPerBucket - 1, 1, kBucketsPerPartition / 2);
-  const float periodicEnergy = *std::max_element(zeroLag - negativeCount, zeroLag);
-  return *std::max_element(zeroLag, energies.end()) - 2.0f * periodicEnergy;
+  const float periodicEnergy = std::ranges::max(negativeLags.last(negativeCount));
+  return std::ranges::max(positiveLags) - 2.0f * periodicEnergy;
 }
 
 }  // namespace nilas

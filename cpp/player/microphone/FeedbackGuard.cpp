@@ -25,7 +25,7 @@ constexpr float kClippedDbPerSec = 30.0f;
 constexpr float kMinGainDb = -48.0f;
 
 /// The room has probably not changed, so the gain returns late and slowly.
-constexpr float kHoldSeconds = 30.0f;
+constexpr float kDuckHoldSeconds = 30.0f;
 constexpr float kReleaseDbPerSec = 0.5f;
 
 }  // namespace
@@ -67,7 +67,7 @@ void FeedbackGuard::updateGain(float inputDb, float elapsedSec) {
     const float nextGainDb =
         isLoud ? kRunawayDb - kMarginDb - inputDb : gainDb_ - kClippedDbPerSec * elapsedSec;
     gainDb_ = std::max(nextGainDb, kMinGainDb);
-    remainingHoldSec_ = kHoldSeconds;
+    remainingHoldSec_ = kDuckHoldSeconds;
   } else if (remainingHoldSec_ > 0.0f) {
     remainingHoldSec_ -= elapsedSec;
   } else {
