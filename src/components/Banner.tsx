@@ -10,12 +10,11 @@ import { Text } from './Text';
 
 const TONES = {
   info: { color: COLORS.ice, icon: 'information-outline', role: 'status' },
-  success: { color: COLORS.success, icon: 'check-circle-outline', role: 'status' },
   warning: { color: COLORS.warning, icon: 'alert-outline', role: 'alert' },
   error: { color: COLORS.danger, icon: 'alert-circle-outline', role: 'alert' },
 } as const;
 
-export type BannerTone = keyof typeof TONES;
+type BannerTone = keyof typeof TONES;
 
 interface BannerProps {
   readonly message: string;
