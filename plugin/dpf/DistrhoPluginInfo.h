@@ -44,5 +44,7 @@ namespace nilas {
 /// "Nils" in ASCII. DPF derives the VST3 class id from it.
 inline constexpr unsigned kPluginUniqueId = 0x4E696C73;
 inline constexpr const char* kPresetIdStateKey = "presetId";
+/// Four audio ports, two event ports and the latency port come first.
+inline constexpr unsigned kLv2FirstControlPort = 7;
 
 }  // namespace nilas

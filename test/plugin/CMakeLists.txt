@@ -7,6 +7,10 @@ target_link_libraries(nilas_plugin_instances PUBLIC nilas_dpf)
 
 add_executable(nilas_plugin_host host/PluginHostMain.cpp host/Track.cpp)
 target_link_libraries(nilas_plugin_host PRIVATE nilas_plugin_instances)
+add_dependencies(nilas_plugin_host nilas_clap nilas_vst3)
+if(TARGET nilas_lv2)
+  add_dependencies(nilas_plugin_host nilas_lv2)
+endif()
 
 add_subdirectory(editor)
 

@@ -23,8 +23,7 @@ export function buildTestProgram(name: string, build: PluginBuild = NATIVE_BUILD
 /** Builds the plugins and the test host, and returns the command line that hosts each format. */
 export function buildHostCommands(build: PluginBuild = NATIVE_BUILD): HostCommands {
   // These hosts open no editor, so an existing page will do, and saves relinking every format.
-  if (existsSync('build/editor/index.html')) buildPluginTarget(build, 'all');
-  else buildPlugin(build);
+  if (build.hasEditor && !existsSync('build/editor/index.html')) buildPlugin(build);
   const host = buildTestProgram('nilas_plugin_host', build);
   const directory = getOutputDirectory(build);
   return {

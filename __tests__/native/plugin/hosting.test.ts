@@ -19,6 +19,7 @@ import {
   generateSilence,
   generateTone,
   mapChannels,
+  measurePeak,
 } from '../../../test/signal';
 
 const MUSIC = generateMusic(2);
@@ -58,6 +59,11 @@ describe.each(['clap', 'vst3', 'lv2'] as const)('%s', (format) => {
     await freezeTone(plugin);
     await plugin.render(generateSilence(1), { events: [setValues(0, { bypass: true })] });
     expect(countDifferences(await plugin.render(MUSIC), delayByLatency(MUSIC))).toBe(0);
+  });
+
+  test('a stereo input with a silent right channel is not taken for mono', async () => {
+    const output = await (await createPlugin()).render({ ...MUSIC, right: generateSilence(2) });
+    expect(measurePeak(output.right)).toBe(0);
   });
 
   test('a press and release within one block captures once', async () => {

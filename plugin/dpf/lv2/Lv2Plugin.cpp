@@ -25,6 +25,14 @@ constexpr std::string_view kPressedTriggersKey = "pressedTriggers";
 /// A host may run a few blocks between restoring the state and restoring the ports.
 constexpr double kRestoreGuardSeconds = 0.1;
 
+/// LV2 does not tell a plugin that its track is mono. Ardour then processes the left channel in
+/// place and, because there is a MIDI port, gives the right input a spare buffer of silence.
+int countConnectedInputs(const float* const* inputs, float* const* outputs, int frameCount) {
+  const bool hasSpareBuffer = inputs[0] == outputs[0] && inputs[1] != outputs[1];
+  const auto isZero = [](float sample) { return sample == 0.0f; };
+  return hasSpareBuffer && std::all_of(inputs[1], inputs[1] + frameCount, isZero) ? 1 : 2;
+}
+
 class Lv2Plugin final : public DISTRHO::NilasPlugin {
  public:
   Lv2Plugin() : NilasPlugin(2) { setLatency(kLatencySamples); }
@@ -84,7 +92,9 @@ class Lv2Plugin final : public DISTRHO::NilasPlugin {
     effect.setTransportPlaying(getTimePosition().playing);
     for (const ParameterId id : kTriggerIds) applyTriggerPort(id, frameCount);
 
-    BlockSplitter splitter(effect, AudioBlock::fromChannels(inputs, 2, outputs, 2, frameCount));
+    const int inputCount = countConnectedInputs(inputs, outputs, frameCount);
+    BlockSplitter splitter(effect,
+                           AudioBlock::fromChannels(inputs, inputCount, outputs, 2, frameCount));
     for (const DISTRHO::MidiEvent& event : std::span(midiEvents, midiEventCount)) {
       if (event.size != 3) continue;
       splitter.processUntil(event.frame);

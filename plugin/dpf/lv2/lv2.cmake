@@ -16,3 +16,32 @@ add_custom_command(OUTPUT ${LV2_BUNDLE_DIR}/presets.ttl
   DEPENDS nilas_lv2 lv2_ttl_generator write_lv2_presets
   WORKING_DIRECTORY ${LV2_BUNDLE_DIR} VERBATIM)
 add_custom_target(nilas_lv2_metadata ALL DEPENDS ${LV2_BUNDLE_DIR}/presets.ttl)
+
+# DPF has one input port for MIDI and the transport, and Ardour sends no transport to a MIDI port on
+# an audio track. Clear on Start needs it, so a port for the transport alone follows the controls.
+patch_dpf(FILE src/DistrhoPluginLV2export.cpp
+  REPLACE "const String comment(plugin.getDescription());" WITH [=[
+    const String transportIndex(nilas::kLv2FirstControlPort + plugin.getParameterCount());
+    pluginString += "    lv2:port [\n"
+                    "        a lv2:InputPort, atom:AtomPort ;\n"
+                    "        lv2:index " + transportIndex + " ;\n"
+                    "        lv2:name \"Transport\" ;\n"
+                    "        lv2:symbol \"transport\" ;\n"
+                    "        lv2:portProperty lv2:connectionOptional ;\n"
+                    "        atom:bufferType atom:Sequence ;\n"
+                    "        atom:supports <" LV2_TIME__Position "> ;\n"
+                    "    ] ;\n\n";
+    const String comment(plugin.getDescription());]=])
+
+set(wrapper src/DistrhoPluginLV2.cpp)
+patch_dpf(FILE ${wrapper} REPLACE "LV2_Atom_Sequence* fPortEventsIn;"
+  WITH "LV2_Atom_Sequence* fPortEventsIn; LV2_Atom_Sequence* fPortTransportIn = nullptr;")
+patch_dpf(FILE ${wrapper} REPLACE "void* const dataLocation)\n    {" WITH [[void* const dataLocation) {
+  if (port == nilas::kLv2FirstControlPort + fPlugin.getParameterCount()) {
+    fPortTransportIn = static_cast<LV2_Atom_Sequence*>(dataLocation);
+  }]])
+patch_dpf(FILE ${wrapper}
+  REPLACE "WANT_TIMEPOS\n        LV2_ATOM_SEQUENCE_FOREACH(fPortEventsIn, event)"
+  WITH [[WANT_TIMEPOS
+    for (LV2_Atom_Sequence* sequence : {fPortTransportIn, fPortEventsIn})
+      if (sequence != nullptr) LV2_ATOM_SEQUENCE_FOREACH(sequence, event)]])

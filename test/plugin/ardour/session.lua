@@ -79,3 +79,11 @@ function wait_for_processing()
   local first_count = get_value(tone, "Block Count")
   wait_until(function() return get_value(tone, "Block Count") >= first_count + 3 end)
 end
+
+-- The peak level of the track's left output during the next few blocks.
+function measure_peak_db()
+  local meter = Session:route_by_name("Track"):peak_meter()
+  meter:reset_max()
+  wait_for_processing()
+  return meter:meter_level(0, ARDOUR.MeterType.MeterMaxPeak)
+end

@@ -1,0 +1,59 @@
+import { captureOutput } from '../../../scripts/process/runCommand';
+import { sampleHostValues } from '../../../test/plugin/arbitraryValues';
+import { buildHostCommands, buildTestProgram } from '../../../test/plugin/pluginBuilds';
+import { sendMidi, setValues, tapTrigger } from '../../../test/plugin/pluginEvents';
+import { setUpPluginHost } from '../../../test/plugin/setUpPluginHost';
+import { generateMusic, measurePeak } from '../../../test/signal';
+
+const TRIGGER_CYCLE = ['freeze', 'freeze', 'clear', 'undo'] as const;
+
+function createSanitizedBuild(name, flags) {
+  const compilerFlags = `-g1 -fno-sanitize-recover=all ${flags}`;
+  return {
+    name: `plugin-${name}`,
+    hasEditor: false,
+    definitions: {
+      CMAKE_BUILD_TYPE: 'None',
+      CMAKE_C_COMPILER: 'clang-22',
+      CMAKE_CXX_COMPILER: 'clang++-22',
+      CMAKE_C_FLAGS: compilerFlags,
+      CMAKE_CXX_FLAGS: compilerFlags,
+    },
+  };
+}
+
+describe.each([
+  ['realtime', '-fsanitize=realtime -DNILAS_REALTIME_SANITIZER'],
+  ['address', '-fsanitize=address,undefined'],
+])('the %s sanitizer', (name, flags) => {
+  let commands;
+  beforeAll(() => {
+    commands = buildHostCommands(createSanitizedBuild(name, flags));
+  });
+
+  describe.each(['clap', 'vst3', 'lv2'] as const)('on %s', (format) => {
+    const createPlugin = setUpPluginHost(format, () => commands);
+
+    // A report ends the host, which fails the test.
+    test('reports nothing during automation, MIDI, state loads and restarts', async () => {
+      const plugin = await createPlugin();
+      const events = sampleHostValues(40).flatMap((values, index) => [
+        setValues(index / 10, { ...values, clearOnStart: true }),
+        tapTrigger(index / 10, TRIGGER_CYCLE[index % TRIGGER_CYCLE.length]),
+        format === 'vst3' ? [] : sendMidi(index / 10, [0x90, 40 + index, 100]),
+      ]);
+      const music = generateMusic(4);
+      await plugin.render(music, { events });
+      await plugin.loadState((await plugin.saveState()).slice(0, 20));
+      await plugin.loadState(await plugin.saveState());
+      await plugin.reactivate({ inputCount: 1, outputCount: 1 });
+      const output = await plugin.render(music, { events, blockSizes: [0, 1, 37, 4096] });
+      expect(measurePeak(output)).toBeLessThanOrEqual(1);
+    });
+  });
+});
+
+test('HostedEffect passes its C++ tests under the thread sanitizer', () => {
+  const build = createSanitizedBuild('thread', '-fsanitize=thread');
+  expect(captureOutput(buildTestProgram('hosted_effect_test', build))).toContain('SUCCESS');
+});
