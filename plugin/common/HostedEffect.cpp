@@ -4,6 +4,7 @@
 #include <cmath>
 #include <utility>
 
+#include "common/Midi.h"
 #include "common/ParameterRange.h"
 #include "common/generated/FactoryPresets.h"
 
@@ -75,19 +76,12 @@ void HostedEffect::setPresetId(std::string presetId) {
 }
 
 void HostedEffect::activate(double sampleRate) {
-  sampleRate_.store(sampleRate);
-  applyParameters(getParameters());
-  effect_.prepare(sampleRate);
+  if (sampleRate_.exchange(sampleRate) != sampleRate) effect_.prepare(sampleRate);
   restart();
 }
 
-void HostedEffect::restart() {
-  isTransportPlaying_ = false;
-  isStartPending_ = true;
-}
-
 void HostedEffect::setTransportPlaying(bool isPlaying) {
-  if (isPlaying && !isTransportPlaying_) isStartPending_ = true;
+  if (isPlaying && !isTransportPlaying_) isTransportStarting_ = true;
   isTransportPlaying_ = isPlaying;
 }
 
@@ -112,9 +106,18 @@ const DisplaySpectrum& HostedEffect::readSpectrum() {
   return spectrum_.readLatest();
 }
 
+void HostedEffect::applyPendingStart() {
+  const bool isRestarting = isRestartPending_.load() && isRestartPending_.exchange(false);
+  const bool isStarting = std::exchange(isTransportStarting_, false) || isRestarting;
+  if (isStarting && getParameter(ParameterId::clearOnStart) != 0.0f) {
+    resetEffect();
+  } else if (isRestarting) {
+    discardBufferedAudio();
+  }
+}
+
 void HostedEffect::applyPendingChanges() {
-  const bool isStarting = std::exchange(isStartPending_, false);
-  if (isStarting && getParameter(ParameterId::clearOnStart) != 0.0f) resetEffect();
+  applyPendingStart();
   if (!hasPendingChanges_.load()) return;
   hasPendingChanges_.store(false);
   for (TriggerEdge edge; pendingEdges_.pop(edge);) applyEdge(edge);
@@ -158,6 +161,17 @@ void HostedEffect::resetEffect() {
   const bool isStillPressed = isFreezePressed_ && parameters.isOn(ParameterId::freeze);
   isFreezePressed_ = false;
   setFreezePressed(isStillPressed);
+}
+
+void HostedEffect::discardBufferedAudio() {
+  if (!effect_.getStatus().frozen) {
+    effect_.reset();
+    return;
+  }
+  // Silence pushes the earlier input out of the dry delay and leaves the hold as it is.
+  effect_.handleMidi(kMidiControlChange, kMidiAllNotesOff, 0);
+  std::array<float, kLatencySamples> samples{};
+  effect_.process(samples.data(), samples.data(), samples.data(), samples.data(), kLatencySamples);
 }
 
 void HostedEffect::processToMono(const AudioBlock& block) {

@@ -29,6 +29,9 @@ class HostedEffect {
   float getParameter(ParameterId id) const;
   Parameters getParameters() const;
   double getSampleRate() const { return sampleRate_.load(); }
+  /// A host's reset: the next block discards buffered input and ends all notes. The hold survives,
+  /// unless Clear on Start is on.
+  void restart() { isRestartPending_.store(true); }
 
   // Any thread but the audio thread. None of these fires a trigger or changes the hold.
 
@@ -37,17 +40,15 @@ class HostedEffect {
   std::string getPresetId() const;
   void setPresetId(std::string presetId);
 
-  // While the host is not processing.
-
-  /// Allocates. The hold survives at its pitch, unless Clear on Start is on.
+  /// Restarts the effect. A new `sampleRate` keeps the hold's pitch and allocates, so processing
+  /// must have stopped. An unchanged rate is safe on any thread: Ardour reactivates on its audio
+  /// thread.
   void activate(double sampleRate);
 
   // Audio thread. For sample accuracy, split a block at its events with a BlockSplitter.
 
   /// Call before each block. With Clear on Start on, a starting transport resets the effect.
   void setTransportPlaying(bool isPlaying);
-  /// For a host's request to reset. It counts as a start, so the hold normally survives it.
-  void restart();
   void handleMidi(std::uint8_t status, std::uint8_t data1, std::uint8_t data2);
   void process(const AudioBlock& block);
 
@@ -66,11 +67,13 @@ class HostedEffect {
 
   static constexpr std::size_t kMaxPendingEdgeCount = 64;
 
+  void applyPendingStart();
   void applyPendingChanges();
   void applyParameters(const Parameters& parameters);
   void applyEdge(const TriggerEdge& edge);
   void setFreezePressed(bool isPressed);
   void resetEffect();
+  void discardBufferedAudio();
   void processToMono(const AudioBlock& block);
   void publishSnapshots();
 
@@ -78,6 +81,7 @@ class HostedEffect {
   std::array<std::atomic<float>, kParameterCount> values_;
   MpscQueue<TriggerEdge, kMaxPendingEdgeCount> pendingEdges_;
   std::atomic<bool> hasPendingChanges_{false};
+  std::atomic<bool> isRestartPending_{false};
   std::atomic<double> sampleRate_;
   TripleBuffer<EffectStatus> status_;
   TripleBuffer<DisplaySpectrum> spectrum_;
@@ -89,7 +93,7 @@ class HostedEffect {
   Effect effect_;
   bool isFreezePressed_ = false;
   bool isTransportPlaying_ = false;
-  bool isStartPending_ = false;
+  bool isTransportStarting_ = false;
 };
 
 }  // namespace nilas

@@ -85,6 +85,7 @@ TEST_CASE_FIXTURE(HostFixture, "a host thread and an editor thread may run besid
       while (!stop.stop_requested()) {
         tapTrigger(ParameterId::undo);
         effect->restoreState(effect->saveState());
+        effect->activate(effect->getSampleRate());
       }
     });
     const std::jthread editor([this](const std::stop_token& stop) {

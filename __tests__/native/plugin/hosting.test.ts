@@ -136,6 +136,20 @@ describe.each(['clap', 'vst3', 'lv2'] as const)('%s', (format) => {
     expect(findFinalTones(await plugin.render(generateSilence(1)), [440])).toEqual([440]);
   });
 
+  test('reactivation discards the delayed input of a frozen plugin', async () => {
+    const plugin = await createPlugin();
+    await plugin.render(MUSIC, { events: [setValues(0, { mix: 0 }), tapTrigger(1, 'freeze')] });
+    await plugin.reactivate();
+    expect(countDifferences(await plugin.render(MUSIC), delayByLatency(MUSIC))).toBe(0);
+  });
+
+  test('reactivation ends the reverb when nothing is held', async () => {
+    const plugin = await createPlugin();
+    await plugin.render(MUSIC, { events: [setValues(0, { mode: 'smear', size: 1 })] });
+    await plugin.reactivate();
+    expect(measurePeak(await plugin.render(generateSilence(1)))).toBe(0);
+  });
+
   test.each(['freeze', 'clear', 'undo'])('state saved with %s on does not fire it', async (id) => {
     const source = await createPlugin();
     await source.render(generateSilence(0.1), { events: [WET_ONLY, setValues(0, { [id]: true })] });

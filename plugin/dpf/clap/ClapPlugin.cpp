@@ -5,24 +5,20 @@
 #include <cstdio>
 
 #include "common/BlockSplitter.h"
+#include "common/Midi.h"
 #include "common/ParameterText.h"
 #include "dpf/StateStream.h"
 
 namespace nilas {
 namespace {
 
-constexpr std::uint8_t kNoteOff = 0x80;
-constexpr std::uint8_t kNoteOn = 0x90;
-constexpr std::uint8_t kControlChange = 0xB0;
-constexpr std::uint8_t kAllNotesOff = 123;
-
 /// Some hosts send CLAP's own note events to a port that asks for MIDI.
 void applyNoteEvent(HostedEffect& effect, const clap_event_note_t& note) {
   const bool isOn = note.header.type == CLAP_EVENT_NOTE_ON;
-  if (!isOn && note.key == -1) effect.handleMidi(kControlChange, kAllNotesOff, 0);
+  if (!isOn && note.key == -1) effect.handleMidi(kMidiControlChange, kMidiAllNotesOff, 0);
   if (note.key < 0 || note.key > 127) return;
   const auto velocity = std::clamp(std::lround(note.velocity * 127.0), 1L, 127L);
-  effect.handleMidi(isOn ? kNoteOn : kNoteOff, static_cast<std::uint8_t>(note.key),
+  effect.handleMidi(isOn ? kMidiNoteOn : kMidiNoteOff, static_cast<std::uint8_t>(note.key),
                     static_cast<std::uint8_t>(velocity));
 }
 
@@ -106,11 +102,6 @@ void ClapPlugin::flush(const clap_input_events_t* inputEvents,
   sendEditorEvents(outputEvents);
   BlockSplitter splitter(getHostedEffect(), AudioBlock{});
   applyEvents(inputEvents, splitter);
-}
-
-void ClapPlugin::reset() {
-  getHostedEffect().handleMidi(kControlChange, kAllNotesOff, 0);
-  getHostedEffect().restart();
 }
 
 void ClapPlugin::queueEditorEvent(const EditorEvent& event) {

@@ -27,7 +27,6 @@ class ClapPlugin final : public DISTRHO::NilasPlugin {
   // Audio thread. `flush` comes from the main thread while the plugin is inactive.
   bool process(const clap_process_t& process);
   void flush(const clap_input_events_t* inputEvents, const clap_output_events_t* outputEvents);
-  void reset();
 
   /// Changes only while the plugin is inactive.
   ClapPortLayout portLayout = kClapPortLayouts[0];

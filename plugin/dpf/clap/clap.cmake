@@ -45,7 +45,8 @@ nilas::ClapPlugin& nilas::getClapPlugin(const clap_plugin_t* plugin) {
   return static_cast<DISTRHO::PluginCLAP*>(plugin->plugin_data)->getNilasPlugin();
 }]])
 patch_dpf(FILE ${wrapper} REPLACE "clap_plugin_reset(const clap_plugin_t*)\n{"
-  WITH "clap_plugin_reset(const clap_plugin_t* plugin)\n{ nilas::getClapPlugin(plugin).reset();")
+  WITH [[clap_plugin_reset(const clap_plugin_t* plugin) {
+    nilas::getClapPlugin(plugin).getHostedEffect().restart();]])
 patch_dpf(FILE ${wrapper} REPLACE "if (std::strcmp(id, CLAP_EXT_PARAMS) == 0)" WITH [[
     if (const void* extension = nilas::findClapExtension(id)) return extension;
     if (std::strcmp(id, CLAP_EXT_PARAMS) == 0)]])

@@ -67,7 +67,8 @@ Lv2Instance::~Lv2Instance() {
 
 void Lv2Instance::activate(const ProcessSetup& setup) {
   if (handle_ == nullptr) instantiate(setup.sampleRate);
-  descriptor_->activate(handle_);
+  // Ardour reactivates a plugin on its audio thread.
+  callRealtime([this] { descriptor_->activate(handle_); });
 }
 
 void Lv2Instance::deactivate() {

@@ -9,6 +9,8 @@
 #include <string>
 #include <vector>
 
+#include "../../native/CallRealtime.h"
+
 namespace nilas::test {
 
 inline constexpr int kMaxBlockSize = 32768;
@@ -48,16 +50,6 @@ struct ParameterDescription {
 
 inline void require(bool condition, const char* action) {
   if (!condition) throw std::runtime_error(std::string(action) + " failed");
-}
-
-/// RealtimeSanitizer checks everything that runs inside `function`.
-template <typename Function>
-auto callRealtime(const Function& function) noexcept
-#ifdef NILAS_REALTIME_SANITIZER
-    [[clang::nonblocking]]
-#endif
-{
-  return function();
 }
 
 /// A state stream that moves a few bytes a call, as hosts are allowed to.
