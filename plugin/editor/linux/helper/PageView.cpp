@@ -70,7 +70,9 @@ void PageView::setGeometry(const WindowGeometry& geometry) {
 }
 
 void PageView::sendMessage(const std::string& message) {
-  GVariant* arguments = g_variant_new_parsed("{'message': <%s>}", message.c_str());
+  // WebKit does not consume a floating reference.
+  g_autoptr(GVariant) arguments =
+      g_variant_ref_sink(g_variant_new_parsed("{'message': <%s>}", message.c_str()));
   webkit_web_view_call_async_javascript_function(webView_, kDeliveryScript, -1, arguments, nullptr,
                                                  nullptr, nullptr, nullptr, nullptr);
 }
