@@ -29,8 +29,8 @@ constexpr double kMaxTapSpacingSeconds = 0.0002;
 /// frequency, and wide enough that a note never rests in a null.
 constexpr double kSpreadHz = 0.3;
 /// Rotation rates with an RMS of 1 and no simple ratios, so the modulation does not repeat.
-constexpr std::array<double, kPairCount> kRelativeRotationRates{1.171, 0.613, 1.447, 0.857,
-                                                                0.331, 1.303, 0.727, 1.019};
+constexpr std::array<float, kPairCount> kRelativeRotationRates{1.171f, 0.613f, 1.447f, 0.857f,
+                                                               0.331f, 1.303f, 0.727f, 1.019f};
 
 /// Normalises the Hadamard transform: 1 / sqrt(kPairCount).
 constexpr double kHadamardScale = std::numbers::sqrt2 / 4.0;
@@ -58,7 +58,7 @@ NILAS_INLINE inline void applyHadamard(std::array<V, kPairCount>& values) {
 void FeedbackDelayNetwork::prepare(double sampleRate) {
   sampleRate_ = sampleRate;
   maxTapSpacing_ = static_cast<int>(std::ceil(kMaxTapSpacingSeconds * sampleRate));
-  int minDelayFrames = kChunkSize + maxTapSpacing_;
+  int minDelayFrames = kChunkSize;
   for (int index = 0; index < kLineCount; ++index) {
     Line& line = lines_[index];
     line.delayFrames = findPrimeDelayFrames(kDelaySeconds[index], sampleRate, minDelayFrames);
@@ -80,7 +80,8 @@ void FeedbackDelayNetwork::reset() {
     line.filter = {};
   }
   for (int index = 0; index < kPairCount; ++index) {
-    rotations_[index] = {.cosine = std::cos(index + 1.0), .sine = std::sin(index + 1.0)};
+    rotations_.cosines[index] = static_cast<float>(kHadamardScale * std::cos(index + 1.0));
+    rotations_.sines[index] = static_cast<float>(kHadamardScale * std::sin(index + 1.0));
   }
 }
 
@@ -122,99 +123,103 @@ void FeedbackDelayNetwork::setDecay(float decaySeconds, float cutoffRadiansPerFr
   // The signal makes 1 / meanLoss passes on average. Each one adds power and frequency variance.
   powerGain_ = firstPassPower / (meanLoss * kLineCount);
   const double rotationHz = kSpreadHz * std::sqrt(meanLoss);
-  rotationRadiansPerChunk_ = 2.0 * std::numbers::pi * rotationHz * kChunkSize / sampleRate_;
+  rotationRadiansPerChunk_ =
+      static_cast<float>(2.0 * std::numbers::pi * rotationHz * kChunkSize / sampleRate_);
 }
 
-void FeedbackDelayNetwork::process(StereoChunk& chunk) {
-  for (int pairIndex = 0; pairIndex < kPairCount; ++pairIndex) readPair(pairIndex);
-  feedBack(0, chunk.left.data());
-  feedBack(1, chunk.right.data());
-  for (Line& line : lines_) line.delay.advance();
-  isCrossfading_ = false;
-}
-
-FeedbackDelayNetwork::Phasor FeedbackDelayNetwork::advanceRotation(int pairIndex) {
-  // A small step along the tangent, then one Newton step back to the unit circle.
-  const double step = rotationRadiansPerChunk_ * kRelativeRotationRates[pairIndex];
-  Phasor& rotation = rotations_[pairIndex];
-  const double cosine = rotation.cosine - step * rotation.sine;
-  const double sine = rotation.sine + step * rotation.cosine;
-  const double correction = 1.5 - 0.5 * (cosine * cosine + sine * sine);
-  rotation = {.cosine = cosine * correction, .sine = sine * correction};
-  return rotation;
+template <typename V>
+NILAS_INLINE inline void FeedbackDelayNetwork::advanceRotations() {
+  for (int index = 0; index < kPairCount; index += simd::kLaneCount<V>) {
+    // A small step along the tangent, then one Newton step back to the circle.
+    const V step = rotationRadiansPerChunk_ * simd::load<V>(&kRelativeRotationRates[index]);
+    const V startCosine = simd::load<V>(&rotations_.cosines[index]);
+    const V startSine = simd::load<V>(&rotations_.sines[index]);
+    const V cosine = startCosine - step * startSine;
+    const V sine = startSine + step * startCosine;
+    const V correction = 1.5f - 0.5f * kPairCount * (cosine * cosine + sine * sine);
+    simd::store(&rotations_.cosines[index], cosine * correction);
+    simd::store(&rotations_.sines[index], sine * correction);
+  }
 }
 
 /// Filters two neighbouring lines and rotates them into each other, into `lineOutputs_`.
-void FeedbackDelayNetwork::readPair(int pairIndex) {
+template <typename V>
+NILAS_INLINE inline void FeedbackDelayNetwork::readPair(int pairIndex, const Rotations& start) {
   const int evenIndex = 2 * pairIndex;
   const Line& even = lines_[evenIndex];
   const Line& odd = lines_[evenIndex + 1];
-  const Phasor start = rotations_[pairIndex];
-  const Phasor end = advanceRotation(pairIndex);
-  const auto scale = [](double value) { return static_cast<float>(value * kHadamardScale); };
+  float* evenOutput = lineOutputs_[evenIndex].data();
+  float* oddOutput = lineOutputs_[evenIndex + 1].data();
+  VectorRamp<V> cosines(start.cosines[pairIndex], rotations_.cosines[pairIndex]);
+  VectorRamp<V> sines(start.sines[pairIndex], rotations_.sines[pairIndex]);
+  const auto storeRotated = [&](int frame, V evenValue, V oddValue) NILAS_INLINE {
+    const V cosine = cosines.takeNext();
+    const V sine = sines.takeNext();
+    simd::store(evenOutput + frame, cosine * evenValue - sine * oddValue);
+    simd::store(oddOutput + frame, sine * evenValue + cosine * oddValue);
+  };
 
-  simd::vectorize([&]<typename V>() NILAS_INLINE {
-    float* evenOutput = lineOutputs_[evenIndex].data();
-    float* oddOutput = lineOutputs_[evenIndex + 1].data();
-    VectorRamp<V> cosines(scale(start.cosine), scale(end.cosine));
-    VectorRamp<V> sines(scale(start.sine), scale(end.sine));
-    const auto storeRotated = [&](int frame, V evenValue, V oddValue) NILAS_INLINE {
-      const V cosine = cosines.takeNext();
-      const V sine = sines.takeNext();
-      simd::store(evenOutput + frame, cosine * evenValue - sine * oddValue);
-      simd::store(oddOutput + frame, sine * evenValue + cosine * oddValue);
-    };
-
-    const LossFilterReader<V> evenReader(even.filter, even.delay, even.delayFrames);
-    const LossFilterReader<V> oddReader(odd.filter, odd.delay, odd.delayFrames);
-    if (!isCrossfading_) {
-      for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
-        storeRotated(frame, evenReader.read(frame), oddReader.read(frame));
-      }
-      return;
-    }
-
-    const LossFilterReader<V> previousEven(even.previousFilter, even.delay, even.delayFrames);
-    const LossFilterReader<V> previousOdd(odd.previousFilter, odd.delay, odd.delayFrames);
-    VectorRamp<V> crossfade(0.0f, 1.0f);
+  const LossFilterReader<V> evenReader(even.filter, even.delay, even.delayFrames);
+  const LossFilterReader<V> oddReader(odd.filter, odd.delay, odd.delayFrames);
+  if (!isCrossfading_) {
     for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
-      const V fadeIn = crossfade.takeNext();
-      const V fadeOut = 1.0f - fadeIn;
-      storeRotated(frame, fadeIn * evenReader.read(frame) + fadeOut * previousEven.read(frame),
-                   fadeIn * oddReader.read(frame) + fadeOut * previousOdd.read(frame));
+      storeRotated(frame, evenReader.read(frame), oddReader.read(frame));
     }
-  });
+    return;
+  }
+
+  const LossFilterReader<V> previousEven(even.previousFilter, even.delay, even.delayFrames);
+  const LossFilterReader<V> previousOdd(odd.previousFilter, odd.delay, odd.delayFrames);
+  VectorRamp<V> crossfade(0.0f, 1.0f);
+  for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
+    const V fadeIn = crossfade.takeNext();
+    const V fadeOut = 1.0f - fadeIn;
+    storeRotated(frame, fadeIn * evenReader.read(frame) + fadeOut * previousEven.read(frame),
+                 fadeIn * oddReader.read(frame) + fadeOut * previousOdd.read(frame));
+  }
 }
 
 /// Mixes every second line from `channel` on, adds `samples` and writes the result back to those
 /// lines. One row of the mix replaces `samples` as the channel's output.
-void FeedbackDelayNetwork::feedBack(int channel, float* samples) {
-  simd::vectorize([&]<typename V>() NILAS_INLINE {
-    float* const channelSamples = samples;
-    const auto* const sources = &lineOutputs_[channel];
-    std::array<float*, kPairCount> destinations;
-    std::array<V, kPairCount> inputGains;
-    for (int row = 0; row < kPairCount; ++row) {
-      Line& line = lines_[2 * row + channel];
-      destinations[row] = line.delay.getWritePointer();
-      inputGains[row] = simd::broadcast<V>(line.inputGain);
-    }
-    const bool isLeft = channel == 0;
+template <typename V>
+NILAS_INLINE inline void FeedbackDelayNetwork::feedBack(int channel, float* samples) {
+  const auto* const sources = &lineOutputs_[channel];
+  std::array<float*, kPairCount> destinations;
+  std::array<V, kPairCount> inputGains;
+  for (int row = 0; row < kPairCount; ++row) {
+    Line& line = lines_[2 * row + channel];
+    destinations[row] = line.delay.getWritePointer();
+    inputGains[row] = simd::broadcast<V>(line.inputGain);
+  }
+  const bool isLeft = channel == 0;
 
-    for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
-      std::array<V, kPairCount> mixed;
-      for (std::size_t row = 0; row < kPairCount; ++row) {
-        mixed[row] = simd::load<V>(&sources[2 * row][frame]);
-      }
-      applyHadamard(mixed);
-      const V input = simd::load<V>(channelSamples + frame);
-      for (int row = 0; row < kPairCount; ++row) {
-        simd::store(destinations[row] + frame, mixed[row] + inputGains[row] * input);
-      }
-      // Different rows weight the pairs with different signs, which decorrelates the channels.
-      simd::store(channelSamples + frame, isLeft ? mixed[kPairCount - 1] : mixed[kPairCount - 2]);
+  for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
+    std::array<V, kPairCount> mixed;
+    for (std::size_t row = 0; row < kPairCount; ++row) {
+      mixed[row] = simd::load<V>(&sources[2 * row][frame]);
     }
+    applyHadamard(mixed);
+    const V input = simd::load<V>(samples + frame);
+    for (int row = 0; row < kPairCount; ++row) {
+      simd::store(destinations[row] + frame, mixed[row] + inputGains[row] * input);
+    }
+    // Different rows weight the pairs with different signs, which decorrelates the channels.
+    simd::store(samples + frame, isLeft ? mixed[kPairCount - 1] : mixed[kPairCount - 2]);
+  }
+}
+
+void FeedbackDelayNetwork::process(StereoChunk& chunk) {
+  const Rotations startRotations = rotations_;
+  simd::vectorize([&]<typename V>() NILAS_INLINE {
+    advanceRotations<V>();
+    for (int pairIndex = 0; pairIndex < kPairCount; ++pairIndex) {
+      readPair<V>(pairIndex, startRotations);
+    }
+    feedBack<V>(0, chunk.left.data());
+    feedBack<V>(1, chunk.right.data());
   });
+  for (Line& line : lines_) line.delay.advance();
+  isCrossfading_ = false;
 }
 
 }  // namespace nilas

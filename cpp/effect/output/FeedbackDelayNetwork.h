@@ -38,15 +38,18 @@ class FeedbackDelayNetwork {
     LossFilter previousFilter;
   };
 
-  /// The cosine and sine of an angle.
-  struct Phasor {
-    double cosine = 1.0;
-    double sine = 0.0;
+  /// The angle of each pair of lines, on a circle whose radius normalises the Hadamard transform.
+  struct Rotations {
+    std::array<float, kPairCount> cosines{};
+    std::array<float, kPairCount> sines{};
   };
 
   void setCutoff(float radiansPerFrame);
-  void readPair(int pairIndex);
-  Phasor advanceRotation(int pairIndex);
+  template <typename V>
+  void advanceRotations();
+  template <typename V>
+  void readPair(int pairIndex, const Rotations& start);
+  template <typename V>
   void feedBack(int channel, float* samples);
 
   double sampleRate_ = 0.0;
@@ -54,9 +57,9 @@ class FeedbackDelayNetwork {
   bool isCrossfading_ = false;
   float depthPerNeper_ = 0.0f;
   float powerGain_ = 1.0f;
-  double rotationRadiansPerChunk_ = 0.0;
+  float rotationRadiansPerChunk_ = 0.0f;
   std::array<Line, kLineCount> lines_;
-  std::array<Phasor, kPairCount> rotations_;
+  Rotations rotations_;
   /// The filtered and rotated line outputs of the current chunk.
   alignas(32) std::array<std::array<float, kChunkSize>, kLineCount> lineOutputs_{};
 };
