@@ -86,6 +86,23 @@ test('captures a new chord that is quieter than the last', () => {
   expect(countCaptures(input)).toBe(2);
 });
 
+test('waits for the end of a slow crossfade between chords', () => {
+  const getFadeRadians = (frame) =>
+    (Math.PI / 2) * Math.min(1, Math.max(0, (frame / 48000 - 1) / 0.4));
+  const input = mixSignals(
+    generateChord(getTriadHz(60), 3).map(
+      (sample, frame) => sample * Math.cos(getFadeRadians(frame)),
+    ),
+    generateChord(getTriadHz(70), 3).map(
+      (sample, frame) => sample * Math.sin(getFadeRadians(frame)),
+    ),
+  );
+  const { left } = renderWet({ input, params: { autoFreeze: true } });
+  const spectrum = computeSpectrum(sliceSeconds(left, 2, 3));
+  expect(measureNote(spectrum, midiNoteToHz(70)).levelDb).toBeGreaterThan(-21);
+  expect(measureNote(spectrum, midiNoteToHz(60)).levelDb).toBeLessThan(-40);
+});
+
 test.each([
   { name: 'a steady tone', input: generateTone(220, 10) },
   { name: 'a beating chord', input: generateChord([130.8, 131.2, 164.8, 196, 196.7], 10) },

@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <cmath>
+#include <limits>
 
 #include "effect/dsp/Simd.h"
 
@@ -10,10 +11,11 @@ namespace {
 
 constexpr int kPowerBinCount = OnsetSpectrum::kPowerBinCount;
 
-/// A bin's reference is its maximum over this range of past hops. The range starts where the window
-/// held little of a new attack, and spans a cycle of vibrato.
-constexpr int kMinReferenceHops = 4;
-constexpr int kMaxReferenceHops = 18;
+/// A bin's reference is its maximum over a range of past hops. Each range starts where the window
+/// held little of the attack, and spans a cycle of vibrato.
+constexpr OnsetDetector::HopRange kSharpAttackReference{.newest = 4, .oldest = 18};
+constexpr OnsetDetector::HopRange kSoftAttackReference{.newest = 9, .oldest = 35};
+constexpr int kHistorySize = kSoftAttackReference.oldest + 1;
 /// A bin of steady noise rarely exceeds its reference by this power ratio.
 constexpr float kRiseRatio = 4.0f;
 /// No reference is below these powers, relative to the strongest bin and to full scale.
@@ -41,7 +43,12 @@ constexpr Threshold kNotePowerThreshold{.maximum = 1e-4f, .minimum = 3e-9f};
 /// The capture waits for the attack's noise to pass, and for the last string of a strum.
 constexpr double kMinDelaySeconds = 0.09;
 constexpr double kSettleSeconds = 0.04;
-constexpr double kMaxDelaySeconds = 0.25;
+constexpr double kMaxStrumSeconds = 0.25;
+/// A bowed or faded-in sound is by then still growing by kSwellRatio in kSwellHops, and waits
+/// longer.
+constexpr int kSwellHops = 4;
+constexpr float kSwellRatio = 1.3f;
+constexpr double kSwellDelaySeconds = 0.4;
 
 /// A click or the end of a note also raises bins, but leaves no new sound behind.
 constexpr float kMinNewPowerFraction = 0.05f;
@@ -66,7 +73,7 @@ NILAS_INLINE inline float findMaxPower(const OnsetSpectrum::Powers& powers) {
 
 void OnsetDetector::prepare(double sampleRate) {
   spectrum_.prepare(sampleRate);
-  history_.resize(kMaxReferenceHops + 1);
+  history_.resize(kHistorySize);
   reset();
 }
 
@@ -74,31 +81,61 @@ void OnsetDetector::reset() {
   spectrum_.reset();
   std::fill(history_.begin(), history_.end(), Powers{});
   newestIndex_ = 0;
-  isInAttack_ = false;
+  state_ = State::idle;
+  secondsSinceRise_ = std::numeric_limits<double>::infinity();
 }
 
 bool OnsetDetector::process(const StereoChunk& input, float sensitivity) {
   if (!spectrum_.process(input)) return false;
-  newestIndex_ = newestIndex_ == 0 ? kMaxReferenceHops : newestIndex_ - 1;
+  newestIndex_ = (newestIndex_ + kHistorySize - 1) % kHistorySize;
   history_[newestIndex_] = spectrum_.getPowers();
 
-  return advanceAttack(countRisingBins() > kRisingBinThreshold.getValue(sensitivity)) &&
-         hasNewNote(kNotePowerThreshold.getValue(sensitivity));
+  secondsSinceAttack_ += spectrum_.getHopSeconds();
+  secondsSinceRise_ += spectrum_.getHopSeconds();
+
+  const float threshold = kRisingBinThreshold.getValue(sensitivity);
+  const bool isRising = countRisingBins(kSharpAttackReference) > threshold;
+  if (state_ == State::idle) {
+    // The older reference would find the last attack again, until that attack has entered it.
+    canSwell_ = secondsSinceRise_ > kHistorySize * spectrum_.getHopSeconds();
+    if (isRising || (canSwell_ && countRisingBins(kSoftAttackReference) > threshold)) startAttack();
+    return false;
+  }
+
+  if (isRising) secondsSinceRise_ = 0.0;
+  state_ = getNextState();
+  return state_ == State::idle && hasNewNote(kNotePowerThreshold.getValue(sensitivity));
+}
+
+void OnsetDetector::startAttack() {
+  state_ = State::attack;
+  secondsSinceAttack_ = secondsSinceRise_ = 0.0;
+  powersBeforeAttack_ = getPastPowers(kSharpAttackReference.newest);
+}
+
+OnsetDetector::State OnsetDetector::getNextState() const {
+  if (state_ == State::swell) {
+    return secondsSinceAttack_ < kSwellDelaySeconds ? State::swell : State::idle;
+  }
+  const bool isSettled =
+      secondsSinceAttack_ >= kMinDelaySeconds && secondsSinceRise_ >= kSettleSeconds;
+  if (!isSettled && secondsSinceAttack_ < kMaxStrumSeconds) return State::attack;
+  return canSwell_ && isSwelling() ? State::swell : State::idle;
 }
 
 const OnsetDetector::Powers& OnsetDetector::getPastPowers(int hopsAgo) const {
-  return history_[(newestIndex_ + hopsAgo) % (kMaxReferenceHops + 1)];
+  return history_[(newestIndex_ + hopsAgo) % kHistorySize];
 }
 
 /// A soft count: a bin adds 0 at kRiseRatio times its reference, and its weight far above that.
-float OnsetDetector::countRisingBins() const {
+float OnsetDetector::countRisingBins(HopRange range) const {
   return simd::vectorize([&]<typename V>() NILAS_INLINE {
     constexpr int kLaneCount = simd::kLaneCount<V>;
     const Powers& powers = getPastPowers(0);
     // One extra element gives the last bin an upper neighbour.
     std::array<float, kPowerBinCount + 1> references;
     references.fill(std::max(kAbsoluteFloor, kRelativeFloor * findMaxPower<V>(powers)));
-    for (int hopsAgo = kMinReferenceHops; hopsAgo <= kMaxReferenceHops; ++hopsAgo) {
+    for (int hopsAgo = range.newest; hopsAgo <= range.oldest; ++hopsAgo) {
       const Powers& past = getPastPowers(hopsAgo);
       for (int bin = 0; bin < kPowerBinCount; bin += kLaneCount) {
         simd::store(&references[bin],
@@ -134,21 +171,18 @@ bool OnsetDetector::hasNewNote(float minPower) const {
   return newPower > kMinNewPowerFraction * previousPower;
 }
 
-/// Returns true when an attack has just ended.
-bool OnsetDetector::advanceAttack(bool isRising) {
-  secondsSinceRise_ = isRising ? 0.0 : secondsSinceRise_ + spectrum_.getHopSeconds();
-  if (!isInAttack_) {
-    isInAttack_ = isRising;
-    secondsSinceAttack_ = 0.0;
-    if (isRising) powersBeforeAttack_ = getPastPowers(kMinReferenceHops);
-    return false;
+/// Whether most of the bins that the attack raised are still growing.
+bool OnsetDetector::isSwelling() const {
+  const Powers& powers = getPastPowers(0);
+  const Powers& earlierPowers = getPastPowers(kSwellHops);
+  // Weaker bins hold mostly the window's leakage.
+  const float floorPower = 1e-4f * *std::max_element(powers.begin(), powers.end());
+  int majority = 0;
+  for (int bin = 0; bin < kPowerBinCount; ++bin) {
+    if (powers[bin] <= std::max(floorPower, kRiseRatio * powersBeforeAttack_[bin])) continue;
+    majority += powers[bin] > kSwellRatio * earlierPowers[bin] ? 1 : -1;
   }
-
-  secondsSinceAttack_ += spectrum_.getHopSeconds();
-  const bool isSettled =
-      secondsSinceAttack_ >= kMinDelaySeconds && secondsSinceRise_ >= kSettleSeconds;
-  isInAttack_ = !isSettled && secondsSinceAttack_ < kMaxDelaySeconds;
-  return !isInAttack_;
+  return majority > 0;
 }
 
 }  // namespace nilas

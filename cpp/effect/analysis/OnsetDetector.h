@@ -1,5 +1,6 @@
 #pragma once
 
+#include <cstdint>
 #include <vector>
 
 #include "effect/analysis/OnsetSpectrum.h"
@@ -14,6 +15,12 @@ namespace nilas {
 /// earlier levels.
 class OnsetDetector {
  public:
+  /// Hops before the current one, both inclusive.
+  struct HopRange {
+    int newest;
+    int oldest;
+  };
+
   void prepare(double sampleRate);
   void reset();
   /// Returns true if a capture should be taken now. `sensitivity` is 0 to 1.
@@ -22,17 +29,24 @@ class OnsetDetector {
  private:
   using Powers = OnsetSpectrum::Powers;
 
+  enum class State : std::uint8_t { idle, attack, swell };
+
+  void startAttack();
+  State getNextState() const;
   const Powers& getPastPowers(int hopsAgo) const;
-  float countRisingBins() const;
+  float countRisingBins(HopRange range) const;
+  float sumNewPower(const Powers& powers, float floorPower) const;
+  bool isSwelling() const;
   bool hasNewNote(float minPower) const;
-  bool advanceAttack(bool isRising);
 
   OnsetSpectrum spectrum_;
   /// A ring of the latest spectra.
   std::vector<Powers> history_;
   int newestIndex_ = 0;
 
-  bool isInAttack_ = false;
+  State state_ = State::idle;
+  /// False in a fast passage, where waiting for a swell would miss the next note.
+  bool canSwell_ = false;
   double secondsSinceAttack_ = 0.0;
   double secondsSinceRise_ = 0.0;
   Powers powersBeforeAttack_{};
