@@ -26,3 +26,8 @@ target_link_libraries(effect_test PRIVATE effect_host doctest_main)
 add_executable(threading_test ${TEST_DIR}/ThreadingTest.cpp)
 target_include_directories(threading_test PRIVATE ${NILAS_ROOT}/cpp)
 target_link_libraries(threading_test PRIVATE doctest_main Threads::Threads)
+
+add_subdirectory(${NILAS_ROOT}/cpp/player player)
+add_executable(player_test ${NILAS_ROOT}/__tests__/native/player/PlayerTest.cpp)
+target_include_directories(player_test PRIVATE .)
+target_link_libraries(player_test PRIVATE nilas_player doctest_main Threads::Threads)

@@ -12,7 +12,7 @@ function defineSanitizerBuild(sanitizerFlags: string) {
   };
 }
 
-const BUILDS = {
+export const BUILDS = {
   release: {},
   baseline: { CMAKE_CXX_FLAGS: '-DNILAS_DISABLE_AVX2' },
   asan: defineSanitizerBuild('-fsanitize=address,undefined -D_GLIBCXX_ASSERTIONS'),

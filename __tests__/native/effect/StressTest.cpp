@@ -1,6 +1,7 @@
 #include <doctest/doctest.h>
 
 #include <array>
+#include <cfenv>
 #include <cmath>
 #include <limits>
 #include <memory>
@@ -147,6 +148,31 @@ TEST_CASE("a freeze after 500 rapid taps and clears is clean") {
   ToneGenerator tone(440.0);
   freezeTone(effect, tone);
   checkCleanHold(effect, tone);
+}
+
+TEST_CASE("a tail that decays to silence does not compute with denormals") {
+  constexpr int kBlockCount = 2000;
+  for (const Mode mode : {Mode::smear, Mode::shimmer}) {
+    for (const float reverbDuringTail : {0.0f, 1.0f}) {
+      CAPTURE(mode);
+      CAPTURE(reverbDuringTail);
+      Effect effect;
+      setFullParameters(effect);
+      setParameter(effect, ParameterId::mode, static_cast<float>(mode));
+      ToneGenerator tone(440.0);
+      freezeTone(effect, tone);
+      callRealtime([&] { effect.clear(); });
+      setParameter(effect, ParameterId::reverb, reverbDuringTail);
+
+      int underflowBlockCount = 0;
+      for (int block = 0; block < kBlockCount; ++block) {
+        std::feclearexcept(FE_UNDERFLOW);
+        processSignal(effect, generateSilence(kHopSize));
+        if (std::fetestexcept(FE_UNDERFLOW) != 0) ++underflowBlockCount;
+      }
+      CHECK(underflowBlockCount < kBlockCount / 100);
+    }
+  }
 }
 
 TEST_CASE("a reset effect renders exactly like a new one") {
