@@ -18,6 +18,8 @@ export class WebSongs implements SongDriver {
   readonly onStreamFailed = this.streamFailed.subscribe;
 
   private readonly streamWorker: JobWorker;
+  /** Selecting a song probes it again, which must not delay playback a second time. */
+  private importedSong: ImportedSong | null = null;
   private latestRequest: SongStreamRequest | null = null;
 
   constructor(
@@ -37,11 +39,13 @@ export class WebSongs implements SongDriver {
   async probe(uri: string): Promise<ImportResult> {
     const file = await this.files.findFile(uri);
     if (file === null) return { status: 'missing' };
+    if (uri === this.importedSong?.uri) return { status: 'ok', song: this.importedSong };
     return runInNewWorker<ImportResult>(this.module, (jobs) => jobs.probeSong(uri, file));
   }
 
   /** The URI is already permanent. The copy waits for `startStream`, when the song is chosen. */
   async store(song: ImportedSong): Promise<ImportResult> {
+    this.importedSong = song;
     return { status: 'ok', song };
   }
 
