@@ -3,7 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 /** Native builds write thousands of files here, which Metro need not index or watch. */
-const OUTPUT_DIRECTORIES = ['build', 'dist', 'android', 'ios', 'vendor'];
+const OUTPUT_DIRECTORIES = ['build', 'dist', 'android', 'ios'];
 
 function createDirectoryPattern(directory) {
   const prefix = path.join(__dirname, directory, path.sep);

@@ -1,4 +1,4 @@
-/** Builds the committed fonts and icons in `assets/` from their sources. */
+/** Builds the committed fonts and icons in `assets/`, `android/` and `ios/` from their sources. */
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -7,6 +7,7 @@ import { Resvg } from '@resvg/resvg-js';
 import subsetFont from 'subset-font';
 
 import { ICON_NAMES } from '../src/constants/icons';
+import { buildPhoneIcons } from './buildAssets/phoneIcons';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
 const ICON_FONT = '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
@@ -67,6 +68,7 @@ function buildIcons(): void {
     });
     writeAsset(`icons/${name}.png`, renderer.render().asPng());
   }
+  buildPhoneIcons(roundedSvg, fullBleedSvg);
 }
 
 buildIcons();
