@@ -56,6 +56,7 @@ export const LICENSE_GROUPS: readonly LicenseGroup[] = [
       { name: 'Comlink', notice: '© 2019 Google LLC', packages: ['comlink'] },
       { name: 'Folly, fbjni, SoLoader', notice: META },
       { name: 'AndroidX, Material Components', notice: '© The Android Open Source Project' },
+      { name: 'Oboe', notice: '© The Android Open Source Project' },
       { name: 'Kotlin', notice: '© JetBrains s.r.o. and Kotlin Programming Language contributors' },
       { name: 'OkHttp, Okio', notice: '© Square, Inc.' },
     ],
