@@ -73,10 +73,6 @@ class DpfEditor final : public DISTRHO::UI, private EditorHost {
     setParameterValue(static_cast<int>(id), value);
   }
 
-  void notifyPresetId(const std::string& presetId) override {
-    setState(kPresetIdStateKey, presetId.c_str());
-  }
-
   WindowGeometry getGeometry() const {
     return {static_cast<int>(getWidth()), static_cast<int>(getHeight()), scale_};
   }

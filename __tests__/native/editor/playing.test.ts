@@ -72,6 +72,15 @@ test("the panel follows the host's scale, and not the desktop's as well", async 
   await waitForEdits(track, /clearOnStart set 1/);
 });
 
+test('an open panel follows a change of scale', async () => {
+  const { track, panel } = await openEditor(2);
+  await track.scaleEditor(1);
+  panel.scale = 1;
+  await panel.click('switch', 'Clear on Start');
+
+  await waitForEdits(track, /clearOnStart set 1/);
+});
+
 test('the host keeps its keys after a click on the panel', async () => {
   const { track, panel } = await openEditor();
   await panel.click('switch', 'Layer');

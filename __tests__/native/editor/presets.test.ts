@@ -28,7 +28,9 @@ async function savePresetAs(panel: PanelDriver, name: string) {
 
 async function answerFileDialog(title: string, path: string) {
   const display = getDisplay();
-  display.runXdotool('windowactivate', '--sync', await display.findWindowId(title));
+  const dialogId = await display.findWindowId(title);
+  await waitFor(() => expect(display.isAlwaysOnTop(dialogId)).toBe(true));
+  display.runXdotool('windowactivate', '--sync', dialogId);
   display.runXdotool('key', 'ctrl+l', 'ctrl+a', 'type', path);
   // GTK ignores Return until it has looked the path up.
   await waitFor(() => {

@@ -18,6 +18,7 @@ export class EditorTrack {
   ) {}
 
   openEditor = (scale = 1) => this.host.send('open', this.index, scale);
+  scaleEditor = (scale: number) => this.host.send('scale', this.index, scale);
   closeEditor = () => this.host.send('close', this.index);
   resizeEditor = (width: number, height: number) =>
     this.host.send('resize', this.index, width, height);

@@ -61,6 +61,9 @@ class WindowedHost {
       const auto [width, height] = track.openEditor(window, values[0]);
       XResizeWindow(display_, window, width, height);
       XMapRaised(display_, window);
+    } else if (command == "scale") {
+      const auto [width, height] = track.scaleEditor(values[0]);
+      XResizeWindow(display_, window, width, height);
     } else if (command == "resize") {
       const auto width = static_cast<unsigned>(values[0]);
       const auto height = static_cast<unsigned>(values[1]);

@@ -60,15 +60,20 @@ EditorTrack::~EditorTrack() {
 std::array<std::uint32_t, 2> EditorTrack::openEditor(std::uint32_t parentWindow, double scale) {
   const clap_plugin_t* plugin = instance_.getPlugin();
   const clap_window_t parent{.api = CLAP_WINDOW_API_X11, .x11 = parentWindow};
-  std::uint32_t width = 0;
-  std::uint32_t height = 0;
   require(getGui().create(plugin, CLAP_WINDOW_API_X11, false), "gui.create");
-  require(getGui().set_scale(plugin, scale), "gui.set_scale");
   require(getGui().can_resize(plugin), "gui.can_resize");
-  require(getGui().get_size(plugin, &width, &height), "gui.get_size");
+  const std::array size = scaleEditor(scale);
   require(getGui().set_parent(plugin, &parent), "gui.set_parent");
   require(getGui().show(plugin), "gui.show");
   isEditorOpen_ = true;
+  return size;
+}
+
+std::array<std::uint32_t, 2> EditorTrack::scaleEditor(double scale) {
+  std::uint32_t width = 0;
+  std::uint32_t height = 0;
+  require(getGui().set_scale(instance_.getPlugin(), scale), "gui.set_scale");
+  require(getGui().get_size(instance_.getPlugin(), &width, &height), "gui.get_size");
   return {width, height};
 }
 

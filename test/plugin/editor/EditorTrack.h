@@ -18,8 +18,9 @@ class EditorTrack {
   EditorTrack(const EditorTrack&) = delete;
   EditorTrack& operator=(const EditorTrack&) = delete;
 
-  /// Returns the editor's width and height.
+  /// Both return the editor's width and height.
   std::array<std::uint32_t, 2> openEditor(std::uint32_t parentWindow, double scale);
+  std::array<std::uint32_t, 2> scaleEditor(double scale);
   void resizeEditor(std::uint32_t width, std::uint32_t height);
   void closeEditor();
   void runTimer();

@@ -60,6 +60,10 @@ export class VirtualDisplay {
     );
   }
 
+  isAlwaysOnTop(windowId: number): boolean {
+    return this.runProgram('xprop', ['-id', `${windowId}`, '_NET_WM_STATE']).includes('_ABOVE');
+  }
+
   setDpi(dpi: number): void {
     this.runProgram('xrdb', ['-nocpp', '-merge'], `Xft.dpi: ${dpi}\n`);
   }

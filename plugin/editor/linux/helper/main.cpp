@@ -88,6 +88,17 @@ class Helper {
   int hiddenSeconds_ = 0;
 };
 
+/// Many hosts keep a plugin's window on top, where it would cover a file dialog. WebKit and
+/// GtkFileChooserNative do not expose their dialogs, so this hooks the signal of every widget.
+void keepDialogsOnTop() {
+  const auto hook = [](GSignalInvocationHint*, guint, const GValue* values, gpointer) -> gboolean {
+    const gpointer widget = g_value_get_object(values);
+    if (GTK_IS_DIALOG(widget)) gtk_window_set_keep_above(GTK_WINDOW(widget), TRUE);
+    return TRUE;
+  };
+  g_signal_add_emission_hook(g_signal_lookup("map", GTK_TYPE_WIDGET), 0, hook, nullptr, nullptr);
+}
+
 void isolateDescriptors() {
   // An inherited descriptor would keep the host's audio device or files open.
   closefrom(kHelperSocketDescriptor + 1);
@@ -113,6 +124,7 @@ int main(int argumentCount, char** arguments) {
   g_object_set(gtk_settings_get_default(), "gtk-xft-dpi", 96 * 1024, nullptr);
 
   nilas::Helper helper(socket, std::stoul(arguments[1]));
+  nilas::keepDialogsOnTop();
   gtk_main();
   return EXIT_SUCCESS;
 }
