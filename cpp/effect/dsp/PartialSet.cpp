@@ -12,14 +12,10 @@ void PartialSet::finish() {
 }
 
 void PartialSet::removeSilentPartials() {
-  const auto isSilentFrom = [this](int index) {
-    return simd::sumLanes(amplitudes.load<simd::Float4>(index).getPower() +
-                          amplitudes.load<simd::Float4>(index + 4).getPower()) == 0.0f;
-  };
-  while (count > 0 && isSilentFrom(count - simd::kMaxLaneCount)) count -= simd::kMaxLaneCount;
-  // A bin is identified by its index, so only those at the end can go.
-  if (holdsBins) return;
-
+  if (holdsBins) {
+    removeSilentBins();
+    return;
+  }
   const int previousCount = count;
   count = 0;
   for (int index = 0; index < previousCount; ++index) {
@@ -28,6 +24,28 @@ void PartialSet::removeSilentPartials() {
     append(frequencyHz[index], convertToBin(lanes), startSeconds[index]);
   }
   finish();
+}
+
+/// This runs in every hop, so it moves whole groups of bins.
+void PartialSet::removeSilentBins() {
+  count = simd::vectorize([this, previousCount = count]<typename V>() NILAS_INLINE {
+    int keptCount = 0;
+    for (int group = 0; group < previousCount; group += simd::kMaxLaneCount) {
+      V power{};
+      for (int lane = 0; lane < simd::kMaxLaneCount; lane += simd::kLaneCount<V>) {
+        const int source = group + lane;
+        const int destination = keptCount + lane;
+        const StereoLanes<V> lanes = amplitudes.load<V>(source);
+        amplitudes.store(destination, lanes);
+        simd::store(&frequencyHz[destination], simd::load<V>(&frequencyHz[source]));
+        simd::store(&octave[destination], simd::load<V>(&octave[source]));
+        simd::store(&bin[destination], simd::load<V>(&bin[source]));
+        power += lanes.getPower();
+      }
+      if (simd::sumLanes(power) > 0.0f) keptCount += simd::kMaxLaneCount;
+    }
+    return keptCount;
+  });
 }
 
 void PartialSet::applyGains(const PartialValues& gains, float commonGain) {

@@ -49,8 +49,10 @@ struct alignas(32) PartialSet {
   PartialValues octave{};
   /// The engine time at which each partial began to sound.
   PartialValues startSeconds{};
+  /// Only if `holdsBins`: each entry's bin number.
+  PartialValues bin{};
   int count = 0;
-  /// Entry n is bin n of an STFT frame, with the frequency of the partial that dominates it.
+  /// The entries are bins of an STFT frame, each with the frequency of its dominant partial.
   bool holdsBins = false;
 
   void append(float frequency, StereoBin amplitude, float start) {
@@ -65,6 +67,9 @@ struct alignas(32) PartialSet {
   void removeSilentPartials();
   /// Multiplies each partial by its own gain and by `commonGain`.
   void applyGains(const PartialValues& gains, float commonGain);
+
+ private:
+  void removeSilentBins();
 };
 
 }  // namespace nilas

@@ -66,9 +66,13 @@ NILAS_INLINE inline V abs(V vector) {
 
 template <typename V>
 NILAS_INLINE inline float sumLanes(V vector) {
-  float sum = 0.0f;
-  for (int lane = 0; lane < kLaneCount<V>; ++lane) sum += vector[lane];
-  return sum;
+  if constexpr (kLaneCount<V> == 8) {
+    return sumLanes<Float4>(__builtin_shufflevector(vector, vector, 0, 1, 2, 3) +
+                            __builtin_shufflevector(vector, vector, 4, 5, 6, 7));
+  } else {
+    const V pairs = vector + __builtin_shufflevector(vector, vector, 2, 3, 0, 1);
+    return pairs[0] + pairs[1];
+  }
 }
 
 template <typename V>

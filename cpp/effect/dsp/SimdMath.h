@@ -1,5 +1,7 @@
 #pragma once
 
+#include <array>
+
 #include "effect/dsp/Simd.h"
 
 /// Lane-wise functions. The polynomials are least-squares fits on Chebyshev nodes.
@@ -7,6 +9,7 @@ namespace nilas::simd {
 
 template <typename V>
 struct UnsignedVector {
+  // NOLINTNEXTLINE(modernize-use-using): GCC drops a dependent vector size from an alias.
   typedef std::uint32_t Type __attribute__((vector_size(sizeof(V))));
 };
 
@@ -17,8 +20,8 @@ using UnsignedOf = typename UnsignedVector<V>::Type;
 /// 0, 1, 2 and so on.
 template <typename V>
 NILAS_INLINE inline V getLaneIndices() {
-  constexpr float kIndices[kMaxLaneCount] = {0, 1, 2, 3, 4, 5, 6, 7};
-  return load<V>(kIndices);
+  constexpr std::array<float, kMaxLaneCount> kIndices{0, 1, 2, 3, 4, 5, 6, 7};
+  return load<V>(kIndices.data());
 }
 
 template <typename V>
@@ -28,10 +31,10 @@ NILAS_INLINE inline V clamp(V vector, float minimum, float maximum) {
 
 template <typename V>
 NILAS_INLINE inline V sqrt(V vector) {
-  float lanes[kLaneCount<V>];
-  store(lanes, vector);
+  std::array<float, kLaneCount<V>> lanes;
+  store(lanes.data(), vector);
   for (float& lane : lanes) lane = __builtin_sqrtf(lane);
-  return load<V>(lanes);
+  return load<V>(lanes.data());
 }
 
 /// Valid for magnitudes under 2^22: adding 1.5 × 2^23 leaves no bits for a fraction.

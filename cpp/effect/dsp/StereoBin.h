@@ -10,9 +10,7 @@ using StereoBin = simd::Float4;
 
 /// The real part of the complex inner product.
 NILAS_INLINE inline float computeDotProduct(StereoBin first, StereoBin second) {
-  const StereoBin product = first * second;
-  const StereoBin pairs = product + __builtin_shufflevector(product, product, 2, 3, 0, 1);
-  return pairs[0] + pairs[1];
+  return simd::sumLanes(first * second);
 }
 
 /// The squared magnitudes of both channels, summed.

@@ -10,8 +10,20 @@ namespace {
 
 using simd::Float4;
 
-float* getSamples(std::vector<Float4>& buffer) {
-  return reinterpret_cast<float*>(buffer.data());
+constexpr int kBufferCount = 5;
+/// Buffers a multiple of 4 KB apart would stall each other's loads and share their cache sets.
+constexpr int kStaggerLineCount = 13;
+
+void addWindowed(const float* frame, const float* window, int count, float* sum) {
+  // The round trip has a gain of 4, and four overlapping squared Hann windows sum to 1.5.
+  constexpr float kScale = 1.0f / (4.0f * 1.5f);
+  simd::vectorize([=]<typename V>() NILAS_INLINE {
+#pragma GCC unroll 4
+    for (int index = 0; index < count; index += simd::kLaneCount<V>) {
+      const V windowed = simd::load<V>(frame + index) * simd::load<V>(window + index);
+      simd::store(sum + index, simd::load<V>(sum + index) + kScale * windowed);
+    }
+  });
 }
 
 }  // namespace
@@ -19,71 +31,76 @@ float* getSamples(std::vector<Float4>& buffer) {
 StereoFft::StereoFft(int size)
     : size_(size),
       setup_(pffft_new_setup(size, PFFFT_REAL), pffft_destroy_setup),
-      window_(size),
-      leftBins_(size / 4),
-      rightBins_(size / 4),
-      frame_(size / 4),
-      scratch_(size / 4) {
+      linesPerBuffer_(size / 16 + kStaggerLineCount),
+      storage_(kBufferCount * linesPerBuffer_) {
+  float* window = getBuffer(Buffer::window);
   for (int index = 0; index < size; ++index) {
-    window_[index] = static_cast<float>(0.5 - 0.5 * std::cos(2 * std::numbers::pi * index / size));
+    window[index] = static_cast<float>(0.5 - 0.5 * std::cos(2 * std::numbers::pi * index / size));
   }
 }
 
+float* StereoFft::getBuffer(Buffer buffer) {
+  return reinterpret_cast<float*>(storage_.data() + static_cast<int>(buffer) * linesPerBuffer_);
+}
+
 void StereoFft::analyze(const float* left, const float* right, std::span<StereoBin> bins) {
-  const auto transform = [this](const float* input, float* packedBins) {
-    float* frame = getSamples(frame_);
-    simd::vectorize([=, size = size_, window = window_.data()]<typename V>() NILAS_INLINE {
+  const float* window = getBuffer(Buffer::window);
+  float* frame = getBuffer(Buffer::frame);
+  float* leftBins = getBuffer(Buffer::leftBins);
+  float* rightBins = getBuffer(Buffer::rightBins);
+
+  const auto transform = [&](const float* input, float* packedBins) {
+    simd::vectorize([=, size = size_]<typename V>() NILAS_INLINE {
+#pragma GCC unroll 4
       for (int index = 0; index < size; index += simd::kLaneCount<V>) {
         simd::store(frame + index, simd::load<V>(input + index) * simd::load<V>(window + index));
       }
     });
-    pffft_transform_ordered(setup_.get(), frame, packedBins, getSamples(scratch_), PFFFT_FORWARD);
+    pffft_transform_ordered(setup_.get(), frame, packedBins, getBuffer(Buffer::scratch),
+                            PFFFT_FORWARD);
     packedBins[1] = 0.0f;  // pffft packs Nyquist into the imaginary part of bin 0.
   };
-  transform(left, getSamples(leftBins_));
-  transform(right, getSamples(rightBins_));
+  transform(left, leftBins);
+  transform(right, rightBins);
 
   // Negating the odd bins moves the phase reference from the frame's start to its centre.
   const float scale = 4.0f / static_cast<float>(size_);
-  const Float4* leftPairs = leftBins_.data();
-  const Float4* rightPairs = rightBins_.data();
-  for (std::size_t pair = 0; pair < bins.size() / 2; ++pair) {
-    const Float4 leftPair = leftPairs[pair];
-    const Float4 rightPair = rightPairs[pair];
-    bins[2 * pair] = scale * __builtin_shufflevector(leftPair, rightPair, 0, 1, 4, 5);
-    bins[2 * pair + 1] = -scale * __builtin_shufflevector(leftPair, rightPair, 2, 3, 6, 7);
-  }
+  simd::vectorize([=, binCount = bins.size()]<typename>() NILAS_INLINE {
+#pragma GCC unroll 4
+    for (std::size_t bin = 0; bin < binCount; bin += 2) {
+      const auto leftPair = simd::load<Float4>(leftBins + 2 * bin);
+      const auto rightPair = simd::load<Float4>(rightBins + 2 * bin);
+      bins[bin] = scale * __builtin_shufflevector(leftPair, rightPair, 0, 1, 4, 5);
+      bins[bin + 1] = -scale * __builtin_shufflevector(leftPair, rightPair, 2, 3, 6, 7);
+    }
+  });
 }
 
 void StereoFft::overlapAdd(const StereoBin* bins, float* left, float* right, int startIndex) {
-  Float4* leftPairs = leftBins_.data();
-  Float4* rightPairs = rightBins_.data();
-  for (std::size_t pair = 0, pairCount = leftBins_.size(); pair < pairCount; ++pair) {
-    const StereoBin even = bins[2 * pair];
-    const StereoBin odd = -bins[2 * pair + 1];
-    leftPairs[pair] = __builtin_shufflevector(even, odd, 0, 1, 4, 5);
-    rightPairs[pair] = __builtin_shufflevector(even, odd, 2, 3, 6, 7);
-  }
+  const float* window = getBuffer(Buffer::window);
+  float* frame = getBuffer(Buffer::frame);
+  float* packedBins = getBuffer(Buffer::leftBins);
 
-  const auto transform = [this, startIndex](float* packedBins, float* ring) {
-    float* frame = getSamples(frame_);
-    packedBins[1] = 0.0f;
-    pffft_transform_ordered(setup_.get(), packedBins, frame, getSamples(scratch_), PFFFT_BACKWARD);
-    simd::vectorize([=, size = size_, window = window_.data()]<typename V>() NILAS_INLINE {
-      // The round trip has a gain of 4, and four overlapping squared Hann windows sum to 1.5.
-      constexpr float kScale = 1.0f / (4.0f * 1.5f);
-      const auto addRange = [&](int begin, int end, float* sum) NILAS_INLINE {
-        for (int index = begin; index < end; index += simd::kLaneCount<V>) {
-          const V windowed = simd::load<V>(frame + index) * simd::load<V>(window + index);
-          simd::store(sum + index - begin, simd::load<V>(sum + index - begin) + kScale * windowed);
-        }
-      };
-      addRange(0, size - startIndex, ring + startIndex);
-      addRange(size - startIndex, size, ring);
+  for (int channel = 0; channel < 2; ++channel) {
+    simd::vectorize([=, binCount = size_ / 2]<typename>() NILAS_INLINE {
+#pragma GCC unroll 4
+      for (int bin = 0; bin < binCount; bin += 2) {
+        const StereoBin even = bins[bin];
+        const StereoBin odd = -bins[bin + 1];
+        simd::store(packedBins + 2 * bin, channel == 0
+                                              ? __builtin_shufflevector(even, odd, 0, 1, 4, 5)
+                                              : __builtin_shufflevector(even, odd, 2, 3, 6, 7));
+      }
     });
-  };
-  transform(getSamples(leftBins_), left);
-  transform(getSamples(rightBins_), right);
+    packedBins[1] = 0.0f;
+    pffft_transform_ordered(setup_.get(), packedBins, frame, getBuffer(Buffer::scratch),
+                            PFFFT_BACKWARD);
+
+    float* ring = channel == 0 ? left : right;
+    const int unwrappedCount = size_ - startIndex;
+    addWindowed(frame, window, unwrappedCount, ring + startIndex);
+    addWindowed(frame + unwrappedCount, window + unwrappedCount, startIndex, ring);
+  }
 }
 
 }  // namespace nilas

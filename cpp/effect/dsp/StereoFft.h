@@ -1,5 +1,6 @@
 #pragma once
 
+#include <array>
 #include <memory>
 #include <span>
 #include <vector>
@@ -26,14 +27,18 @@ class StereoFft {
   void overlapAdd(const StereoBin* bins, float* left, float* right, int startIndex);
 
  private:
+  enum class Buffer : std::uint8_t { window, frame, leftBins, rightBins, scratch };
+
+  struct alignas(64) CacheLine {
+    std::array<float, 16> samples;
+  };
+
+  float* getBuffer(Buffer buffer);
+
   int size_;
   std::unique_ptr<PFFFT_Setup, void (*)(PFFFT_Setup*)> setup_;
-  std::vector<float> window_;
-  // Vectors of Float4 have the alignment that pffft needs.
-  std::vector<simd::Float4> leftBins_;
-  std::vector<simd::Float4> rightBins_;
-  std::vector<simd::Float4> frame_;
-  std::vector<simd::Float4> scratch_;
+  int linesPerBuffer_;
+  std::vector<CacheLine> storage_;
 };
 
 }  // namespace nilas

@@ -9,6 +9,7 @@
 namespace nilas {
 namespace {
 
+constexpr double kHighestAudibleHz = 20100.0;
 constexpr int kInputPadding = simd::kMaxLaneCount;
 constexpr float kTurnsPerHopAndBin = static_cast<float>(kHopSize) / kFrameSize;
 /// −160 dBFS. Quieter magnitudes are zeroed before they can become denormal.
@@ -18,91 +19,113 @@ constexpr float kMaxOffsetBins = 6.0f;
 /// A capture with less than this share of a held peak's power did not hear that peak.
 constexpr float kMinCapturedShare = 0.1f;
 
-/// Moves one channel's magnitude towards its input. Returns 1 / the input's magnitude.
+/// Moves one channel's magnitude towards the input's, and returns it.
 template <typename V>
-NILAS_INLINE inline V smoothMagnitude(V& magnitude, V inputPower, float weight) {
-  const V inputMagnitude = simd::sqrt(inputPower);
-  magnitude += weight * (inputMagnitude - magnitude);
-  magnitude = magnitude > kMinMagnitude ? magnitude : V{};
-  return 1.0f / (inputMagnitude + 1e-20f);
+NILAS_INLINE inline V blendChannel(V& real, V& imaginary, V inputReal, V inputImaginary,
+                                   float weight) {
+  const V heldMagnitude = simd::sqrt(real * real + imaginary * imaginary);
+  const V inputMagnitude = simd::sqrt(inputReal * inputReal + inputImaginary * inputImaginary);
+  const V blended = heldMagnitude + weight * (inputMagnitude - heldMagnitude);
+  const V magnitude = blended > kMinMagnitude ? blended : V{};
+  const auto isFollowing = 2.0f * inputMagnitude >= heldMagnitude;
+  const V scale = magnitude / ((isFollowing ? inputMagnitude : heldMagnitude) + 1e-20f);
+  real = (isFollowing ? inputReal : real) * scale;
+  imaginary = (isFollowing ? inputImaginary : imaginary) * scale;
+  return magnitude;
+}
+
+int countAudibleBins(double sampleRate) {
+  const auto vectorCount = static_cast<int>(
+      std::ceil(kHighestAudibleHz * kFrameSize / sampleRate / simd::kMaxLaneCount));
+  return std::min(kUsedBinCount, vectorCount * simd::kMaxLaneCount);
 }
 
 }  // namespace
 
 SmearBuffer::SmearBuffer(double sampleRate)
-    : binWidthHz_(static_cast<float>(sampleRate / kFrameSize)) {}
+    : binWidthHz_(static_cast<float>(sampleRate / kFrameSize)),
+      binCount_(countAudibleBins(sampleRate)) {}
 
 void SmearBuffer::reset() {
   isSilent_ = true;
   isTransposed_ = false;
-  leftMagnitude_.clear();
-  rightMagnitude_.clear();
+  for (int bin = 0; bin < binCount_; ++bin) held_.store<float>(bin, {});
   power_.clear();
   for (PaddedBins<float>& offsets : offsets_) offsets.clear();
 }
 
-template <typename V>
-StereoLanes<V> SmearBuffer::loadAmplitudes(int bin) const {
-  return phasors_.load<V>(bin).scaleChannels(simd::load<V>(&leftMagnitude_[bin]),
-                                             simd::load<V>(&rightMagnitude_[bin]));
-}
-
 /// The formula of `estimateBinOffset` holds in every bin that one sinusoid dominates.
-template <typename V>
-V SmearBuffer::trackFrequency(int bin, simd::IntOf<V> isFollowing) {
-  V numerator{};
-  V denominator = simd::broadcast<V>(1e-30f);
-  for (const PartialValues* component :
-       {&input_.leftReal, &input_.leftImaginary, &input_.rightReal, &input_.rightImaginary}) {
-    const float* center = &(*component)[kInputPadding + bin];
-    const V below = simd::load<V>(center - 1);
-    const V above = simd::load<V>(center + 1);
-    const V sum = below + 2.0f * simd::load<V>(center) + above;
-    numerator += (above - below) * sum;
-    denominator += sum * sum;
-  }
-  const V measured = simd::clamp(2.0f * numerator / denominator, -kMaxOffsetBins, kMaxOffsetBins);
+void SmearBuffer::trackFrequencies() {
+  simd::vectorize([this, binCount = binCount_]<typename V>() NILAS_INLINE {
+    for (int bin = 0; bin < binCount; bin += simd::kLaneCount<V>) {
+      V inputPower{};
+      V numerator{};
+      V denominator = simd::broadcast<V>(1e-30f);
+      const auto addComponent = [&](const PartialValues& component) NILAS_INLINE {
+        const V below = simd::load<V>(&component[kInputPadding + bin - 1]);
+        const V center = simd::load<V>(&component[kInputPadding + bin]);
+        const V above = simd::load<V>(&component[kInputPadding + bin + 1]);
+        const V sum = below + 2.0f * center + above;
+        inputPower += center * center;
+        numerator += (above - below) * sum;
+        denominator += sum * sum;
+      };
+      addComponent(input_.leftReal);
+      addComponent(input_.leftImaginary);
+      addComponent(input_.rightReal);
+      addComponent(input_.rightImaginary);
+      const V measured =
+          simd::clamp(2.0f * numerator / denominator, -kMaxOffsetBins, kMaxOffsetBins);
 
-  const V latest = simd::load<V>(&offsets_[0][bin]);
-  const V earlier = simd::load<V>(&offsets_[1][bin]);
-  const V earliest = simd::load<V>(&offsets_[2][bin]);
-  const V smoothed = latest + kOffsetSmoothing * (measured - latest);
-  simd::store(&offsets_[0][bin], isFollowing ? smoothed : latest);
-  simd::store(&offsets_[1][bin], isFollowing ? latest : earlier);
-  simd::store(&offsets_[2][bin], isFollowing ? earlier : earliest);
-  const V centerBins = simd::getLaneIndices<V>() + static_cast<float>(bin);
-  return simd::max(centerBins + (isFollowing ? smoothed : earliest), V{});
+      const auto isFollowing = 4.0f * inputPower >= simd::load<V>(&power_[bin]);
+      const V latest = simd::load<V>(&offsets_[0][bin]);
+      const V earlier = simd::load<V>(&offsets_[1][bin]);
+      const V earliest = simd::load<V>(&offsets_[2][bin]);
+      const V smoothed = latest + kOffsetSmoothing * (measured - latest);
+      simd::store(&offsets_[0][bin], isFollowing ? smoothed : latest);
+      simd::store(&offsets_[1][bin], isFollowing ? latest : earlier);
+      simd::store(&offsets_[2][bin], isFollowing ? earlier : earliest);
+      const V centerBins = simd::getLaneIndices<V>() + static_cast<float>(bin);
+      simd::store(&frequencyBins_[bin],
+                  simd::abs(centerBins + (isFollowing ? smoothed : earliest)));
+    }
+  });
 }
 
 void SmearBuffer::update(const PaddedBins<StereoBin>& input, float weight) {
-  isSilent_ = simd::vectorize([this, &input, weight]<typename V>() NILAS_INLINE {
-    for (int bin = 0; bin < kUsedBinCount; bin += simd::kLaneCount<V>) {
+  simd::vectorize([this, &input, binCount = binCount_]<typename V>() NILAS_INLINE {
+    for (int bin = 0; bin <= binCount; bin += simd::kLaneCount<V>) {
       input_.store(kInputPadding + bin, StereoLanes<V>::loadBins(&input[bin]));
     }
-    V totalPower{};
-    for (int bin = 0; bin < kUsedBinCount; bin += simd::kLaneCount<V>) {
-      const StereoLanes<V> lanes = input_.load<V>(kInputPadding + bin);
-      V left = simd::load<V>(&leftMagnitude_[bin]);
-      V right = simd::load<V>(&rightMagnitude_[bin]);
-      const V leftScale = smoothMagnitude(left, lanes.getLeftPower(), weight);
-      const V rightScale = smoothMagnitude(right, lanes.getRightPower(), weight);
-      const V power = left * left + right * right;
-      const V frequencyBins = trackFrequency<V>(bin, 4.0f * lanes.getPower() >= power);
+  });
+  trackFrequencies();
+  advancePhases();
+  blendInput(weight);
+}
 
-      const auto step = simd::computePhasor(simd::wrapTurns(frequencyBins * kTurnsPerHopAndBin));
-      const StereoLanes<V> running = phasors_.load<V>(bin).rotate(step, step);
-      const StereoLanes<V> following = lanes.scaleChannels(leftScale, rightScale);
-      const auto isLeftFollowing = left * leftScale <= 2.0f;
-      const auto isRightFollowing = right * rightScale <= 2.0f;
-      phasors_.store<V>(bin,
-                        {isLeftFollowing ? following.leftReal : running.leftReal,
-                         isLeftFollowing ? following.leftImaginary : running.leftImaginary,
-                         isRightFollowing ? following.rightReal : running.rightReal,
-                         isRightFollowing ? following.rightImaginary : running.rightImaginary});
-      simd::store(&leftMagnitude_[bin], left);
-      simd::store(&rightMagnitude_[bin], right);
+void SmearBuffer::advancePhases() {
+  simd::vectorize([this, binCount = binCount_]<typename V>() NILAS_INLINE {
+    for (int bin = 0; bin < binCount; bin += simd::kLaneCount<V>) {
+      const V turns = simd::load<V>(&frequencyBins_[bin]) * kTurnsPerHopAndBin;
+      const auto step = simd::computePhasor(simd::wrapTurns(turns));
+      held_.store(bin, held_.load<V>(bin).rotate(step, step));
+    }
+  });
+}
+
+void SmearBuffer::blendInput(float weight) {
+  isSilent_ = simd::vectorize([this, weight, binCount = binCount_]<typename V>() NILAS_INLINE {
+    V totalPower{};
+    for (int bin = 0; bin < binCount; bin += simd::kLaneCount<V>) {
+      const StereoLanes<V> input = input_.load<V>(kInputPadding + bin);
+      StereoLanes<V> held = held_.load<V>(bin);
+      const V left = blendChannel(held.leftReal, held.leftImaginary, input.leftReal,
+                                  input.leftImaginary, weight);
+      const V right = blendChannel(held.rightReal, held.rightImaginary, input.rightReal,
+                                   input.rightImaginary, weight);
+      const V power = left * left + right * right;
+      held_.store(bin, held);
       simd::store(&power_[bin], power);
-      simd::store(&frequencyBins_[bin], frequencyBins);
       totalPower += power;
     }
     return simd::sumLanes(totalPower) == 0.0f;
@@ -110,12 +133,13 @@ void SmearBuffer::update(const PaddedBins<StereoBin>& input, float weight) {
 }
 
 void SmearBuffer::copyTo(PartialSet& bins, float ratio) {
-  bins.count = kUsedBinCount;
+  bins.count = binCount_;
   bins.holdsBins = true;
   simd::vectorize([&]<typename V>() NILAS_INLINE {
-    for (int bin = 0; bin < kUsedBinCount; bin += simd::kLaneCount<V>) {
+    for (int bin = 0; bin < bins.count; bin += simd::kLaneCount<V>) {
       const V frequencyHz = simd::load<V>(&frequencyBins_[bin]) * binWidthHz_;
-      bins.amplitudes.store(bin, loadAmplitudes<V>(bin));
+      bins.amplitudes.store(bin, held_.load<V>(bin));
+      simd::store(&bins.bin[bin], simd::getLaneIndices<V>() + static_cast<float>(bin));
       simd::store(&bins.frequencyHz[bin], frequencyHz);
       simd::store(&bins.octave[bin], convertToOctave(frequencyHz));
     }
@@ -131,7 +155,7 @@ void SmearBuffer::copyTo(PartialSet& bins, float ratio) {
 void SmearBuffer::advancePitchPhases(PartialSet& bins, float ratio) {
   previousPitchTurns_ = pitchTurns_;
   simd::vectorize([&, ratio]<typename V>() NILAS_INLINE {
-    for (int bin = 0; bin < kUsedBinCount; bin += simd::kLaneCount<V>) {
+    for (int bin = 0; bin < bins.count; bin += simd::kLaneCount<V>) {
       V strongestPower{};
       V turns{};
       for (int neighbor = bin - 1; neighbor <= bin + 1; ++neighbor) {
@@ -149,13 +173,13 @@ void SmearBuffer::advancePitchPhases(PartialSet& bins, float ratio) {
 }
 
 void SmearBuffer::convertToPartials(const Capture& capture, Capture& result) {
-  const float minPower = std::ranges::max(power_.first(kUsedBinCount)) * kPartialPowerFloor;
+  const float minPower = std::ranges::max(power_.first(binCount_)) * kPartialPowerFloor;
   const auto getLowerEdgeHz = [this](int bin) {
     return (static_cast<float>(bin) - 0.5f) * binWidthHz_;
   };
   result.clear();
   std::span<const Partial> remaining = capture.getPartials();
-  forEachPeakRegion(power_.data(), kUsedBinCount, [&](const PeakRegion& region) {
+  forEachPeakRegion(power_.data(), binCount_, [&](const PeakRegion& region) {
     std::size_t count = 0;
     float capturedPower = 0.0f;
     while (count < remaining.size() &&
@@ -176,7 +200,7 @@ void SmearBuffer::convertToPartials(const Capture& capture, Capture& result) {
       const float gain = std::sqrt(heldPower / power_[region.peakBin]);
       result.append(std::clamp(frequencyBins_[region.peakBin] * binWidthHz_,
                                getLowerEdgeHz(region.beginBin), getLowerEdgeHz(region.endBin)),
-                    convertToBin(loadAmplitudes<float>(region.peakBin)) * gain);
+                    convertToBin(held_.load<float>(region.peakBin)) * gain);
     }
   });
 }

@@ -24,22 +24,19 @@ class SmearBuffer {
   void convertToPartials(const Capture& capture, Capture& result);
 
  private:
-  template <typename V>
-  NILAS_INLINE inline StereoLanes<V> loadAmplitudes(int bin) const;
-  template <typename V>
-  NILAS_INLINE inline V trackFrequency(int bin, simd::IntOf<V> isFollowing);
+  void trackFrequencies();
+  void advancePhases();
+  void blendInput(float weight);
   void advancePitchPhases(PartialSet& bins, float ratio);
 
   float binWidthHz_;
+  int binCount_;
   bool isSilent_ = true;
   bool isTransposed_ = false;
   /// The input frame, by component. Entry n is bin n − kMaxLaneCount, so that bin 0 has a
   /// neighbour.
   StereoAmplitudes input_;
-  /// Unit phasors, or zero where nothing has sounded.
-  StereoAmplitudes phasors_;
-  PaddedBins<float> leftMagnitude_;
-  PaddedBins<float> rightMagnitude_;
+  StereoAmplitudes held_;
   PaddedBins<float> power_;
   /// Each bin's distance to its partial, in bins: smoothed, and as it was one and two hops earlier.
   std::array<PaddedBins<float>, 3> offsets_;

@@ -23,13 +23,15 @@ void Sparkle::apply(PartialSet& partials, float amount, const Tone& tone) {
     }
 
     const float threshold = simd::findMaxLane(maxPower) * (amount * amount) * (amount * amount);
-    // A bin follows the peak of its lobe, so that a partial is kept or zeroed whole.
-    const int radius = partials.holdsBins ? kLobeRadius : 0;
+    const bool holdsBins = partials.holdsBins;
     V keptPower{};
     for (int index = 0; index < partials.count; index += simd::kLaneCount<V>) {
-      V peakPower{};
-      for (int offset = -radius; offset <= radius; ++offset) {
-        peakPower = simd::max(peakPower, simd::load<V>(power + index + offset));
+      V peakPower = simd::load<V>(power + index);
+      // A bin follows the peak of its lobe, so that a partial is kept or zeroed whole.
+      for (int offset = 1; holdsBins && offset <= kLobeRadius; ++offset) {
+        const V below = simd::load<V>(power + index - offset);
+        const V above = simd::load<V>(power + index + offset);
+        peakPower = simd::max(peakPower, simd::max(below, above));
       }
       const V gain = peakPower >= threshold ? simd::broadcast<V>(1.0f) : V{};
       simd::store(&gains_[index], gain);

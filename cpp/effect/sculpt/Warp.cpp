@@ -59,14 +59,18 @@ void Warp::traceEnvelope() {
   for (int band = 0; band < kBandCount; band += 4) {
     simd::store(&level[band], simd::log2(simd::load<simd::Float4>(&bandPower_[band])));
   }
-  envelope_ = level;
-  for (int band = 1; band < kBandCount; ++band) {
-    envelope_[band] = std::max(envelope_[band], envelope_[band - 1] - kFormantSlope);
+  // Both directions share one loop, so that each runs while the other waits for its last result.
+  BandValues fromAbove;
+  float upward = level.front();
+  float downward = level.back();
+  for (int band = 0; band < kBandCount; ++band) {
+    const int mirrorBand = kBandCount - 1 - band;
+    const float downwardSlope = mirrorBand < kBassEndBand ? kBassSlope : kFormantSlope;
+    envelope_[band] = upward = std::max(level[band], upward - kFormantSlope);
+    fromAbove[mirrorBand] = downward = std::max(level[mirrorBand], downward - downwardSlope);
   }
-  for (int band = kBandCount - 2; band >= 0; --band) {
-    const float slope = band < kBassEndBand ? kBassSlope : kFormantSlope;
-    envelope_[band] = std::max(envelope_[band], envelope_[band + 1] - slope);
-  }
+  for (int band = 0; band < kBandCount; ++band)
+    envelope_[band] = std::max(envelope_[band], fromAbove[band]);
 
   int previousPeak = -1;
   for (int peak = 0; peak < kBandCount; ++peak) {

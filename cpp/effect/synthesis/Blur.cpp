@@ -11,8 +11,9 @@ constexpr int kChangingUpdateHopCount = kFrameSize / kHopSize;
 /// Under a steady hold only Motion and Shimmer's swells move the noise, by 1.5 dB at most in this
 /// time.
 constexpr int kSteadyUpdateHopCount = 2 * kChangingUpdateHopCount;
-/// Frames with unrelated phases add in power, so a noise bin needs this times a sinusoid's power.
-constexpr float kNoisePowerGain = 6.0f;
+/// Frames with unrelated phases add in power, so a noise bin needs 6 times a sinusoid's power. Its
+/// random factor, with both parts uniform within ±0.5, has a power of 1 / 6.
+constexpr float kNoisePowerGain = 6.0f * 6.0f;
 
 }  // namespace
 
@@ -66,10 +67,10 @@ void Blur::addPower(const PartialSet& partials, const Voice& voice) {
       const V gain = voice.computeGain(simd::load<V>(&partials.startSeconds[index]));
       const StereoLanes<V> lanes = partials.amplitudes.load<V>(index);
       const V cross = lanes.leftReal * lanes.rightReal + lanes.leftImaginary * lanes.rightImaginary;
-      simd::Float4 powers[kLanes];
+      std::array<simd::Float4, kLanes> powers;
       StereoLanes<V>{lanes.getLeftPower(), lanes.getRightPower(), cross, V{}}
           .scale(frequencyHz < limitHz ? gain * gain * powerScale : V{})
-          .storeBins(powers);
+          .storeBins(powers.data());
 
       // Sharing the power between the two nearest bins keeps narrow noise centred on the partial.
       const V position = frequencyHz * binsPerHz;
@@ -109,14 +110,15 @@ void Blur::computeNoiseAmplitudes(const Motion& motion, const Tone& tone) {
     const float binWidthHz = 1.0f / binsPerHz_;
 
     for (int bin = 0; bin < kUsedBinCount; bin += kLanes) {
-      simd::Float4 blurred[kLanes];
+      std::array<simd::Float4, kLanes> blurred;
       for (int lane = 0; lane < kLanes; ++lane) {
         const simd::Float4* sums = &power_[bin + lane];
         const simd::Float4 inner = sums[-radius] - sums[radius + 1];
         const simd::Float4 outer = sums[-radius - 1] - sums[radius + 2];
         blurred[lane] = inner + edgeWeight * (outer - inner);
       }
-      const auto [leftPower, rightPower, crossPower, unused] = StereoLanes<V>::loadBins(blurred);
+      const auto [leftPower, rightPower, crossPower, unused] =
+          StereoLanes<V>::loadBins(blurred.data());
       const V left = simd::sqrt(simd::max(leftPower, V{}));
       const V right = simd::sqrt(simd::max(rightPower, V{}));
 
@@ -147,7 +149,8 @@ void Blur::writeNoise(PaddedBins<StereoBin>& spectrum) {
       for (int stream = 0; stream < simd::kMaxLaneCount; stream += simd::kLaneCount<V>) {
         const Bits bits = advanceRandomBits(simd::load<Bits>(&streams[stream]));
         simd::store(&streams[stream], bits);
-        const auto phasor = simd::computePhasor(simd::convertToTurns<V>(bits));
+        const simd::Phasor<V> phasor{simd::convertToTurns<V>(bits),
+                                     simd::convertToTurns<V>(bits << 16)};
         // The lowest bit becomes a sign that picks the leading channel.
         const auto flipSign = [&](V vector) NILAS_INLINE {
           return reinterpret_cast<V>(reinterpret_cast<Bits>(vector) ^ (bits << 31));

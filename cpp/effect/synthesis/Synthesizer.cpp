@@ -45,7 +45,7 @@ void Synthesizer::addVoice(const PartialSet& partials, const StereoAmplitudes& a
   for (int beginIndex = 0; beginIndex < partials.count; beginIndex += kBatchSize) {
     const int count = transposeBatch(partials, amplitudes, voice, tone, beginIndex);
     if (partials.holdsBins) {
-      addBatchAsBins(count, beginIndex, voice.ratio);
+      addBatchAsBins(count, &partials.bin[beginIndex], voice.ratio);
     } else {
       addBatchAsLobes(count);
     }
@@ -105,18 +105,22 @@ void Synthesizer::addBatchAsLobes(int count) {
 }
 
 /// Each bin moves as far as its partial does, to the nearest bin, so lobes keep their shape.
-void Synthesizer::addBatchAsBins(int count, int beginBin, float ratio) {
-  if (ratio == 1.0f) {
-    for (int index = 0; index < count; ++index)
-      spectrum_[beginBin + index] += batchAmplitudes_[index];
-    return;
-  }
+void Synthesizer::addBatchAsBins(int count, const float* sourceBins, float ratio) {
   const float shiftPerPosition = (1.0f - 1.0f / ratio) / kLobeStepCount;
-  for (int index = 0; index < count; ++index) {
-    const float shift = simd::round(static_cast<float>(batchPositions_[index]) * shiftPerPosition);
-    const int bin = beginBin + index + static_cast<int>(shift);
-    if (bin >= -1 && bin < kUsedBinCount) spectrum_[bin] += batchAmplitudes_[index];
-  }
+  simd::vectorize([=, this]<typename V>() NILAS_INLINE {
+    std::array<std::int32_t, kBatchSize> targetBins;
+    for (int index = 0; index < count; index += simd::kLaneCount<V>) {
+      const V position =
+          __builtin_convertvector(simd::load<simd::IntOf<V>>(&batchPositions_[index]), V);
+      const V bin = simd::load<V>(sourceBins + index);
+      // Bins that leave the spectrum land in its padding.
+      const V target =
+          simd::clamp(bin + simd::round(position * shiftPerPosition), -2.0f, kUsedBinCount);
+      simd::store(&targetBins[index], __builtin_convertvector(target, simd::IntOf<V>));
+    }
+    for (int index = 0; index < count; ++index)
+      spectrum_[targetBins[index]] += batchAmplitudes_[index];
+  });
 }
 
 void Synthesizer::finishFrame() {

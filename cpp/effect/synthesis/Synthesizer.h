@@ -37,7 +37,7 @@ class Synthesizer {
   int transposeBatch(const PartialSet& partials, const StereoAmplitudes& amplitudes,
                      const Voice& voice, const Tone& tone, int beginIndex);
   void addBatchAsLobes(int count);
-  void addBatchAsBins(int count, int beginBin, float ratio);
+  void addBatchAsBins(int count, const float* sourceBins, float ratio);
 
   float stepPerHz_;
   float binsPerHz_;
