@@ -20,7 +20,7 @@
         android:theme="@style/Theme.Nilas"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 
-        <!-- A Bluetooth pedal that connects changes `keyboard` and `navigation`. -->
+        <!-- Rotation, resizing, folding and a keyboard that connects do not restart the activity. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"

@@ -14,16 +14,17 @@ add_subdirectory(${ROOT_DIR}/cpp/bindings/native nilas)
 target_include_directories(nilas_native SYSTEM PRIVATE
   $<TARGET_PROPERTY:react_codegen_NilasSpecs,INTERFACE_INCLUDE_DIRECTORIES>
   ${AUDIO_API_PACKAGE_DIR}/common/cpp/audioapi/external/include_ffmpeg)
-target_compile_definitions(nilas_native PRIVATE RN_SERIALIZABLE_STATE)
-# nilas_effect precedes react-native-audio-api, so that the linker takes the optimized pffft from it.
-target_link_libraries(nilas_native PRIVATE nilas_effect common_flags fbjni jsi reactnative)
+target_link_libraries(nilas_native PRIVATE common_flags fbjni jsi reactnative)
+
+# All three precede react-native-audio-api, so that the linker takes our optimized copy of pffft.
+target_link_libraries(appmodules nilas_native nilas_player nilas_effect)
 
 # ../../../build.gradle has Gradle produce these libraries first, and packages each of them once.
 function(link_prebuilt_library name directory)
   add_library(${name} SHARED IMPORTED)
   set_target_properties(${name} PROPERTIES
     IMPORTED_LOCATION ${AUDIO_API_PACKAGE_DIR}/android/${directory}/${ANDROID_ABI}/lib${name}.so)
-  target_link_libraries(nilas_native PRIVATE ${name})
+  target_link_libraries(appmodules ${name})
 endfunction()
 
 if(CMAKE_BUILD_TYPE STREQUAL "Debug")
@@ -36,5 +37,3 @@ link_prebuilt_library(react-native-audio-api
 foreach(name IN ITEMS avcodec avformat avutil swresample)
   link_prebuilt_library(${name} src/main/jniLibs)
 endforeach()
-
-target_link_libraries(appmodules nilas_native)
