@@ -1,4 +1,4 @@
-import { proxy } from 'comlink';
+import { proxy, transfer } from 'comlink';
 
 import type { ExportDriver, ExportOutcome, ExportRequest } from '../player/PlayerDriver';
 import { deleteUnlockedFiles, lockFile, type FileLock } from './files/fileLocks';
@@ -6,6 +6,7 @@ import type { SongFiles } from './files/SongFiles';
 import { createStoredUri } from './files/storedFiles';
 import { runInNewWorker } from './JobWorker';
 import type { WebOutput } from './WebOutput';
+import type { RemoteSong } from './worker/remoteSong';
 
 /** A window keeps its last finished export, so that a dismissed sheet can be reopened. */
 export class WebExports implements ExportDriver {
@@ -52,13 +53,21 @@ export class WebExports implements ExportDriver {
     onProgress: (progress: number) => void,
   ): Promise<ExportOutcome> {
     const hold = await this.output.readHold(holdKind);
-    const song = songUri === null ? null : await this.songFiles.getFile(songUri);
     const reportProgress = proxy(async (progress: number) => {
       onProgress(progress);
       return !this.isCancelled;
     });
-    return runInNewWorker<ExportOutcome>(this.module, (jobs) =>
-      jobs.renderExport({ uri, format, plan, hold, song }, reportProgress),
+    const renderWithSong = (song: RemoteSong | null): Promise<ExportOutcome> => {
+      const task = transfer({ uri, format, plan, hold, song }, song ? [song.port] : []);
+      return runInNewWorker<ExportOutcome>(this.module, (jobs) =>
+        jobs.renderExport(task, reportProgress),
+      );
+    };
+
+    if (songUri === null) return renderWithSong(null);
+    const songFile = await this.songFiles.getFile(songUri);
+    return runInNewWorker(this.module, async (decoder) =>
+      renderWithSong(await decoder.serveSong(songFile)),
     );
   }
 }

@@ -7,6 +7,7 @@ import type { ExportOutcome, SongStreamRequest } from '../../player/PlayerDriver
 import { instantiatePlayerWasm, type PlayerWasm } from '../wasm/playerExports';
 import { probeSongFile } from './probeSongFile';
 import { readWaveform } from './readWaveform';
+import { serveSong, type RemoteSong } from './remoteSong';
 import { renderExport, type ExportTask, type ReportProgress } from './renderExport';
 import { SongStreamer } from './SongStreamer';
 import { writeRecording } from './writeRecording';
@@ -30,6 +31,10 @@ export class AudioJobs {
 
   readWaveform(file: File, barCount: number): Promise<Float32Array> {
     return readWaveform(this.wasm, file, barCount);
+  }
+
+  serveSong(file: File): Promise<RemoteSong> {
+    return serveSong(file);
   }
 
   renderExport(task: ExportTask, reportProgress: ReportProgress): Promise<ExportOutcome> {

@@ -1,20 +1,20 @@
 import type { ExportFormat } from '../../AudioEngine';
 import type { ExportOutcome } from '../../player/PlayerDriver';
 import { EXPORT_SAMPLE_RATE } from '../../player/protocol';
-import { openSongReader } from '../decoding/openSongReader';
 import type { AudioWriter } from '../encoding/AudioWriter';
 import { createWavWriter } from '../encoding/createWavWriter';
 import { openM4aWriter } from '../encoding/openM4aWriter';
 import { FileWriter, WriteError } from '../files/FileWriter';
 import type { PlayerWasm } from '../wasm/playerExports';
 import { WasmExportRenderer } from '../wasm/WasmExportRenderer';
+import { connectToSong, type RemoteSong } from './remoteSong';
 
 export interface ExportTask {
   readonly uri: string;
   readonly format: ExportFormat;
   readonly plan: readonly number[];
   readonly hold: Uint8Array;
-  readonly song: File | null;
+  readonly song: RemoteSong | null;
 }
 
 /** Resolves with false to cancel the export. */
@@ -28,17 +28,16 @@ async function renderToWriter(
   writer: AudioWriter,
   reportProgress: ReportProgress,
 ): Promise<ExportOutcome> {
-  const song = task.song && (await openSongReader(task.song));
-  const songBlocks = song?.readBlocks(0);
-  const renderer = new WasmExportRenderer(wasm, task.plan, task.hold, song);
+  const readSongBatch = task.song && connectToSong(task.song);
+  const renderer = new WasmExportRenderer(wasm, task.plan, task.hold, task.song);
   let shouldContinue = reportProgress(0);
   let reportedAtMs = performance.now();
 
   while (!renderer.isFinished()) {
     while (renderer.needsSong()) {
-      const block = await songBlocks?.next();
-      if (block?.value) renderer.writeSong(block.value);
-      else renderer.endSong();
+      const blocks = (await readSongBatch?.()) ?? [];
+      blocks.forEach((samples) => renderer.writeSong(samples));
+      if (blocks.length === 0) renderer.endSong();
     }
     await writer.writeSamples(renderer.renderBlock());
 
