@@ -22,6 +22,9 @@ function(add_plugin_format format)
 
   # A module exports only its entry points and does not depend on the host's C++ runtime.
   set(symbol_list ${DPF_DIR}/utils/symbols/${format})
+  if(format STREQUAL "lv2" AND NOT NILAS_EDITOR)
+    set(symbol_list ${DPF_DIR}/utils/symbols/lv2-dsp)
+  endif()
   if(APPLE)
     target_link_options(${target} PRIVATE LINKER:-exported_symbols_list,${symbol_list}.exp)
   else()

@@ -3,7 +3,6 @@
 // DPF includes this header by name. Hosts find the plugin of a saved project by these identifiers,
 // and the WANT flags decide the LV2 port indices and the VST3 parameter ids: change none of them.
 
-#define DISTRHO_PLUGIN_BRAND "Nilas"
 #define DISTRHO_PLUGIN_NAME "Nilas"
 #define DISTRHO_PLUGIN_URI "urn:nilas:plugin"
 #define DISTRHO_PLUGIN_CLAP_ID "app.nilas.plugin"

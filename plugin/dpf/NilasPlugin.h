@@ -18,7 +18,7 @@ class NilasPlugin : public Plugin {
   explicit NilasPlugin(std::uint32_t stateCount = 1);
 
   const char* getLabel() const override { return DISTRHO_PLUGIN_NAME; }
-  const char* getMaker() const override { return DISTRHO_PLUGIN_BRAND; }
+  const char* getMaker() const override { return DISTRHO_PLUGIN_NAME; }
   const char* getDescription() const override;
   const char* getLicense() const override;
   std::uint32_t getVersion() const override;

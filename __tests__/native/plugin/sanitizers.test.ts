@@ -1,4 +1,5 @@
 import { captureOutput } from '../../../scripts/process/runCommand';
+import { BUILDS } from '../../../test/native/effectBuilds';
 import { sampleHostValues } from '../../../test/plugin/arbitraryValues';
 import { buildHostCommands, buildTestProgram } from '../../../test/plugin/pluginBuilds';
 import { sendMidi, setValues, tapTrigger } from '../../../test/plugin/pluginEvents';
@@ -7,28 +8,14 @@ import { generateMusic, measurePeak } from '../../../test/signal';
 
 const TRIGGER_CYCLE = ['freeze', 'freeze', 'clear', 'undo'] as const;
 
-function createSanitizedBuild(name, flags) {
-  const compilerFlags = `-g1 -fno-sanitize-recover=all ${flags}`;
-  return {
-    name: `plugin-${name}`,
-    hasEditor: false,
-    definitions: {
-      CMAKE_BUILD_TYPE: 'None',
-      CMAKE_C_COMPILER: 'clang-22',
-      CMAKE_CXX_COMPILER: 'clang++-22',
-      CMAKE_C_FLAGS: compilerFlags,
-      CMAKE_CXX_FLAGS: compilerFlags,
-    },
-  };
+function createSanitizedBuild(name) {
+  return { name: `plugin-${name}`, hasEditor: false, definitions: BUILDS[name] };
 }
 
-describe.each([
-  ['realtime', '-fsanitize=realtime -DNILAS_REALTIME_SANITIZER'],
-  ['address', '-fsanitize=address,undefined'],
-])('the %s sanitizer', (name, flags) => {
+describe.each(['rtsan', 'asan'])('%s', (name) => {
   let commands;
   beforeAll(() => {
-    commands = buildHostCommands(createSanitizedBuild(name, flags));
+    commands = buildHostCommands(createSanitizedBuild(name));
   });
 
   describe.each(['clap', 'vst3', 'lv2'] as const)('on %s', (format) => {
@@ -54,6 +41,6 @@ describe.each([
 });
 
 test('HostedEffect passes its C++ tests under the thread sanitizer', () => {
-  const build = createSanitizedBuild('thread', '-fsanitize=thread');
+  const build = createSanitizedBuild('tsan');
   expect(captureOutput(buildTestProgram('hosted_effect_test', build))).toContain('SUCCESS');
 });

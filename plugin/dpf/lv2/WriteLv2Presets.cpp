@@ -17,6 +17,12 @@ constexpr const char* kPrefixes =
     "@prefix rdfs: <http://www.w3.org/2000/01/rdf-schema#> .\n"
     "@prefix state: <http://lv2plug.in/ns/ext/state#> .\n";
 
+void writePresetIdProperty(std::ostream& turtle) {
+  turtle << "\n<" DISTRHO_PLUGIN_LV2_STATE_PREFIX << kPresetIdStateKey << ">\n"
+         << "  a <http://www.w3.org/2002/07/owl#DatatypeProperty> ;\n"
+         << "  rdfs:label \"Preset id\" .\n";
+}
+
 void writeDeclaration(std::ostream& turtle, const FactoryPreset& preset) {
   turtle << "\n<" DISTRHO_PLUGIN_URI "#" << preset.id << ">\n"
          << "  a pset:Preset ;\n"
@@ -39,6 +45,7 @@ bool writePresets() {
   std::ofstream presets("presets.ttl");
   manifest << kPrefixes;
   presets << kPrefixes;
+  writePresetIdProperty(presets);
   for (const FactoryPreset& preset : kFactoryPresets) {
     writeDeclaration(manifest, preset);
     manifest << "  rdfs:seeAlso <presets.ttl> .\n";
