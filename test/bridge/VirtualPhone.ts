@@ -1,7 +1,7 @@
 import { expose, wrap, type Remote } from 'comlink';
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -36,7 +36,9 @@ export class VirtualPhone {
   }
 
   async launch() {
-    this.process = spawn(this.build.hostPath, [this.build.bundlePath]);
+    const bundlePath = join(this.scratchDirectory, 'bundle.js');
+    writeFileSync(bundlePath, this.build.bundleSource);
+    this.process = spawn(this.build.hostPath, [bundlePath]);
     this.closed = once(this.process, 'close');
     this.process.stderr.on('data', (text) => (this.errorOutput += text));
     // A timer may answer after the process has ended.
@@ -61,16 +63,9 @@ export class VirtualPhone {
   }
 
   /** Throws if the process crashed, or if a sanitizer reported an error. */
-  async quit() {
-    this.process.stdin.end();
-    const [exitCode, signal] = await this.closed;
-    if (exitCode !== 0) {
-      throw new Error(`bridge_host exited with ${signal ?? exitCode}\n${this.errorOutput}`);
-    }
-  }
-
   async dispose() {
-    await this.quit().finally(() => rmSync(this.scratchDirectory, { recursive: true }));
+    this.process.stdin.end();
+    await this.waitForCleanExit().finally(() => rmSync(this.scratchDirectory, { recursive: true }));
   }
 
   /** Resolves once the speaker has played `durationSec` more seconds. */
@@ -106,7 +101,15 @@ export class VirtualPhone {
 
   private startApp() {
     const { documentDirectory, cacheDirectory } = this.system;
-    return this.app.start({ os: this.os, documentDirectory, cacheDirectory });
+    const started = this.app.start({ os: this.os, documentDirectory, cacheDirectory });
+    return Promise.race([started, this.waitForCleanExit()]);
+  }
+
+  private async waitForCleanExit() {
+    const [exitCode, signal] = await this.closed;
+    if (exitCode !== 0) {
+      throw new Error(`bridge_host exited with ${signal ?? exitCode}\n${this.errorOutput}`);
+    }
   }
 }
 

@@ -5,7 +5,7 @@ import { captureOutput } from '../../scripts/process/runCommand';
 
 export interface BridgeBuild {
   readonly hostPath: string;
-  readonly bundlePath: string;
+  readonly bundleSource: string;
 }
 
 /** NILAS_BRIDGE_SANITIZER takes a value of Clang's -fsanitize, such as `address` or `thread`. */
@@ -23,11 +23,9 @@ export function buildBridge(): BridgeBuild {
     },
   });
 
-  const bundlePath = join(buildDirectory, 'bundle.js');
-  captureOutput('node_modules/.bin/esbuild', [
+  const bundleSource = captureOutput('node_modules/.bin/esbuild', [
     'test/bridge/app/main.ts',
     '--bundle',
-    `--outfile=${bundlePath}`,
     '--external:react-native',
     '--main-fields=react-native,module,main',
     '--conditions=react-native',
@@ -35,5 +33,5 @@ export function buildBridge(): BridgeBuild {
     '--loader:.png=empty',
     '--loader:.js=jsx',
   ]);
-  return { hostPath: join(buildDirectory, 'bridge_host'), bundlePath };
+  return { hostPath: join(buildDirectory, 'bridge_host'), bundleSource };
 }

@@ -64,6 +64,7 @@ target_include_directories(nilas_native SYSTEM PRIVATE ${CMAKE_CURRENT_BINARY_DI
 target_compile_options(nilas_native PRIVATE -Wall -Wextra -Werror)
 target_link_libraries(nilas_native PUBLIC audio_api)
 
-add_executable(bridge_host AudioApiDrivers.cpp HostFunctions.cpp VirtualDevice.cpp main.cpp)
+add_executable(bridge_host
+  AudioApiDrivers.cpp HostFunctions.cpp SanitizerSuppressions.cpp VirtualDevice.cpp main.cpp)
 target_compile_options(bridge_host PRIVATE -O0 -Wall -Wextra -Werror)
 target_link_libraries(bridge_host PRIVATE nilas_native)

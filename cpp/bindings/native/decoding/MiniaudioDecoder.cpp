@@ -19,11 +19,12 @@ constexpr std::int64_t kMaxFlacSkipSec = 40;
 class MiniaudioDecoder final : public SongDecoder {
  public:
   explicit MiniaudioDecoder(SongFile file) : file_(std::move(file)) {
-    std::array backends{ma_decoding_backend_libvorbis, ma_decoding_backend_libopus};
+    // The Vorbis backend leaks when it refuses a file, so it is tried last and only on Ogg.
+    std::array backends{ma_decoding_backend_libopus, ma_decoding_backend_libvorbis};
     // Zeros keep the file's channel count and rate. Vorbis channels are reordered to WAV order.
     ma_decoder_config config = ma_decoder_config_init(ma_format_f32, 0, 0);
     config.ppCustomBackendVTables = backends.data();
-    config.customBackendCount = backends.size();
+    config.customBackendCount = file_.container == "ogg" ? backends.size() : 0;
     checkResult(ma_decoder_init_file(file_.path.c_str(), &config, &decoder_), "open");
   }
 

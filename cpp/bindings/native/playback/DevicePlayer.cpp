@@ -6,8 +6,8 @@
 namespace nilas {
 namespace {
 
-/// Covers the effect's latency, the default Clear fade and one snapshot interval.
-constexpr double kSilentRenderSec = 0.35;
+/// Covers the effect's latency and one snapshot interval. A knob drag pays for it on every frame.
+constexpr double kSilentRenderSec = 0.1;
 constexpr int kSilentBlockSize = 128;
 
 }  // namespace
