@@ -133,12 +133,7 @@ export function SeekableWaveform(props: SeekableWaveformProps): ReactElement {
   });
 
   return (
-    <View
-      {...sliderProps}
-      onPointerUp={({ currentTarget }) => currentTarget.blur()}
-      onLayout={handleLayout}
-      style={[styles.waveform, style]}
-    >
+    <View {...sliderProps} onLayout={handleLayout} style={[styles.waveform, style]}>
       <Bars peaks={peaks} size={size} color={COLORS.inactive} />
       <View style={[styles.layer, styles.played, { width: playheadX }]}>
         <Bars peaks={peaks} size={size} color={COLORS.secondary} />

@@ -71,9 +71,8 @@ export function createSliderProps(options: SliderOptions): SliderProps {
       ...(reset ? [{ name: 'reset', label: reset.label }] : []),
     ],
     onAccessibilityAction: ({ nativeEvent }) => runCommand(nativeEvent.actionName, false),
-    // A page-turner pedal sends arrow keys, so a pointer lends the focus only while it hovers.
-    onPointerDown: (event) => event.nativeEvent.pointerType === 'touch' && event.preventDefault(),
-    onPointerLeave: ({ currentTarget }) => currentTarget.blur(),
+    // A page-turner pedal sends arrow keys, so only Tab gives a slider the focus.
+    onPointerDown: (event) => event.preventDefault(),
     onKeyDown: (event) => {
       if (runCommand(event.key, event.shiftKey)) {
         event.preventDefault();

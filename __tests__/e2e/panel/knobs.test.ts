@@ -32,13 +32,11 @@ test("a drag leaves no focus on the knob, so a pedal's arrow keys do not turn it
   expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('7');
 });
 
-test('a clicked knob takes the arrow keys until the mouse leaves it', async () => {
+test('a clicked knob does not take the arrow keys', async () => {
   const page = await openApp();
   await getKnob(page, 'Pitch').click();
   await page.keyboard.press('ArrowUp');
-  await page.getByRole('button', { name: 'About' }).hover();
-  await page.keyboard.press('ArrowUp');
-  expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('1');
+  expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('0');
 });
 
 test('a tapped knob does not take the arrow keys', async () => {

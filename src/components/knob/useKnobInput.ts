@@ -66,8 +66,6 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
       position = clamp(position + travel, 0, 1);
       changeValue(getValueAtPosition(parameter, position));
     }
-    // Only a plain click selects the knob for the arrow keys.
-    const releaseFocus = (): void => viewRef.current?.blur();
     const drag = Gesture.Pan()
       .runOnJS(true)
       .withTestId(`${id}-drag`)
@@ -82,7 +80,6 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
         moveKnob(absoluteX - touchDownPoint.x, absoluteY - touchDownPoint.y),
       )
       .onChange(({ changeX, changeY }) => moveKnob(changeX, changeY))
-      .onEnd(releaseFocus)
       .onFinalize(hostGesture.end);
     const doubleTap = Gesture.Tap()
       .runOnJS(true)
@@ -90,8 +87,7 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
       .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
-      .onStart(() => resetParam(id))
-      .onEnd(releaseFocus);
+      .onStart(() => resetParam(id));
     return Gesture.Simultaneous(drag, doubleTap);
   }, [changeValue, hostGesture, id, parameter, resetParam, sensitivity]);
 
