@@ -77,7 +77,7 @@ void SmearBuffer::trackFrequencies() {
       const V measured =
           simd::clamp(2.0f * numerator / denominator, -kMaxOffsetBins, kMaxOffsetBins);
 
-      const auto isFollowing = 4.0f * inputPower >= simd::load<V>(&power_[bin]);
+      const auto isFollowing = 4.0f * inputPower > simd::load<V>(&power_[bin]);
       const V latest = simd::load<V>(&offsets_[0][bin]);
       const V earlier = simd::load<V>(&offsets_[1][bin]);
       const V earliest = simd::load<V>(&offsets_[2][bin]);
