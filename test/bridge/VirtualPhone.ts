@@ -38,7 +38,9 @@ export class VirtualPhone {
   async launch() {
     const bundlePath = join(this.scratchDirectory, 'bundle.js');
     writeFileSync(bundlePath, this.build.bundleSource);
-    this.process = spawn(this.build.hostPath, [bundlePath]);
+    // The concurrent collector suspends threads with a signal, which deadlocks ThreadSanitizer.
+    const env = { ...process.env, JSC_useConcurrentGC: '0' };
+    this.process = spawn(this.build.hostPath, [bundlePath], { env });
     this.closed = once(this.process, 'close');
     this.process.stderr.on('data', (text) => (this.errorOutput += text));
     // A timer may answer after the process has ended.

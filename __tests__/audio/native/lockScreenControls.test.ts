@@ -5,7 +5,10 @@ import { PlaybackNotificationManager, RecordingNotificationManager } from 'react
 import { connectLockScreenControls } from '../../../src/audio/native/lockScreenControls';
 import { ObservableState } from '../../../src/audio/player/ObservableState';
 
-jest.mock('react-native', () => ({ Platform: {} }));
+jest.mock('react-native', () => ({
+  Platform: {},
+  TurboModuleRegistry: { getEnforcing: () => ({ onAppClosed: jest.fn() }) },
+}));
 jest.mock('react-native-audio-api', () => ({
   PlaybackNotificationManager: {},
   RecordingNotificationManager: {},

@@ -103,9 +103,18 @@ describe('Android', () => {
   test('disconnected headphones silence everything', async () => {
     await holdTone(440);
 
-    await phone.app.emitAudioBecomingNoisy();
+    await phone.app.platformEvents.audioBecomingNoisy.emit();
 
     await expectInterruption('outputLost');
+  });
+
+  test('closing the app silences everything and leaves no notification', async () => {
+    await holdTone(440);
+
+    await phone.app.platformEvents.appClosed.emit();
+
+    await expectInterruption('system');
+    await waitUntil(() => !Object.values(phone.system.audio.notifications).some(Boolean));
   });
 
   test('a failed input stream silences everything', async () => {
@@ -117,7 +126,7 @@ describe('Android', () => {
   });
 
   test('disconnected headphones change nothing while nothing sounds', async () => {
-    await phone.app.emitAudioBecomingNoisy();
+    await phone.app.platformEvents.audioBecomingNoisy.emit();
 
     expect(await phone.app.events.onInterrupted).toEqual([]);
   });

@@ -6,6 +6,7 @@ import { PHONE_STRINGS } from '../../constants/strings/phone';
 import type { AudioEngine } from '../AudioEngine';
 import { ObservableState } from '../player/ObservableState';
 import type { AudioGraph } from './AudioGraph';
+import NativeNilasPlatform from './specs/NativeNilasPlatform';
 
 interface Notifications {
   readonly playback: 'hidden' | 'playing' | 'paused';
@@ -64,11 +65,14 @@ export function connectLockScreenControls(
     }).catch((error: unknown) => console.warn('Cannot update the notifications:', error));
   });
 
+  let isDismissed = false;
   const updateNotifications = (): void => {
     const { source, playing, interrupted } = engine.getPlaybackState();
+    if (!interrupted) isDismissed = false;
+    const pausedState = isDismissed ? 'hidden' : 'paused';
     const audibleState = playing || graph.isOpen() ? 'playing' : 'hidden';
     notifications.update({
-      playback: interrupted ? 'paused' : audibleState,
+      playback: interrupted ? pausedState : audibleState,
       microphone: playing && source === 'mic',
     });
   };
@@ -78,7 +82,17 @@ export function connectLockScreenControls(
   PlaybackNotificationManager.addEventListener('playbackNotificationPlay', () => engine.play());
   PlaybackNotificationManager.addEventListener('playbackNotificationPause', pause);
   RecordingNotificationManager.addEventListener('recordingNotificationPause', pause);
-  PlaybackNotificationManager.addEventListener('playbackNotificationDismissed', () => {
-    if (!graph.isOpen()) notifications.update({ playback: 'hidden' });
+
+  const dismissNotification = (): void => {
+    isDismissed = true;
+    updateNotifications();
+  };
+  PlaybackNotificationManager.addEventListener(
+    'playbackNotificationDismissed',
+    dismissNotification,
+  );
+  NativeNilasPlatform.onAppClosed(() => {
+    pause();
+    dismissNotification();
   });
 }

@@ -13,7 +13,7 @@ export interface PlatformSettings {
 }
 
 export const platformSettings = {} as PlatformSettings;
-export const audioBecomingNoisy = new Emitter();
+export const platformEvents = { audioBecomingNoisy: new Emitter(), appClosed: new Emitter() };
 
 function createPlatformModule(remoteModule: object, synchronousMethods: object = {}): object {
   return new Proxy(synchronousMethods, {
@@ -26,7 +26,8 @@ const PLATFORM_MODULES: Record<string, object> = {
   NilasPlatform: createPlatformModule(system.audio, {
     getDocumentDirectory: () => platformSettings.documentDirectory,
     getCacheDirectory: () => platformSettings.cacheDirectory,
-    onAudioBecomingNoisy: audioBecomingNoisy.subscribe,
+    onAudioBecomingNoisy: platformEvents.audioBecomingNoisy.subscribe,
+    onAppClosed: platformEvents.appClosed.subscribe,
   }),
   RNDocumentPicker: createPlatformModule(system.documents),
   RNShare: createPlatformModule(system.shareSheet, { getConstants: () => ({}) }),

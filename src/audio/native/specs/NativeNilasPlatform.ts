@@ -13,6 +13,8 @@ export interface Spec extends TurboModule {
   clearPreferredInput(): Promise<void>;
   /** Android's ACTION_AUDIO_BECOMING_NOISY. iOS never emits it, and reports a route change. */
   readonly onAudioBecomingNoisy: CodegenTypes.EventEmitter<void>;
+  /** Android's activity is finishing, and the process may outlive it. iOS never emits it. */
+  readonly onAppClosed: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NilasPlatform');
