@@ -1,0 +1,57 @@
+import { statSync } from 'node:fs';
+
+import { listHermesTypeErrors } from '../../../test/phone/hermesTypes';
+import { buildReleaseBundle, type ReleaseBundle } from '../../../test/phone/releaseBundle';
+
+const TOOLING_PATTERN = /^(dev|test|__tests__|scripts)\//;
+const WEB_SOURCE_PATTERN = /^(web|src\/(audio|services)\/(web|plugin))\//;
+const WEB_PACKAGE_PATTERN = /node_modules\/(react-dom|react-native-web|@?mediabunny|comlink|idb)\//;
+const WEB_VARIANT_PATTERN = /\.web\.[jt]sx?$/;
+
+/** It returns before it touches the DOM unless `Platform.OS` is `web`. */
+const GUARDED_DOM_MODULE = 'src/components/knob/useWheelSteps.ts';
+
+/** Hermes's compiler does not know these. Hermes, React Native or the bundle defines each one. */
+const RUNTIME_GLOBALS = [
+  ...['Promise', 'atob', 'btoa'],
+  ...['Blob', 'FileReader', 'FormData', 'URLSearchParams', 'XMLHttpRequest'],
+  ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate'],
+  ...['requestAnimationFrame', 'cancelAnimationFrame', 'requestIdleCallback', 'cancelIdleCallback'],
+  ...['performance', 'nativeFabricUIManager', 'REACT_NAVIGATION_DEVTOOLS'],
+];
+
+test('the source of the phone app uses only the built-ins of Hermes and React Native', () => {
+  const errors = listHermesTypeErrors().filter((error) => !error.startsWith(GUARDED_DOM_MODULE));
+  expect(errors).toEqual([]);
+});
+
+describe.each(['android', 'ios'] as const)('the %s release bundle', (platform) => {
+  let bundle: ReleaseBundle;
+  const findModules = (pattern: RegExp) => bundle.modulePaths.filter((path) => pattern.test(path));
+
+  beforeAll(() => {
+    bundle = buildReleaseBundle(platform);
+  });
+
+  test('compiles to Hermes bytecode', () => {
+    expect(statSync(bundle.bytecodePath).size).toBeGreaterThan(1_000_000);
+  });
+
+  test('holds the screens and the native engine', () => {
+    expect(bundle.modulePaths).toContain('src/screens/MainPanelScreen.tsx');
+    expect(bundle.modulePaths).toContain('src/audio/native/specs/NativeNilasPlayer.ts');
+  });
+
+  test('reads no global that a phone lacks', () => {
+    expect(bundle.undeclaredGlobals.filter((name) => !RUNTIME_GLOBALS.includes(name))).toEqual([]);
+  });
+
+  test('holds no dev or test module', () => {
+    expect(findModules(TOOLING_PATTERN)).toEqual([]);
+  });
+
+  test('holds no web-only module', () => {
+    const patterns = [WEB_SOURCE_PATTERN, WEB_PACKAGE_PATTERN, WEB_VARIANT_PATTERN];
+    expect(patterns.flatMap(findModules)).toEqual([]);
+  });
+});
