@@ -57,6 +57,7 @@ export const LICENSE_GROUPS: readonly LicenseGroup[] = [
       { name: 'Folly, fbjni, SoLoader', notice: META },
       { name: 'AndroidX, Material Components', notice: '© The Android Open Source Project' },
       { name: 'Oboe', notice: '© The Android Open Source Project' },
+      { name: 'OpenSSL', notice: '© The OpenSSL Project Authors. It is part of the FFmpeg build in the phone apps.' },
       { name: 'Kotlin', notice: '© JetBrains s.r.o. and Kotlin Programming Language contributors' },
       { name: 'OkHttp, Okio', notice: '© Square, Inc.' },
     ],
