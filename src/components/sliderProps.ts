@@ -17,6 +17,8 @@ interface SliderOptions {
   /** `stepCount` is signed. `fine` is true while Shift is down. */
   readonly onStep: (stepCount: number, fine: boolean) => void;
   readonly onChange: (value: number) => void;
+  /** Off by default: a focused slider takes the arrow keys from a page-turner pedal. */
+  readonly focusOnClick?: boolean;
   readonly reset?: { readonly label: string; readonly onReset: () => void };
 }
 
@@ -71,8 +73,10 @@ export function createSliderProps(options: SliderOptions): SliderProps {
       ...(reset ? [{ name: 'reset', label: reset.label }] : []),
     ],
     onAccessibilityAction: ({ nativeEvent }) => runCommand(nativeEvent.actionName, false),
-    // A page-turner pedal sends arrow keys, so only Tab gives a slider the focus.
-    onPointerDown: (event) => event.preventDefault(),
+    onPointerDown: (event) => {
+      const takesFocus = options.focusOnClick && event.nativeEvent.pointerType === 'mouse';
+      if (!takesFocus) event.preventDefault();
+    },
     onKeyDown: (event) => {
       if (runCommand(event.key, event.shiftKey)) {
         event.preventDefault();

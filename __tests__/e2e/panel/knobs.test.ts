@@ -24,19 +24,20 @@ test('a mouse drag turns a knob and shows its exact value', async () => {
   expect(await page.getByTestId('drag-readout').textContent()).toBe('Pitch+7 st');
 });
 
-test("a drag leaves no focus on the knob, so a pedal's arrow keys do not turn it", async () => {
-  const page = await openApp();
-  await dragUpWithMouse(page, 'Pitch', 70);
-  await page.mouse.up();
-  await page.keyboard.press('ArrowDown');
-  expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('7');
-});
-
-test('a clicked knob does not take the arrow keys', async () => {
+test('a clicked knob takes the arrow keys', async () => {
   const page = await openApp();
   await getKnob(page, 'Pitch').click();
   await page.keyboard.press('ArrowUp');
-  expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('0');
+  await waitForKnobText(page, 'Pitch', '+1 st');
+});
+
+test("after a pause a pedal's arrow keys no longer turn a dragged knob", async () => {
+  const page = await openApp();
+  await dragUpWithMouse(page, 'Pitch', 70);
+  await page.mouse.up();
+  await page.waitForFunction(() => document.activeElement === document.body);
+  await page.keyboard.press('ArrowDown');
+  expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('7');
 });
 
 test('a tapped knob does not take the arrow keys', async () => {

@@ -11,6 +11,7 @@ import { usePairedCallbacks } from '../hooks/usePairedCallbacks';
 import { createSliderProps } from '../sliderProps';
 import { formatValue } from './formatValue';
 import { getDragDistance, getValueAtPosition, stepValue } from './knobValues';
+import { useFocusTimeout } from './useFocusTimeout';
 import { useWheelSteps } from './useWheelSteps';
 
 /** Below a scroll view's threshold, so that a drag on a knob never scrolls. */
@@ -52,6 +53,7 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
     [changeValue, parameter],
   );
   useWheelSteps(viewRef, handleStep);
+  useFocusTimeout(viewRef);
 
   const hostGesture = usePairedCallbacks(
     useCallback(() => beginGesture(id), [beginGesture, id]),
@@ -99,6 +101,7 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
     valueText: formatValue(parameter, value),
     onStep: handleStep,
     onChange: changeValue,
+    focusOnClick: true,
     reset: { label: CONTROL_STRINGS.resetKnob, onReset: () => resetParam(id) },
   });
   return { gesture, viewProps: { ...sliderProps, ref: viewRef } };
