@@ -1,7 +1,15 @@
-import { getIntervalCents, measureEnvelopeDb, measurePitchHz, measureRmsDb } from '../signal';
+import {
+  computeSpectrum,
+  findStrongestPeak,
+  getIntervalCents,
+  measureEnvelopeDb,
+  measureRmsDb,
+} from '../signal';
 import type { RecordedOutput } from './outputTap';
 
 const AUDIBLE_DB = -45;
+/** Excludes the DC offset of a real recording. */
+const MIN_PITCH_HZ = 20;
 
 export function expectAudible(samples: Float32Array): void {
   expect(measureRmsDb(samples)).toBeGreaterThan(AUDIBLE_DB);
@@ -10,7 +18,8 @@ export function expectAudible(samples: Float32Array): void {
 /** The default tolerance allows for the Motion and the modulated reverb of the Default preset. */
 export function expectPitch(samples: Float32Array, expectedHz: number, toleranceCents = 5): void {
   expectAudible(samples);
-  const errorCents = getIntervalCents(measurePitchHz(samples), expectedHz);
+  const { frequencyHz } = findStrongestPeak(computeSpectrum(samples), MIN_PITCH_HZ);
+  const errorCents = getIntervalCents(frequencyHz, expectedHz);
   expect(Math.abs(errorCents)).toBeLessThan(toleranceCents);
 }
 

@@ -1,13 +1,9 @@
 import type { ImportResult } from '../AudioEngine';
+import { isPlausibleStream } from '../formats/streamLimits';
 import type { SongDriver } from './PlayerDriver';
 
 export const MAX_SONG_HOURS = 4;
 const MAX_SONG_DURATION_SEC = MAX_SONG_HOURS * 3600;
-
-/** A header outside these bounds is corrupt, and resampling by it would exhaust memory. */
-const MIN_SAMPLE_RATE = 1000;
-const MAX_SAMPLE_RATE = 768_000;
-const MAX_CHANNEL_COUNT = 64;
 
 const UNREADABLE: ImportResult = { status: 'unreadable' };
 
@@ -16,9 +12,7 @@ export async function probeSong(driver: SongDriver, uri: string): Promise<Import
   const result = await driver.probe(uri).catch(() => UNREADABLE);
   if (result.status !== 'ok') return result;
   const { durationSec, sampleRate, channels } = result.song;
-  const isRateValid = sampleRate >= MIN_SAMPLE_RATE && sampleRate <= MAX_SAMPLE_RATE;
-  const isChannelCountValid = channels >= 1 && channels <= MAX_CHANNEL_COUNT;
-  if (!(durationSec > 0 && isRateValid && isChannelCountValid)) return UNREADABLE;
+  if (!(durationSec > 0 && isPlausibleStream(sampleRate, channels))) return UNREADABLE;
   return durationSec > MAX_SONG_DURATION_SEC ? { status: 'tooLong' } : result;
 }
 
