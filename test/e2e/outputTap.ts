@@ -14,12 +14,12 @@ declare global {
   interface Window {
     outputTap?: OutputTap;
   }
-}
 
-declare const MediaStreamTrackProcessor: new (options: {
-  track: MediaStreamTrack;
-  maxBufferSize: number;
-}) => { readable: ReadableStream<AudioData> };
+  const MediaStreamTrackProcessor: new (options: {
+    track: MediaStreamTrack;
+    maxBufferSize: number;
+  }) => { readable: ReadableStream<AudioData> };
+}
 
 /** An init script: whatever the page connects to its speakers also reaches `window.outputTap`. */
 export function installOutputTap(): void {
@@ -66,4 +66,9 @@ export async function recordOutput(page: Page, durationSec: number): Promise<Rec
     return { sampleRate, left: channels[0], right: channels[1] };
   }, durationSec);
   return { sampleRate, left: Float32Array.from(left), right: Float32Array.from(right) };
+}
+
+/** The dropouts so far, by Chromium's own playback statistics. */
+export function readUnderrunCount(page: Page): Promise<number> {
+  return page.evaluate('outputTap.destination.context.playbackStats.underrunEvents');
 }
