@@ -1,4 +1,9 @@
 import type { ParameterSet } from '../../src/constants/parameters';
+import {
+  generateDelayedGuitar,
+  generateOverdrivenGuitar,
+  generateVibratoSynth,
+} from '../../test/player/instruments';
 import { OfflinePlayer } from '../../test/player/OfflinePlayer';
 import { renderSpeakerLoop } from '../../test/player/speakerLoop';
 import {
@@ -11,6 +16,7 @@ import {
   generateTone,
   measureEnvelopeDb,
   measureRmsDb,
+  mixSignals,
   scaleSignal,
   sliceSeconds,
 } from '../../test/signal';
@@ -38,6 +44,7 @@ test.each([
   [9, 0.2, {}],
   [9, 0.05, { blur: 0.3, reverb: 0.5 }],
   [12, 0.05, { blur: 0.8, reverb: 0 }],
+  [12, 0.05, { sparkle: 0.5, highCutHz: 1000 }],
 ])(
   'a loop of +%i dB and %f s with %j is ducked and dies away',
   async (gainDb, delaySec, params) => {
@@ -60,6 +67,9 @@ test('loud playing near a speaker that does not run away is not ducked', async (
 test.each([
   ['a full-scale sustained tone', () => generateTone(330, 10, { amplitude: 1 })],
   ['loud music', () => LOUD_MUSIC],
+  ['a synthesiser with a steady vibrato', () => generateVibratoSynth(10)],
+  ['a guitar through a delay pedal', () => generateDelayedGuitar(10)],
+  ['an overdriven guitar', () => generateOverdrivenGuitar(10)],
   ['a slow crescendo', () => generateShapedTone((timeSec) => -40 + 4 * timeSec)],
   [
     'volume swells',
@@ -71,11 +81,29 @@ test.each([
   expect(player.engine.getPlaybackState().feedbackDucked).toBe(false);
 });
 
+test('loud music with Monitor on is not ducked', async () => {
+  const player = await playSmear();
+  player.engine.setMonitor(true);
+  player.render(5, [LOUD_MUSIC]);
+  expect(player.engine.getPlaybackState().feedbackDucked).toBe(false);
+});
+
 test('a loud sustained note keeps a steady level', async () => {
   const player = await playSmear({ reverb: 0, motion: 0 });
   const { left } = player.render(10, [generateTone(330, 10, { amplitude: 0.7 })]);
   const levelsDb = measureEnvelopeDb(sliceSeconds(left, 0.3, 10), 0.1);
   expect(Math.max(...levelsDb) - Math.min(...levelsDb)).toBeLessThan(0.3);
+});
+
+test('the probe is faint, and is not recorded', async () => {
+  const player = await playSmear({ mix: 1 });
+  await player.engine.startRecording();
+  const heard = player.render(2.5, [generateDelayedGuitar(3)]).left;
+  const { uri } = (await player.engine.stopRecording())!;
+  const probe = mixSignals(heard, scaleSignal(player.recordings.files.get(uri)!.left, -1));
+  const probeDb = measureRmsDb(sliceSeconds(probe, 1.5, 2.5)) - measureRmsDb(heard);
+  expect(probeDb).toBeGreaterThan(-120);
+  expect(probeDb).toBeLessThan(-30);
 });
 
 test('Stop ends the ducking', async () => {

@@ -100,7 +100,7 @@ void Player::renderChunk(const InputChannels& inputs, StereoChunk& output, int f
 
   monitorMixer_.process(dry, monitor_ ? dryGain : 0.0f, output, frameCount);
   outputFade_.process(output, frameCount);
-  feedbackGuard_.observeLoop(input, output, frameCount);
+  feedbackGuard_.probeLoop(input, output, frameCount, parameters.get(ParameterId::blur));
   outputMeter_.update(findPeakLevel(output, frameCount), frameCount);
 }
 
