@@ -282,6 +282,12 @@ export const AUDIO_ENGINE_CONTRACT: Readonly<Record<string, ContractCase>> = {
     assertEqual(await engine.listRecordings(), []);
   },
 
+  async 'names a recording when it starts'(subject) {
+    const name = await subject.engine.startRecording();
+    await freezeDemo(subject);
+    assertEqual((await subject.engine.stopRecording())?.name, name);
+  },
+
   async 'keeps a recording that an interruption ends'(subject) {
     const { engine } = subject;
     await recordDemo(subject);

@@ -6,7 +6,9 @@ import {
   type LaunchedStores,
 } from '../../test/store/launchStores';
 
-const RECORDING = { uri: 'stand-in://recordings/kept.wav', name: 'kept.wav', durationSec: 3 };
+/** Under the name that the stand-in gives its first recording. */
+const RECORDING = { uri: 'stand-in://recordings/1', name: 'Recording 1.wav', durationSec: 3 };
+const OLDER_RECORDING = { uri: 'stand-in://recordings/0', name: 'Older.wav', durationSec: 3 };
 
 async function launchAndRecord() {
   const app = await launchStores();
@@ -14,10 +16,10 @@ async function launchAndRecord() {
   return app;
 }
 
-async function relaunchWithRecording(app: LaunchedStores) {
+async function relaunchWithRecording(app: LaunchedStores, listedRecording = RECORDING) {
   await flushPromises();
   const services = createStandaloneServices(app.services.storage);
-  services.engine.recordings = [RECORDING];
+  services.engine.recordings = [listedRecording];
   return launchStores(services);
 }
 
@@ -54,6 +56,29 @@ test('a recording that was stopped is not announced at the next launch', async (
   const app = await launchAndRecord();
   await app.recording.getState().toggleRecording();
   expect(getNoticeMessage(await relaunchWithRecording(app))).toBeUndefined();
+});
+
+test('a second window announces nothing while the first is recording', async () => {
+  const secondWindow = await relaunchWithRecording(await launchAndRecord(), OLDER_RECORDING);
+  expect(getNoticeMessage(secondWindow)).toBeUndefined();
+});
+
+test('a recording that is cut short after a second window opened is still offered', async () => {
+  const secondWindow = await relaunchWithRecording(await launchAndRecord(), OLDER_RECORDING);
+  const nextLaunch = await relaunchWithRecording(secondWindow);
+  expect(getNoticeMessage(nextLaunch)).toMatch('The recording was kept');
+});
+
+test('a recovered recording is announced only once', async () => {
+  const app = await relaunchWithRecording(await launchAndRecord());
+  expect(getNoticeMessage(await relaunchWithRecording(app))).toBeUndefined();
+});
+
+test('an interruption says that it ended the recording', async () => {
+  const app = await launchAndRecord();
+  app.engine.interrupt('system');
+  await flushPromises();
+  expect(getNoticeMessage(app)).toMatch('An interruption ended the recording');
 });
 
 test('a share sheet that fails to open is reported', async () => {

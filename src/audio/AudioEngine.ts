@@ -125,7 +125,8 @@ export interface AudioEngine extends EffectEngine {
   exportOffline(job: ExportJob): Promise<ExportJob>;
   cancelExport(): void;
 
-  startRecording(): Promise<void>;
+  /** Resolves with the name under which the recording is listed once it has ended. */
+  startRecording(): Promise<string>;
   /** Resolves with `null` if nothing was being recorded. */
   stopRecording(): Promise<Recording | null>;
   /** Newest first, including recordings that a full disk or a closed app cut short. */

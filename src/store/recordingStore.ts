@@ -40,7 +40,7 @@ export function createRecordingStore(
       if (engine.getPlaybackState().recording) {
         return await engine.stopRecording();
       }
-      await engine.startRecording();
+      updateSettings({ unfinishedRecordingName: await engine.startRecording() });
     } catch (error) {
       showError(RECORDING_MESSAGES.failed(describeError(error)));
     }
@@ -80,26 +80,41 @@ export function createRecordingStore(
     },
 
     async announceRecoveredRecording() {
-      if (!settings.getState().recordingInProgress) {
-        return;
-      }
-      updateSettings({ recordingInProgress: false });
-      await get().refreshRecordings();
-      const recording = get().recordings?.[0];
-      if (recording) {
-        showInfo(RECORDING_MESSAGES.recovered, {
-          label: SHARE_MESSAGES.share,
-          onPress: () => void get().shareRecording(recording.uri),
-        });
+      if (await offerUnfinishedRecording(RECORDING_MESSAGES.recovered)) {
+        updateSettings({ unfinishedRecordingName: null });
       }
     },
   }));
 
-  engine.onPlaybackChanged(({ recording }) => {
+  /** Resolves with false if there is none, or if it is unlisted because a window still writes it. */
+  async function offerUnfinishedRecording(message: string): Promise<boolean> {
+    const { unfinishedRecordingName } = settings.getState();
+    if (unfinishedRecordingName === null) {
+      return false;
+    }
+    await store.getState().refreshRecordings();
+    const { recordings, shareRecording } = store.getState();
+    const recording = recordings?.find(({ name }) => name === unfinishedRecordingName);
+    if (!recording) {
+      return false;
+    }
+    showInfo(message, {
+      label: SHARE_MESSAGES.share,
+      onPress: () => void shareRecording(recording.uri),
+    });
+    return true;
+  }
+
+  engine.onPlaybackChanged(({ recording, interrupted }) => {
     const wasRecording = store.getState().startedAtMs !== null;
-    if (recording !== wasRecording) {
-      store.setState({ startedAtMs: recording ? Date.now() : null });
-      updateSettings({ recordingInProgress: recording });
+    if (recording && !wasRecording) {
+      store.setState({ startedAtMs: Date.now() });
+    } else if (!recording && wasRecording) {
+      store.setState({ startedAtMs: null });
+      if (interrupted) {
+        void offerUnfinishedRecording(RECORDING_MESSAGES.interrupted);
+      }
+      updateSettings({ unfinishedRecordingName: null });
     }
   });
   return store;

@@ -59,6 +59,7 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
   private markers: readonly Marker[] = [];
   private markerCount = 0;
   private recordingCount = 0;
+  private recordingName = '';
   private recordedSec = 0;
   private exportCancelled = false;
 
@@ -76,9 +77,9 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
 
   /** Simulates a call, another app or a lost device. */
   interrupt(reason: InterruptionReason = 'system'): void {
-    void this.stopRecording();
     this.updatePlayback({ playing: false, interrupted: true });
     this.interrupted.emit(reason);
+    void this.stopRecording();
   }
 
   /** Simulates `durationSec` of audio time, which moves the song and extends a recording. */
@@ -218,16 +219,18 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
     this.exportCancelled = true;
   }
 
-  async startRecording(): Promise<void> {
+  async startRecording(): Promise<string> {
     this.recordedSec = MIN_RECORDING_SEC;
+    this.recordingName = `Recording ${++this.recordingCount}.wav`;
     this.updatePlayback({ recording: true });
+    return this.recordingName;
   }
 
   async stopRecording(): Promise<Recording | null> {
     if (!this.playback.recording) {
       return null;
     }
-    const name = `Recording ${++this.recordingCount}.wav`;
+    const name = this.recordingName;
     const recording = { uri: `stand-in://recordings/${name}`, name, durationSec: this.recordedSec };
     this.recordings = [recording, ...this.recordings];
     this.updatePlayback({ recording: false });

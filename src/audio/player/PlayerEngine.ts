@@ -198,7 +198,7 @@ export class PlayerEngine implements AudioEngine {
     this.exporter.cancelJob();
   }
 
-  startRecording(): Promise<void> {
+  startRecording(): Promise<string> {
     return this.recorder.start();
   }
 

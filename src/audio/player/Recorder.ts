@@ -23,18 +23,21 @@ export class Recorder {
     });
   }
 
-  async start(): Promise<void> {
+  /** Resolves with the recording's name. */
+  async start(): Promise<string> {
     // A browser lets the output start only during the user's gesture.
     const outputStarted = this.driver.output.start();
     const fileOpened = this.enqueue(async () => {
       await outputStarted;
-      if (this.activeName !== null) return;
+      if (this.activeName !== null) return this.activeName;
       const existingNames = (await this.driver.recordings.list()).map(({ name }) => name);
       const name = createRecordingName(new Date(), existingNames);
       await this.driver.recordings.start(name);
       this.setActiveName(name);
+      return name;
     });
-    await Promise.all([outputStarted, fileOpened]);
+    const [, name] = await Promise.all([outputStarted, fileOpened]);
+    return name;
   }
 
   stop(): Promise<Recording | null> {

@@ -72,6 +72,7 @@ export const ENGINE_ERROR_MESSAGES = {
 export const RECORDING_MESSAGES = {
   saved: 'Recording saved. Find it again under Export.',
   recovered: 'Nilas closed while recording. The recording was kept.',
+  interrupted: 'An interruption ended the recording. It was kept this far.',
   failed: (cause: string): string => `Recording failed: ${cause}`,
   listFailed: (cause: string): string => `Your recordings couldn't be listed: ${cause}`,
   deleteFailed: (cause: string): string => `The recording couldn't be deleted: ${cause}`,

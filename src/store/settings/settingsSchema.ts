@@ -24,8 +24,8 @@ const settingsSchema = z.object({
   midiEnabled: z.catch(z.boolean(), false),
   /** Maps a parameter id to a MIDI controller number. */
   midiBindings: z.catch(z.record(z.string(), z.optional(z.int())), {}),
-  /** Still true at launch if the app closed during a recording. */
-  recordingInProgress: z.catch(z.boolean(), false),
+  /** Still set at launch if the app closed during that recording, or another window is making it. */
+  unfinishedRecordingName: z.catch(z.nullable(z.string()), null),
 });
 
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;
