@@ -4,6 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Marker } from '../audio/AudioEngine';
+import { isCaptureMarker } from '../audio/player/isCaptureMarker';
 import { COMMON_STRINGS } from '../constants/strings/common';
 import { COLORS, RADIUS, TOUCH_TARGET } from '../constants/theme';
 import { useAccent } from './AccentContext';
@@ -65,9 +66,9 @@ const Bars = memo(function Bars(props: { peaks: Float32Array | null; size: Size;
 const Markers = memo(function Markers(props: Omit<WaveformProps, 'peaks' | 'style'>) {
   const { markers = [], durationSec, selectedMarkerId } = props;
   const accent = useAccent();
-  return markers.map(({ id, timeSec, action }) => {
-    const isCapture = action === 'freeze' || action === 'press';
-    const backgroundColor = isCapture ? accent : COLORS.warning;
+  return markers.map((marker) => {
+    const { id, timeSec } = marker;
+    const backgroundColor = isCaptureMarker(marker) ? accent : COLORS.warning;
     const left = `${clamp(timeSec / durationSec, 0, 1) * 100}%` as const;
     return (
       <View key={id} testID="waveform-marker" style={[styles.line, { left, backgroundColor }]}>

@@ -53,6 +53,11 @@ describe('planExport', () => {
   ] as const)('%j with %j has the silence cause %s', (context, params, expected) => {
     expect(createPlan(context, params).silenceCause).toBe(expected);
   });
+
+  test('a Clear marker without a tap does not keep the current hold out of the export', () => {
+    const markers = [{ ...MARKERS[0], action: 'clear' }] as const;
+    expect(createPlan({ source: 'song', markers, frozen: true }).content).toBe('currentHold');
+  });
 });
 
 describe('buildExportRequest', () => {

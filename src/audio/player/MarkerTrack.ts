@@ -1,6 +1,7 @@
 import type { Marker } from '../AudioEngine';
 import { Emitter } from '../Emitter';
 import type { CommandSender } from './CommandSender';
+import { isCaptureMarker } from './isCaptureMarker';
 import { GESTURE_ACTIONS } from './protocol';
 import type { GestureRecord } from './status';
 
@@ -58,8 +59,7 @@ export class MarkerTrack {
   private recordInLaterPass(marker: Marker, passIndex: number): void {
     const earlier = this.untappedPass?.index === passIndex ? this.untappedPass.markers : [];
     const markers = [...earlier, marker];
-    const isTap = marker.action === 'freeze' || marker.action === 'press';
-    if (!isTap && this.markers.length > 0) {
+    if (!isCaptureMarker(marker) && this.markers.length > 0) {
       this.untappedPass = { index: passIndex, markers };
       return;
     }

@@ -1,4 +1,5 @@
 import type { ExportJob, Marker, Source } from '../../audio/AudioEngine';
+import { isCaptureMarker } from '../../audio/player/isCaptureMarker';
 import type { ParameterSet } from '../../constants/parameters';
 
 export interface ExportContext {
@@ -24,7 +25,7 @@ export interface ExportPlan {
 
 export function planExport(context: ExportContext): ExportPlan {
   const { source, playing, frozen, markers, params, preferredContent } = context;
-  const canReplayMarkers = source === 'song' && markers.length > 0;
+  const canReplayMarkers = source === 'song' && markers.some(isCaptureMarker);
   const content = canReplayMarkers ? preferredContent : 'currentHold';
   const includesSource = source === 'song' || (source === 'demo' && (playing || !frozen));
 
