@@ -1,15 +1,13 @@
 import { statSync } from 'node:fs';
 
 import { listHermesTypeErrors } from '../../../test/phone/hermesTypes';
+import { readText } from '../../../test/phone/projectFiles';
 import { buildReleaseBundle, type ReleaseBundle } from '../../../test/phone/releaseBundle';
 
 const TOOLING_PATTERN = /^(dev|test|__tests__|scripts)\//;
 const WEB_SOURCE_PATTERN = /^(web|src\/(audio|services)\/(web|plugin))\//;
 const WEB_PACKAGE_PATTERN = /node_modules\/(react-dom|react-native-web|@?mediabunny|comlink|idb)\//;
 const WEB_VARIANT_PATTERN = /\.web\.[jt]sx?$/;
-
-/** It returns before it touches the DOM unless `Platform.OS` is `web`. */
-const GUARDED_DOM_MODULE = 'src/components/knob/useWheelSteps.ts';
 
 /** Hermes's compiler does not know these. Hermes, React Native or the bundle defines each one. */
 const RUNTIME_GLOBALS = [
@@ -20,8 +18,17 @@ const RUNTIME_GLOBALS = [
   ...['performance', 'nativeFabricUIManager', 'REACT_NAVIGATION_DEVTOOLS'],
 ];
 
+/** A module may call DOM methods after a check that it runs in a browser. */
+function isGuardedDomAccess(typeError: string): boolean {
+  const [sourcePath] = typeError.split('(');
+  return (
+    /on type '(HTML\w*Element|\w+Event)'/.test(typeError) &&
+    readText(sourcePath).includes("if (Platform.OS !== 'web') return")
+  );
+}
+
 test('the source of the phone app uses only the built-ins of Hermes and React Native', () => {
-  const errors = listHermesTypeErrors().filter((error) => !error.startsWith(GUARDED_DOM_MODULE));
+  const errors = listHermesTypeErrors().filter((error) => !isGuardedDomAccess(error));
   expect(errors).toEqual([]);
 });
 
