@@ -10,7 +10,7 @@
 namespace nilas {
 
 /// The process that shows the page. WebKitGTK cannot share a process with a host that uses another
-/// version of GTK, and this way it cannot take the host down either.
+/// version of GTK, and this way it cannot crash the host either.
 class HelperProcess {
  public:
   /// Starts the embedded helper inside the X11 window `parentWindow`. Throws std::system_error.

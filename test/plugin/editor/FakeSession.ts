@@ -17,7 +17,7 @@ export function connectServices(transport: MessageTransport) {
   return createPluginServices(new SessionClient(transport), async () => ({ status: 'cancelled' }));
 }
 
-/** Stands in for the native EditorSession where no compiler is at hand. */
+/** Stands in for the native EditorSession in tests that compile no C++. */
 export class FakeSession implements MessageTransport {
   private readonly messages = new Emitter<string>();
   readonly onMessage = this.messages.subscribe;
