@@ -31,11 +31,17 @@ test('a clicked knob takes the arrow keys', async () => {
   await waitForKnobText(page, 'Pitch', '+1 st');
 });
 
-test("after a pause a pedal's arrow keys no longer turn a dragged knob", async () => {
+test('a clicked knob gives the keys back after a pause', async () => {
+  const page = await openApp();
+  await getKnob(page, 'Pitch').click();
+  await page.waitForFunction(() => document.activeElement === document.body);
+  await page.keyboard.press('ArrowDown');
+  expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('0');
+});
+
+test("a pedal's arrow keys do not turn a knob that is being dragged", async () => {
   const page = await openApp();
   await dragUpWithMouse(page, 'Pitch', 70);
-  await page.mouse.up();
-  await page.waitForFunction(() => document.activeElement === document.body);
   await page.keyboard.press('ArrowDown');
   expect(await getKnob(page, 'Pitch').getAttribute('aria-valuenow')).toBe('7');
 });

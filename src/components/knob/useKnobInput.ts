@@ -77,10 +77,12 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
         position = convertValueToPosition(parameter, valueRef.current);
         hostGesture.begin();
       })
-      // A pan's translation omits the move that activates it, which is long in a quick flick.
-      .onStart(({ absoluteX, absoluteY }) =>
-        moveKnob(absoluteX - touchDownPoint.x, absoluteY - touchDownPoint.y),
-      )
+      .onStart(({ absoluteX, absoluteY }) => {
+        // A player may press a pedal while dragging, so a drag does not keep the keys.
+        viewRef.current?.blur();
+        // A pan's translation omits the move that activates it, which is long in a quick flick.
+        moveKnob(absoluteX - touchDownPoint.x, absoluteY - touchDownPoint.y);
+      })
       .onChange(({ changeX, changeY }) => moveKnob(changeX, changeY))
       .onFinalize(hostGesture.end);
     const doubleTap = Gesture.Tap()
