@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { DEFAULT_PRESET, FACTORY_PRESETS } from '../../src/constants/factoryPresets';
 import { DEFAULT_PARAMS } from '../../src/constants/parameters';
 import { areParamsEqual } from '../../src/store/parameterSet';
+import { paramsArbitrary } from '../../test/parameterArbitraries';
 import { createPluginServices } from '../../test/standIn/createStandInServices';
 import {
   flushPromises,
@@ -10,7 +11,6 @@ import {
   launchStores,
   relaunchStores,
 } from '../../test/store/launchStores';
-import { paramsArbitrary } from '../../test/store/presetFixtures';
 
 const [FIRST_PRESET] = FACTORY_PRESETS;
 

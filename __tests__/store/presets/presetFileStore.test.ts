@@ -2,13 +2,14 @@ import fc from 'fast-check';
 
 import { DEFAULT_PARAMS } from '../../../src/constants/parameters';
 import { parsePresetFile, serializePresetFile } from '../../../src/store/presets/presetFile';
+import { paramsArbitrary } from '../../../test/parameterArbitraries';
 import {
   flushPromises,
   getNoticeMessage,
   launchStores,
   type LaunchedStores,
 } from '../../../test/store/launchStores';
-import { buildPreset, buildPresets, paramsArbitrary } from '../../../test/store/presetFixtures';
+import { buildPreset, buildPresets } from '../../../test/store/presetFixtures';
 
 const AIR_BELL_FILE = serializePresetFile([buildPreset('Air Bell', { blur: 0.4 })]);
 

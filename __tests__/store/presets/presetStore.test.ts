@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { DEFAULT_PRESET } from '../../../src/constants/factoryPresets';
 import { DEFAULT_PARAMS } from '../../../src/constants/parameters';
 import { serializeRecords } from '../../../src/store/presets/presetRecords';
+import { paramsArbitrary } from '../../../test/parameterArbitraries';
 import { createStandaloneServices } from '../../../test/standIn/createStandInServices';
 import {
   flushPromises,
@@ -11,7 +12,7 @@ import {
   relaunchStores,
   type LaunchedStores,
 } from '../../../test/store/launchStores';
-import { buildPreset, buildPresets, paramsArbitrary } from '../../../test/store/presetFixtures';
+import { buildPreset, buildPresets } from '../../../test/store/presetFixtures';
 
 function launchWithText(text: string, { failReads = false } = {}) {
   const services = createStandaloneServices();
