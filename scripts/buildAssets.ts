@@ -1,15 +1,15 @@
 /** Builds the committed fonts and icons in `assets/`, `android/` and `ios/` from their sources. */
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-import { Resvg } from '@resvg/resvg-js';
 import subsetFont from 'subset-font';
 
 import { ICON_NAMES } from '../src/constants/icons';
 import { buildPhoneIcons } from './buildAssets/phoneIcons';
+import { renderPng } from './buildAssets/renderPng';
+import { writeAsset } from './buildAssets/writeAsset';
+import { runMain } from './process/runMain';
 
-const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
 const ICON_FONT = '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 const INTER_PACKAGE = '@expo-google-fonts/inter';
 const INTER_WEIGHTS = { Regular: 400, Medium: 500, SemiBold: 600 };
@@ -33,15 +33,12 @@ function readPackageFile(specifier: string): Buffer {
   return readFileSync(require.resolve(specifier));
 }
 
-function writeAsset(relativePath: string, content: Buffer): void {
-  const outputPath = path.join(ASSETS_DIRECTORY, relativePath);
-  mkdirSync(path.dirname(outputPath), { recursive: true });
-  writeFileSync(outputPath, content);
-}
-
 async function writeWebFont(family: string, font: Buffer, codePoints: number[]): Promise<void> {
   const text = String.fromCodePoint(...codePoints);
-  writeAsset(`fonts/web/${family}.woff2`, await subsetFont(font, text, { targetFormat: 'woff2' }));
+  writeAsset(
+    `assets/fonts/web/${family}.woff2`,
+    await subsetFont(font, text, { targetFormat: 'woff2' }),
+  );
 }
 
 async function buildFonts(): Promise<void> {
@@ -50,26 +47,25 @@ async function buildFonts(): Promise<void> {
   );
   for (const [style, weight] of Object.entries(INTER_WEIGHTS)) {
     const font = readPackageFile(`${INTER_PACKAGE}/${weight}${style}/Inter_${weight}${style}.ttf`);
-    writeAsset(`fonts/native/Inter-${style}.ttf`, font);
+    writeAsset(`assets/fonts/native/Inter-${style}.ttf`, font);
     await writeWebFont(`Inter-${style}`, font, textCodePoints);
   }
-  writeAsset('fonts/Inter-LICENSE.txt', readPackageFile(`${INTER_PACKAGE}/LICENSE_FONT`));
+  writeAsset('assets/fonts/Inter-LICENSE.txt', readPackageFile(`${INTER_PACKAGE}/LICENSE_FONT`));
 
   const iconCodePoints = ICON_NAMES.map((name) => glyphMap[name]);
   await writeWebFont('MaterialDesignIcons', readPackageFile(ICON_FONT), iconCodePoints);
 }
 
 function buildIcons(): void {
-  const roundedSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'icon.svg'), 'utf8');
+  const roundedSvg = readFileSync('assets/icon.svg', 'utf8');
   const fullBleedSvg = roundedSvg.replace(/ rx="\d+"/, '');
   for (const { name, size, fullBleed } of ICONS) {
-    const renderer = new Resvg(fullBleed ? fullBleedSvg : roundedSvg, {
-      fitTo: { mode: 'width', value: size },
-    });
-    writeAsset(`icons/${name}.png`, renderer.render().asPng());
+    writeAsset(`assets/icons/${name}.png`, renderPng(fullBleed ? fullBleedSvg : roundedSvg, size));
   }
   buildPhoneIcons(roundedSvg, fullBleedSvg);
 }
 
-buildIcons();
-void buildFonts();
+runMain(async () => {
+  buildIcons();
+  await buildFonts();
+});

@@ -1,10 +1,7 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { Resvg } from '@resvg/resvg-js';
 import { PNG } from 'pngjs';
+import { renderPng } from './renderPng';
+import { writeAsset } from './writeAsset';
 
-const ROOT_DIRECTORY = path.join(__dirname, '..', '..');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Nilas/Assets.xcassets';
 
@@ -25,23 +22,9 @@ function addMaskMargin(svg: string): string {
   return svg.replace('viewBox="0 0 1024 1024"', 'viewBox="-256 -256 1536 1536"');
 }
 
-function renderPng(svg: string, pixelSize: number): Buffer {
-  const renderer = new Resvg(svg, {
-    fitTo: { mode: 'width', value: pixelSize },
-    font: { loadSystemFonts: false },
-  });
-  return renderer.render().asPng();
-}
-
 /** App Store Connect refuses an icon with an alpha channel, even an opaque one. */
 function removeAlphaChannel(png: Buffer): Buffer {
   return PNG.sync.write(PNG.sync.read(png), { colorType: 2 });
-}
-
-function writeImage(relativePath: string, png: Buffer): void {
-  const outputPath = path.join(ROOT_DIRECTORY, relativePath);
-  mkdirSync(path.dirname(outputPath), { recursive: true });
-  writeFileSync(outputPath, png);
 }
 
 function buildAndroidIcons(roundedSvg: string, fullBleedSvg: string): void {
@@ -49,23 +32,23 @@ function buildAndroidIcons(roundedSvg: string, fullBleedSvg: string): void {
   const markSvg = addMaskMargin(hideElement(fullBleedSvg, 'background'));
   for (const [density, scale] of Object.entries(ANDROID_DENSITIES)) {
     const pathPrefix = `${ANDROID_RESOURCES}/mipmap-${density}/ic_launcher`;
-    writeImage(`${pathPrefix}.png`, renderPng(roundedSvg, LEGACY_ICON_DP * scale));
-    writeImage(`${pathPrefix}_background.png`, renderPng(backgroundSvg, ADAPTIVE_LAYER_DP * scale));
-    writeImage(`${pathPrefix}_foreground.png`, renderPng(markSvg, ADAPTIVE_LAYER_DP * scale));
+    writeAsset(`${pathPrefix}.png`, renderPng(roundedSvg, LEGACY_ICON_DP * scale));
+    writeAsset(`${pathPrefix}_background.png`, renderPng(backgroundSvg, ADAPTIVE_LAYER_DP * scale));
+    writeAsset(`${pathPrefix}_foreground.png`, renderPng(markSvg, ADAPTIVE_LAYER_DP * scale));
   }
-  writeImage(
+  writeAsset(
     `${ANDROID_RESOURCES}/drawable-xxxhdpi/launch_mark.png`,
     renderPng(markSvg, ANDROID_LAUNCH_MARK_DP * ANDROID_DENSITIES.xxxhdpi),
   );
 }
 
 function buildIosIcons(fullBleedSvg: string): void {
-  writeImage(
+  writeAsset(
     `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`,
     removeAlphaChannel(renderPng(fullBleedSvg, IOS_ICON_PIXELS)),
   );
   for (const scale of [2, 3]) {
-    writeImage(
+    writeAsset(
       `${IOS_ASSETS}/LaunchMark.imageset/LaunchMark@${scale}x.png`,
       renderPng(hideElement(fullBleedSvg, 'background'), IOS_LAUNCH_MARK_POINTS * scale),
     );
