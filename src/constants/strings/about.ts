@@ -1,4 +1,4 @@
-import { formatCount } from './messages';
+import { formatController, formatCount } from './formatting';
 
 const KEY_LABELS: Record<string, string | undefined> = {
   ' ': 'Space',
@@ -26,7 +26,7 @@ export const ABOUT_STRINGS = {
   getKeyLabel: (key: string): string => KEY_LABELS[key] ?? key.toUpperCase(),
 
   midiTitle: 'MIDI controllers',
-  describeController: (controller: number): string => `CC ${controller}`,
+  describeController: formatController,
   forgetController: (label: string): string => `Forget the controller of ${label}`,
 
   privacyTitle: 'Privacy',

@@ -1,3 +1,5 @@
+import { formatController, formatCount } from './formatting';
+
 export const HEADER_STRINGS = {
   previousPreset: 'Previous preset',
   nextPreset: 'Next preset',
@@ -25,8 +27,7 @@ export const PAD_STRINGS = {
   smearNothingPlaying: { status: 'Nothing playing', hint: 'Press Play. Smear needs no tap' },
   smearReady: { status: 'Smearing', hint: 'Press to hold the wash still' },
   smearPressed: { status: 'Holding the wash', hint: 'Let go and it moves again' },
-  describeLayers: (layerCount: number): string =>
-    `Holding ${layerCount} ${layerCount === 1 ? 'layer' : 'layers'}`,
+  describeLayers: (layerCount: number): string => `Holding ${formatCount(layerCount, 'layer')}`,
   addLayerHint: 'Tap to add a layer, long-press to clear',
   replaceLayerHint: 'The next tap replaces the oldest',
 } as const;
@@ -47,7 +48,7 @@ export const CONTROL_STRINGS = {
   midi: 'MIDI',
   learn: 'Learn',
   describeController: (controller: number | undefined): string =>
-    controller === undefined ? 'No CC' : `CC ${controller}`,
+    controller === undefined ? 'No CC' : formatController(controller),
   selectLearnTarget: 'Touch the knob that you want to control.',
   moveController: (knobLabel: string): string => `Move a MIDI controller for ${knobLabel}.`,
   unassign: 'Unassign',

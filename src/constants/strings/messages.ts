@@ -1,8 +1,5 @@
 /** Notices and errors that the store reports to the user. */
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatController, formatCount } from './formatting';
 
 export const STORAGE_MESSAGES = {
   presetsReadFailed: "Your saved presets couldn't be read. They haven't been changed.",
@@ -86,5 +83,6 @@ export const SHARE_MESSAGES = {
 
 export const MIDI_MESSAGES = {
   denied: "MIDI access is off. Allow it in your browser's site settings.",
-  learned: (label: string, controller: number): string => `${label} now follows CC ${controller}.`,
+  learned: (label: string, controller: number): string =>
+    `${label} now follows ${formatController(controller)}.`,
 } as const;

@@ -1,5 +1,7 @@
+import { COMMON_STRINGS } from './common';
+
 export const PHONE_STRINGS = {
-  notificationTitle: 'Nilas',
+  notificationTitle: COMMON_STRINGS.appName,
   microphoneInUse: 'Listening to the microphone',
   systemInput: 'Microphone or connected input',
   untitledSong: 'Song',

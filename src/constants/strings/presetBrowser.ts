@@ -1,4 +1,4 @@
-import { formatCount } from './messages';
+import { formatCount } from './formatting';
 
 export const PRESET_STRINGS = {
   search: 'Search',
