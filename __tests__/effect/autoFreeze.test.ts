@@ -22,7 +22,7 @@ function getTriadHz(rootNote) {
 }
 
 /** Chords 300 ms apart, each of which rings on under the next ones. */
-function generateProgression({ strumSec = 0, sampleRate = 48000, rootNotes = ROOT_NOTES }) {
+function generatePluckedChords({ strumSec = 0, sampleRate = 48000, rootNotes = ROOT_NOTES }) {
   const samples = generateNoise(0.3 * rootNotes.length + 0.1, { amplitude: 0.001, sampleRate });
   rootNotes.forEach((rootNote, chordIndex) => {
     getTriadHz(rootNote).forEach((frequencyHz, noteIndex) => {
@@ -54,7 +54,7 @@ test.each([
     action: (effect) => captureCounts.push(effect.getStatus().captureCount),
   }));
   renderWet({
-    input: generateProgression(options),
+    input: generatePluckedChords(options),
     sampleRate: options.sampleRate,
     params: { autoFreeze: true },
     events,

@@ -30,7 +30,7 @@ function getDecaySec(size) {
   return 0.3 * 200 ** size;
 }
 
-function renderHold(input, params, lengthSec, events = []) {
+function renderHoldWithReverb(input, params, lengthSec, events = []) {
   return renderWet({
     input,
     params: { reverb: 1, ...params },
@@ -116,14 +116,14 @@ describe('a hold', () => {
   test('of a full mix stays within 3 dB across Size', () => {
     const input = generateMusic(0.5);
     const levelsDb = SIZES.map((size) =>
-      measureRmsDb(sliceStereoSeconds(renderHold(input, { size }, 12), 8, 12)),
+      measureRmsDb(sliceStereoSeconds(renderHoldWithReverb(input, { size }, 12), 8, 12)),
     );
     expect(getRange(levelsDb)).toBeLessThan(3);
   });
 
   test.each(SIZES)('of a single note neither vanishes nor booms at Size %f', (size) => {
     const errorsDb = [36, 45, 53, 62, 70, 79].map((note) => {
-      const output = renderHold(generateTone(midiNoteToHz(note), 0.5), { size }, 20);
+      const output = renderHoldWithReverb(generateTone(midiNoteToHz(note), 0.5), { size }, 20);
       return Math.abs(measureRmsDb(sliceStereoSeconds(output, 10, 20)) - TONE_RMS_DB);
     });
     expect(Math.max(...errorsDb)).toBeLessThan(4);
@@ -131,7 +131,7 @@ describe('a hold', () => {
 
   test('keeps 90 % of its energy within 15 cents while Size jumps back and forth', () => {
     const events = [1, 0, 1, 0].map((size, index) => ({ atSec: 2 + index, action: { size } }));
-    const { left } = renderHold(generateTone(440, 0.5), { size: 0 }, 7, events);
+    const { left } = renderHoldWithReverb(generateTone(440, 0.5), { size: 0 }, 7, events);
     const spectrum = computeSpectrum(sliceSeconds(left, 1, 7));
     expect(
       measureBandDb(spectrum, 436.2, 443.8) - measureBandDb(spectrum, 0, Infinity),
@@ -139,7 +139,7 @@ describe('a hold', () => {
   });
 
   test('does not swell when Size jumps from 0 to 1', () => {
-    const output = renderHold(generateMusic(0.5), { size: 0 }, 4, [
+    const output = renderHoldWithReverb(generateMusic(0.5), { size: 0 }, 4, [
       { atSec: 2, action: { size: 1 } },
     ]);
     const [beforeDb, ...afterDb] = measureEnvelopeDb(sliceStereoSeconds(output, 1.5, 4), 0.5);
@@ -148,7 +148,7 @@ describe('a hold', () => {
 
   test.each(['reverb', 'size', 'damp'])('gets no click when %s jumps between its ends', (id) => {
     const events = [1, 0].map((value, index) => ({ atSec: 1 + index, action: { [id]: value } }));
-    const output = renderHold(generateTone(220, 0.5), { [id]: 0 }, 3, events);
+    const output = renderHoldWithReverb(generateTone(220, 0.5), { [id]: 0 }, 3, events);
     expect(measureClickDb(output, 0.9, 3)).toBeLessThan(-70);
   });
 });

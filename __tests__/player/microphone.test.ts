@@ -26,7 +26,7 @@ function renderMonitored(inputs: Float32Array[]) {
   return sliceStereoSeconds(player.render(1, inputs), 0.5, 1);
 }
 
-async function record(durationSec: number, inputs: Float32Array[]) {
+async function recordInput(durationSec: number, inputs: Float32Array[]) {
   await player.engine.startRecording();
   const output = player.render(durationSec, inputs);
   const recording = await player.engine.stopRecording();
@@ -98,18 +98,18 @@ test('invalid input samples do not reach the monitor', () => {
 });
 
 test('a recording has the dry signal while Monitor is off', async () => {
-  const { recorded } = await record(1, [TONE]);
+  const { recorded } = await recordInput(1, [TONE]);
   expect(measurePeak(recorded)).toBeCloseTo(0.1);
 });
 
 test('a recording equals the output while Monitor is on', async () => {
   renderMonitored([TONE]);
   player.engine.freeze();
-  const { output, recorded } = await record(0.3, [HISS]);
+  const { output, recorded } = await recordInput(0.3, [HISS]);
   expect(recorded).toEqual(output);
 });
 
 test('the recording tap reports a writer that falls behind', async () => {
-  await record(3, []);
+  await recordInput(3, []);
   expect(player.wasmPlayer.hasRecordingOverflowed()).toBe(true);
 });

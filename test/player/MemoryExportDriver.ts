@@ -8,7 +8,7 @@ import { WasmExportRenderer } from '../../src/audio/web/wasm/WasmExportRenderer'
 import type { WasmPlayer } from '../../src/audio/web/wasm/WasmPlayer';
 import { concatSignals } from '../signal';
 import { deinterleaveStereo } from './interleaving';
-import { decodeSong, type MemorySong } from './MemorySongDriver';
+import { generatePackets, type MemorySong } from './MemorySongDriver';
 import { createPlayerWasm } from './playerWasm';
 
 export class MemoryExportDriver implements ExportDriver {
@@ -25,7 +25,7 @@ export class MemoryExportDriver implements ExportDriver {
     onProgress: (progress: number) => void,
   ): Promise<ExportOutcome> {
     const song = this.songs.get(request.songUri ?? '') ?? null;
-    const packets = song && decodeSong(song);
+    const packets = song && generatePackets(song);
     const hold = this.player.readHold(request.holdKind);
     const renderer = new WasmExportRenderer(createPlayerWasm(), request.plan, hold, song);
     const blocks = [];

@@ -13,7 +13,10 @@ export interface MemorySong extends SongFormat {
 const PACKET_FRAME_COUNT = 1152;
 
 /** Yields a song in packets, as a decoder would. */
-export function* decodeSong({ interleaved, sampleRate, channelCount }: MemorySong, startSec = 0) {
+export function* generatePackets(
+  { interleaved, sampleRate, channelCount }: MemorySong,
+  startSec = 0,
+) {
   const packetLength = PACKET_FRAME_COUNT * channelCount;
   const startOffset = Math.round(startSec * sampleRate) * channelCount;
   for (let offset = startOffset; offset < interleaved.length; offset += packetLength) {
@@ -80,7 +83,7 @@ export class MemorySongDriver implements SongDriver {
     const song = this.files.get(uri)!;
     const feed = new WasmSongFeed(this.wasm, song, this.outputRate, generation, startSec);
     for (let passStartSec = startSec; ; passStartSec = 0) {
-      for (const packet of decodeSong(song, passStartSec)) {
+      for (const packet of generatePackets(song, passStartSec)) {
         feed.write(packet);
         for (let chunk = feed.readChunk(); chunk; chunk = feed.readChunk()) yield chunk;
       }

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import type { Browser, Locator, Page } from 'playwright-core';
+import { getMean } from '../../signal';
 import { FakeSession } from './FakeSession';
 import { loadEditorPage } from './loadEditorPage';
 import type { Point, VirtualDisplay } from './VirtualDisplay';
@@ -27,7 +28,6 @@ function readPixels(image: Buffer, box: Box, scale: number): number[] {
 }
 
 function measureCorrelation(left: number[], right: number[]): number {
-  const getMean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
   const getCovariance = (first: number[], second: number[]) =>
     getMean(first.map((value, index) => value * second[index])) - getMean(first) * getMean(second);
   return (
