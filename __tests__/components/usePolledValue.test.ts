@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { usePolledValue } from '../../src/components/hooks/usePolledValue';
 import { advanceTimers } from '../../test/ui/mainPanel';
@@ -7,7 +8,14 @@ import { advanceTimers } from '../../test/ui/mainPanel';
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.useFakeTimers();
 
+function changeAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  act(() => listener(state));
+}
+
 beforeEach(() => {
+  AppState.currentState = 'active';
   jest.mocked(useIsFocused).mockReturnValue(true);
 });
 
@@ -37,4 +45,23 @@ test('it does not poll while the screen is covered', () => {
   readValue.mockClear();
   advanceTimers(1000);
   expect(readValue).not.toHaveBeenCalled();
+});
+
+test.each(['inactive', 'background'])('it does not poll while the app state is %s', (state) => {
+  const readValue = jest.fn(() => 1);
+  renderHook(() => usePolledValue(readValue));
+  changeAppState(state);
+  readValue.mockClear();
+  advanceTimers(1000);
+  expect(readValue).not.toHaveBeenCalled();
+});
+
+test('it polls again when the app returns to the foreground', () => {
+  const readValue = jest.fn(() => 1);
+  const { result } = renderHook(() => usePolledValue(readValue));
+  changeAppState('background');
+  changeAppState('active');
+  readValue.mockReturnValue(2);
+  advanceTimers(120);
+  expect(result.current).toBe(2);
 });

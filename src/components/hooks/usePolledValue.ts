@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { useIsAppActive } from './useIsAppActive';
+
 /** Every second frame at 60 Hz, which leaves the time in between to gestures. */
 const DISPLAY_POLL_INTERVAL_MS = 1000 / 30;
 /** After this long without a change, polling slows to IDLE_POLL_INTERVAL_MS. */
@@ -10,18 +12,20 @@ const IDLE_POLL_INTERVAL_MS = 100;
 
 /**
  * Polls `readValue` on animation frames and renders the calling component when the result changes
- * (by shallow comparison). Polling stops while the screen is covered. `readValue` must be memoized;
- * it receives the time since its previous call.
+ * (by shallow comparison). Polling stops while the screen is covered or the app is inactive.
+ * `readValue` must be memoized; it receives the time since its previous call.
  */
 export function usePolledValue<Value>(
   readValue: (elapsedMs: number) => Value,
   intervalMs = DISPLAY_POLL_INTERVAL_MS,
 ): Value {
   const focused = useIsFocused();
+  // In an inactive iOS app, React Native runs each animation frame at once, so this loop would spin.
+  const appActive = useIsAppActive();
   const [value, setValue] = useState(() => readValue(0));
 
   useEffect(() => {
-    if (!focused) return undefined;
+    if (!focused || !appActive) return undefined;
     let frameId: number;
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
     let previousValue = readValue(0);
@@ -60,7 +64,7 @@ export function usePolledValue<Value>(
       cancelAnimationFrame(frameId);
       clearTimeout(timeoutId);
     };
-  }, [focused, intervalMs, readValue]);
+  }, [appActive, focused, intervalMs, readValue]);
 
   return value;
 }
