@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -8,19 +9,23 @@ import {
 } from 'react-native';
 
 import { addAlpha, COLORS, DISABLED_OPACITY, TOUCH_TARGET } from '../constants/theme';
+import { SecondFingerTap } from './SecondFingerTap';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
+  readonly onPress?: () => void;
 }
 
 /** The base of every pressable control: a 44-point target with hover, pressed and disabled states. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable(props: TouchableProps): ReactElement {
+  const { style, disabled, onPress, children, ...pressableProps } = props;
   const [hovered, setHovered] = useState(false);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={onPress}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       // A click leaves no focus behind, so that the space bar still means Play or Stop.
@@ -33,7 +38,10 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
         disabled && styles.disabled,
       ]}
       {...pressableProps}
-    />
+    >
+      {children}
+      {Platform.OS === 'android' && onPress && !disabled && <SecondFingerTap onTap={onPress} />}
+    </Pressable>
   );
 }
 
