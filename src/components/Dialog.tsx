@@ -1,10 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { COLORS, SPACING } from '../constants/theme';
 import { Button, type ButtonProps } from './Button';
 import { MaxFontScaleContext, Text } from './Text';
+
+const MAX_WIDTH = 420;
 
 interface DialogProps {
   readonly visible: boolean;
@@ -18,6 +27,7 @@ interface DialogProps {
 /** Paper's dialog inside a native modal, which traps focus and closes on Escape or Back. */
 export function Dialog(props: DialogProps): ReactElement | null {
   const { visible, title, message, children, actions, onDismiss } = props;
+  const width = Math.min(0.9 * useWindowDimensions().width, MAX_WIDTH);
   if (!visible) return null;
   return (
     <Modal
@@ -30,7 +40,7 @@ export function Dialog(props: DialogProps): ReactElement | null {
       <MaxFontScaleContext value={undefined}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>
-            <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+            <PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
               <Text role="heading" aria-level={2} variant="title" style={styles.title}>
                 {title}
               </Text>
@@ -57,13 +67,13 @@ export function Dialog(props: DialogProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // On iOS, Paper nests two views and gives `maxWidth` and `maxHeight` to the inner one alone.
   dialog: {
-    width: '90%',
-    maxWidth: 420,
-    maxHeight: '90%',
+    flexShrink: 1,
+    maxHeight: '100%',
     alignSelf: 'center',
     marginHorizontal: 0,
-    marginVertical: 0,
+    marginVertical: SPACING.lg,
     borderColor: COLORS.track,
     borderWidth: 1,
   },
