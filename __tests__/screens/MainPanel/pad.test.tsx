@@ -130,6 +130,13 @@ test('a screen reader freezes with one activation', async () => {
   expect(engine.layers).toEqual([1]);
 });
 
+test("VoiceOver's double tap starts Smear's hold", async () => {
+  await renderPlayingPanel();
+  await pressControl('radio', 'Smear');
+  fireEvent(getPadButton(), 'accessibilityTap');
+  expect(getPad()).toHaveTextContent(/Holding the wash/);
+});
+
 test("a screen reader toggles Smear's hold", async () => {
   await renderPlayingPanel();
   await pressControl('radio', 'Smear');

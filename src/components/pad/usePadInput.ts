@@ -104,6 +104,8 @@ export function usePadInput(): PadInput {
       onBlur: keyPress.end,
       accessibilityActions: [{ name: 'activate' }],
       onAccessibilityAction: handleScreenReaderActivation,
+      // VoiceOver's double tap does not send the `activate` action.
+      onAccessibilityTap: handleScreenReaderActivation,
       // In a browser, a screen reader sends a click with a click count of zero.
       onClick: ({ detail }) => detail === 0 && handleScreenReaderActivation(),
     },
