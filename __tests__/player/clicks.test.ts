@@ -1,6 +1,7 @@
 import { OfflinePlayer } from '../../test/player/OfflinePlayer';
 import {
   concatSignals,
+  generateSilence,
   generateTone,
   measureClickDb,
   measurePeak,
@@ -67,4 +68,17 @@ test.each<[string, ...Action[]]>([
   ['Stop', ({ engine }) => engine.stop()],
 ])('the microphone does not click at %s', async (_name, ...actions) => {
   expect(await measureClicks(monitorMicrophone, actions)).toBeLessThan(-70);
+});
+
+test('a recording of a sustained sound starts and ends without a click', async () => {
+  const player = new OfflinePlayer();
+  await playSong(player);
+  player.render(STEP_SEC);
+  await player.engine.startRecording();
+  player.render(STEP_SEC);
+  const { uri } = (await player.engine.stopRecording())!;
+  const silence = generateSilence(STEP_SEC);
+  const playback = concatSignals(silence, player.recordings.files.get(uri)!.left, silence);
+  expect(measurePeak(playback)).toBeGreaterThan(0.09);
+  expect(measureClickDb(playback, 0, 3 * STEP_SEC)).toBeLessThan(-70);
 });

@@ -101,7 +101,7 @@ test('the probe is faint, and is not recorded', async () => {
   const heard = player.render(2.5, [generateDelayedGuitar(3)]).left;
   const { uri } = (await player.engine.stopRecording())!;
   const probe = mixSignals(heard, scaleSignal(player.recordings.files.get(uri)!.left, -1));
-  const probeDb = measureRmsDb(sliceSeconds(probe, 1.5, 2.5)) - measureRmsDb(heard);
+  const probeDb = measureRmsDb(sliceSeconds(probe, 1.5, 2.4)) - measureRmsDb(heard);
   expect(probeDb).toBeGreaterThan(-120);
   expect(probeDb).toBeLessThan(-30);
 });

@@ -17,6 +17,7 @@ Player::Player(double sampleRate)
       feedbackGuard_(sampleRate),
       monitorMixer_(sampleRate),
       recordingMixer_(sampleRate),
+      recordingTap_(sampleRate),
       outputFade_(sampleRate),
       inputMeter_(sampleRate, kMeterReleaseSeconds),
       outputMeter_(sampleRate, kMeterReleaseSeconds),
