@@ -14,11 +14,6 @@ declare global {
   interface Window {
     outputTap?: OutputTap;
   }
-
-  const MediaStreamTrackProcessor: new (options: {
-    track: MediaStreamTrack;
-    maxBufferSize: number;
-  }) => { readable: ReadableStream<AudioData> };
 }
 
 /** An init script: whatever the page connects to its speakers also reaches `window.outputTap`. */
