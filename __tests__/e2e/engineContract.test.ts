@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { AUDIO_ENGINE_CONTRACT } from '../../test/audioEngineContract';
+import { AUDIO_ENGINE_CONTRACT } from '../../test/contract/audioEngineContract';
 import { createToneFile } from '../../test/e2e/audioFiles';
 import { setUpApp } from '../../test/e2e/setUpApp';
 import { interruptAudio, limitFreeSpace } from '../../test/e2e/systemConditions';

@@ -1,5 +1,6 @@
 import { DEFAULT_PARAMS } from '../../src/constants/parameters';
-import { AUDIO_ENGINE_CONTRACT, type ContractSubject } from '../../test/audioEngineContract';
+import { AUDIO_ENGINE_CONTRACT } from '../../test/contract/audioEngineContract';
+import type { ContractSubject } from '../../test/contract/ContractSubject';
 import {
   NOT_AUDIO_URI,
   SAMPLE_SONG,

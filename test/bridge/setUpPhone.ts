@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { ExportJob } from '../../src/audio/AudioEngine';
 import { DEFAULT_PARAMS } from '../../src/constants/parameters';
-import { DEMO_EXPORT_JOB } from '../audioEngineContract';
+import { DEMO_EXPORT_JOB } from '../contract/demoExportJob';
 import { measurePitchHz, measureRmsDb } from '../signal';
 import { createSineExpression, synthesizeFile } from './audioFiles';
 import { buildBridge, type BridgeBuild } from './buildBridge';

@@ -9,7 +9,7 @@ import type {
 import { PlayerEngine } from '../../src/audio/player/PlayerEngine';
 import { WasmPlayer } from '../../src/audio/web/wasm/WasmPlayer';
 import { DEFAULT_PARAMS, type ParameterSet } from '../../src/constants/parameters';
-import { DEMO_EXPORT_JOB } from '../audioEngineContract';
+import { DEMO_EXPORT_JOB } from '../contract/demoExportJob';
 import { generateSilence, SAMPLE_RATE } from '../signal';
 import { interleaveChannels } from './interleaving';
 import { MemoryExportDriver } from './MemoryExportDriver';

@@ -1,4 +1,4 @@
-import { AUDIO_ENGINE_CONTRACT } from '../../../test/audioEngineContract';
+import { AUDIO_ENGINE_CONTRACT } from '../../../test/contract/audioEngineContract';
 import { OfflinePlayer } from '../../../test/player/OfflinePlayer';
 import { generateTone } from '../../../test/signal';
 

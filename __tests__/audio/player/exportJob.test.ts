@@ -1,4 +1,5 @@
-import { collectEvents, DEMO_EXPORT_JOB } from '../../../test/audioEngineContract';
+import { collectEvents } from '../../../test/contract/collectEvents';
+import { DEMO_EXPORT_JOB } from '../../../test/contract/demoExportJob';
 import { OfflinePlayer } from '../../../test/player/OfflinePlayer';
 
 let player: OfflinePlayer;

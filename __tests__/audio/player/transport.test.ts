@@ -1,6 +1,6 @@
 import { getParameterIndex } from '../../../src/audio/parameterEncoding';
 import { encodeCommand } from '../../../src/audio/player/protocol';
-import { collectEvents } from '../../../test/audioEngineContract';
+import { collectEvents } from '../../../test/contract/collectEvents';
 import { OfflinePlayer, PLAIN_WET_PARAMS } from '../../../test/player/OfflinePlayer';
 import { concatSignals, generateTone, measurePeak, measurePitchHz } from '../../../test/signal';
 

@@ -3,8 +3,8 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { COPY_FILE_NAME, createSongUri } from '../../../src/audio/native/songUris';
-import { AUDIO_ENGINE_CONTRACT } from '../../../test/audioEngineContract';
 import { createToneFile, phone, setUpPhone } from '../../../test/bridge/setUpPhone';
+import { AUDIO_ENGINE_CONTRACT } from '../../../test/contract/audioEngineContract';
 
 setUpPhone();
 

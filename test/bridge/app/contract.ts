@@ -1,5 +1,6 @@
 import type { AudioEngine } from '../../../src/audio/AudioEngine';
-import { AUDIO_ENGINE_CONTRACT, type ContractSubject } from '../../audioEngineContract';
+import { AUDIO_ENGINE_CONTRACT } from '../../contract/audioEngineContract';
+import type { ContractSubject } from '../../contract/ContractSubject';
 import { host, system } from './host';
 
 export type ContractFiles = Pick<ContractSubject, 'songUri' | 'notAudioUri' | 'missingUri'>;

@@ -2,7 +2,7 @@ import { PlayerEngine } from '../../../src/audio/player/PlayerEngine';
 import { createWebDriver } from '../../../src/audio/web/createWebDriver';
 import { SongFiles } from '../../../src/audio/web/files/SongFiles';
 import { createStoredUri } from '../../../src/audio/web/files/storedFiles';
-import { AUDIO_ENGINE_CONTRACT } from '../../audioEngineContract';
+import { AUDIO_ENGINE_CONTRACT } from '../../contract/audioEngineContract';
 
 /** The test exposes `interruptAudio` and `fillDisk` on the window. */
 window.runContractCase = async (caseName: string, songBase64: string) => {

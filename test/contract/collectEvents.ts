@@ -1,0 +1,8 @@
+import type { Subscribe } from '../../src/audio/EffectEngine';
+
+/** The returned array grows with each event. */
+export function collectEvents<Event>(subscribe: Subscribe<Event>): Event[] {
+  const events: Event[] = [];
+  subscribe((event) => events.push(event));
+  return events;
+}
