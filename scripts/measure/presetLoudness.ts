@@ -1,6 +1,12 @@
 import { spawnSync } from 'node:child_process';
 import { FACTORY_PRESETS, type Preset } from '../../src/constants/factoryPresets';
-import { getMean, getRange, SAMPLE_RATE, sliceStereoSeconds } from '../../test/signal';
+import {
+  getMean,
+  getRange,
+  interleaveChannels,
+  SAMPLE_RATE,
+  sliceStereoSeconds,
+} from '../../test/signal';
 import { renderEffect } from '../engine/renderEffect';
 import type { StereoSignal } from '../engine/StereoSignal';
 import type { Figures } from './holdFigures';
@@ -10,9 +16,7 @@ const TAP_COUNT = 3;
 
 /** Integrated loudness by ITU-R BS.1770, from FFmpeg's meter. */
 function measureLufs({ left, right }: StereoSignal): number {
-  const input = new Float32Array(2 * left.length).map(
-    (_, index) => (index % 2 ? right : left)[index >> 1],
-  );
+  const input = interleaveChannels([left, right]);
   const args = `-f f32le -ar ${SAMPLE_RATE} -ac 2 -i - -af ebur128 -f null -`.split(' ');
   const { stderr } = spawnSync('ffmpeg', args, { input, encoding: 'utf8' });
   return Number(/Integrated loudness:\s+I:\s+(\S+)/.exec(stderr)?.[1]);

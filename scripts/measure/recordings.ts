@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { decodeWithFfmpeg } from '../../test/ffmpeg';
 import {
   computeSpectrum,
   dbToGain,
@@ -25,15 +25,6 @@ export interface Recording {
   readonly name: string;
   readonly signal: StereoSignal;
   readonly sustainedTimesSec: readonly number[];
-}
-
-function decodeFile(path: string): StereoSignal {
-  const args = ['-v', 'error', '-i', path, '-ar', `${SAMPLE_RATE}`, '-ac', '2', '-f', 'f32le', '-'];
-  const bytes = execFileSync('ffmpeg', args, { maxBuffer: Infinity });
-  const samples = new Float32Array(Uint8Array.from(bytes).buffer);
-  const readChannel = (channel: number): Float32Array =>
-    new Float32Array(samples.length / 2).map((_, frame) => samples[2 * frame + channel]);
-  return { left: readChannel(0), right: readChannel(1) };
 }
 
 function measureSemitones({ left, right }: StereoSignal): number[] {
@@ -85,7 +76,7 @@ export function loadRecordings(directory: string): Recording[] {
   );
   if (names.length === 0) throw new Error(`${directory} holds no audio files.`);
   return names.map((name) => {
-    const signal = decodeFile(join(directory, name));
+    const signal = decodeWithFfmpeg(join(directory, name));
     return { name, signal, sustainedTimesSec: findSustainedTimes(signal) };
   });
 }

@@ -7,9 +7,8 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import type { AudioEngine } from '../../src/audio/AudioEngine';
-import { SAMPLE_RATE } from '../signal';
+import { convertBytesToSamples, deinterleaveStereo, SAMPLE_RATE } from '../signal';
 import type { TestApp } from './app/main';
-import { deinterleaveStereo } from './audioFiles';
 import type { BridgeBuild } from './buildBridge';
 import { createLineEndpoints } from './lineEndpoints';
 import { VirtualSystem } from './VirtualSystem';
@@ -74,7 +73,7 @@ export class VirtualPhone {
   async captureOutput(durationSec: number) {
     const path = join(this.scratchDirectory, 'capture.f32');
     await this.app.captureToFile(Math.round(durationSec * SAMPLE_RATE), path);
-    return deinterleaveStereo(readFileSync(path));
+    return deinterleaveStereo(convertBytesToSamples(readFileSync(path)));
   }
 
   pickSong(path: string) {

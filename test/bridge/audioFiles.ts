@@ -1,20 +1,7 @@
 /** Creates and measures test files with the ffmpeg and ffprobe programs. */
 
-import { execFileSync } from 'node:child_process';
-
+import { runTool } from '../ffmpeg';
 import { SAMPLE_RATE } from '../signal';
-
-export function runTool(command: string, args: readonly string[]): Buffer {
-  return execFileSync(command, ['-v', 'fatal', ...args], { maxBuffer: Infinity });
-}
-
-export function deinterleaveStereo(bytes: Buffer) {
-  const samples = new Float32Array(new Uint8Array(bytes).buffer);
-  return {
-    left: samples.filter((_, index) => index % 2 === 0),
-    right: samples.filter((_, index) => index % 2 === 1),
-  };
-}
 
 /** `expression` is an aevalsrc formula of the time `t`, with `|` between channels. */
 export function synthesizeFile(
@@ -30,11 +17,6 @@ export function synthesizeFile(
 
 export function createSineExpression(frequencyHz: number): string {
   return `0.25*sin(2*PI*${frequencyHz}*t)`;
-}
-
-export function decodeFile(path: string) {
-  const outputArgs = ['-vn', '-ac', '2', '-ar', String(SAMPLE_RATE), '-f', 'f32le', '-'];
-  return deinterleaveStereo(runTool('ffmpeg', ['-i', path, ...outputArgs]));
 }
 
 export function probeFile(path: string) {

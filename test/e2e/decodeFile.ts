@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { SAMPLE_RATE } from '../signal';
+import { convertBytesToSamples, SAMPLE_RATE } from '../signal';
 import type { FilePayload } from './audioFiles';
 import type { RecordedOutput } from './outputTap';
 
@@ -16,7 +16,6 @@ export async function decodeFile(page: Page, file: FilePayload): Promise<Recorde
     },
     { base64: file.buffer.toString('base64'), sampleRate: SAMPLE_RATE },
   );
-  const toSamples = (base64: string) =>
-    new Float32Array(new Uint8Array(Buffer.from(base64, 'base64')).buffer);
-  return { sampleRate: SAMPLE_RATE, left: toSamples(left), right: toSamples(right) };
+  const decodeChannel = (base64: string) => convertBytesToSamples(Buffer.from(base64, 'base64'));
+  return { sampleRate: SAMPLE_RATE, left: decodeChannel(left), right: decodeChannel(right) };
 }

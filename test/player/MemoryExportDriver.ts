@@ -6,8 +6,7 @@ import type {
 } from '../../src/audio/player/PlayerDriver';
 import { WasmExportRenderer } from '../../src/audio/web/wasm/WasmExportRenderer';
 import type { WasmPlayer } from '../../src/audio/web/wasm/WasmPlayer';
-import { concatSignals } from '../signal';
-import { deinterleaveStereo } from './interleaving';
+import { concatSignals, deinterleaveStereo } from '../signal';
 import { generatePackets, type MemorySong } from './MemorySongDriver';
 import { createPlayerWasm } from './playerWasm';
 

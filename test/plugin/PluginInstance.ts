@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { toStereo, type StereoSignal } from '../../scripts/engine/StereoSignal';
 import { getParameterIndex } from '../../src/audio/parameterEncoding';
 import type { HostParameterId } from '../../src/constants/parameters';
+import { convertBytesToSamples } from '../signal';
 import type { PluginEvent } from './pluginEvents';
 import type { PluginHost } from './PluginHost';
 
@@ -124,7 +125,7 @@ export class PluginInstance {
   }
 
   private readOutput(): StereoSignal {
-    const samples = new Float32Array(new Uint8Array(readFileSync(this.getAudioPath())).buffer);
+    const samples = convertBytesToSamples(readFileSync(this.getAudioPath()));
     const frameCount = samples.length / 2;
     return { left: samples.subarray(0, frameCount), right: samples.subarray(frameCount) };
   }

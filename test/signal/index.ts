@@ -2,6 +2,7 @@ export * from './decay';
 export * from './edit';
 export * from './filters';
 export * from './generators';
+export * from './interleaving';
 export * from './level';
 export * from './music';
 export * from './spectrum';

@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { WRITE_FAILED, type ExportJob } from '../../../src/audio/AudioEngine';
-import { decodeFile, probeFile, synthesizeFile } from '../../../test/bridge/audioFiles';
+import { probeFile, synthesizeFile } from '../../../test/bridge/audioFiles';
 import {
   createExportJob,
   createToneFile,
@@ -17,6 +17,7 @@ import {
   waitUntil,
 } from '../../../test/bridge/setUpPhone';
 import { listFileNames } from '../../../test/bridge/VirtualPhone';
+import { decodeWithFfmpeg } from '../../../test/ffmpeg';
 import { measurePitchHz, sliceSeconds } from '../../../test/signal';
 
 setUpPhone();
@@ -63,7 +64,7 @@ test('"As played" holds the note that was playing at the tap', async () => {
 
   const path = await exportFile({ source: 'song', content: 'asPlayed', lengthSec: 6 });
 
-  expect(measurePitchHz(sliceSeconds(decodeFile(path).left, 4.5, 5.5))).toBeCloseTo(440, 0);
+  expect(measurePitchHz(sliceSeconds(decodeWithFfmpeg(path).left, 4.5, 5.5))).toBeCloseTo(440, 0);
 });
 
 test('the hold plays on during an export', async () => {
@@ -94,7 +95,7 @@ describe.each(['wav24', 'm4a256'] as const)('%s', (format) => {
   test('contains the current hold', async () => {
     await holdTone(440);
 
-    const { left } = decodeFile(await exportFile({ source: 'mic', format }));
+    const { left } = decodeWithFfmpeg(await exportFile({ source: 'mic', format }));
 
     expect(measurePitchHz(left)).toBeCloseTo(440, 1);
   });

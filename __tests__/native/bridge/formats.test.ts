@@ -3,12 +3,7 @@ import { readdirSync, readFileSync, statSync, truncateSync, writeFileSync } from
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import {
-  createSineExpression,
-  decodeFile,
-  probeFile,
-  synthesizeFile,
-} from '../../../test/bridge/audioFiles';
+import { createSineExpression, probeFile, synthesizeFile } from '../../../test/bridge/audioFiles';
 import {
   createExportJob,
   createToneFile,
@@ -19,6 +14,7 @@ import {
   setUpPhone,
 } from '../../../test/bridge/setUpPhone';
 import { listFileNames } from '../../../test/bridge/VirtualPhone';
+import { decodeWithFfmpeg } from '../../../test/ffmpeg';
 import {
   getIntervalCents,
   measurePitchHz,
@@ -46,7 +42,7 @@ beforeEach(() => phone.engine.setParams(DRY_PARAMS));
 async function exportDrySong(lengthSec: number) {
   const job = await phone.engine.exportOffline(createExportJob({ source: 'song', lengthSec }));
   expect(job).toMatchObject({ state: 'done' });
-  return decodeFile(fileURLToPath(job.outputUri!));
+  return decodeWithFfmpeg(fileURLToPath(job.outputUri!));
 }
 
 function findOnsetSec(samples: Float32Array) {
@@ -70,7 +66,7 @@ const audioDirectory = process.env.NILAS_AUDIO_DIR;
       expect(song).toMatchObject({ name: fileName, sampleRate, channels });
       expect(Math.abs(song.durationSec - durationSec)).toBeLessThan(0.05);
       expect(measureRmsDb(left)).toBeGreaterThan(-60);
-      const expectedPitchHz = measurePitchHz(decodeFile(path).left.subarray(0, left.length));
+      const expectedPitchHz = measurePitchHz(decodeWithFfmpeg(path).left.subarray(0, left.length));
       expect(Math.abs(getIntervalCents(measurePitchHz(left), expectedPitchHz))).toBeLessThan(5);
     },
   );

@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import type { Recording } from '../../../src/audio/AudioEngine';
-import { decodeFile, probeFile } from '../../../test/bridge/audioFiles';
+import { probeFile } from '../../../test/bridge/audioFiles';
 import { phone, playMicrophone, setUpPhone, waitUntil } from '../../../test/bridge/setUpPhone';
+import { decodeWithFfmpeg } from '../../../test/ffmpeg';
 import { measurePitchHz } from '../../../test/signal';
 
 const BYTES_PER_SECOND = 48000 * 6;
@@ -28,7 +29,7 @@ function expectCompleteRecording({ uri, durationSec }: Recording) {
   expect(durationSec).toBeGreaterThan(0.99);
   expect(dataByteCount / BYTES_PER_SECOND).toBeCloseTo(durationSec, 6);
   expect(probeFile(path)).toMatchObject({ codec: 'pcm_s24le', sampleRate: 48000 });
-  expect(measurePitchHz(decodeFile(path).left)).toBeCloseTo(440, 1);
+  expect(measurePitchHz(decodeWithFfmpeg(path).left)).toBeCloseTo(440, 1);
 }
 
 test('a recording holds the dry microphone with Monitor off', async () => {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { captureOutput } from '../../../scripts/process/runCommand';
 import { PARAMETER_BY_ID } from '../../../src/constants/parameters';
 import { buildEffectProgram } from '../../../test/native/effectBuilds';
-import { measureRmsDb, mixSignals, scaleSignal } from '../../../test/signal';
+import { convertBytesToSamples, measureRmsDb, mixSignals, scaleSignal } from '../../../test/signal';
 
 const MODES = PARAMETER_BY_ID.mode.choices.map(({ label }, modeIndex) => ({ label, modeIndex }));
 
@@ -15,7 +15,7 @@ function renderReference(build, modeIndex) {
   const args = [String(modeIndex), outputPath];
   if (build === 'neon') captureOutput('qemu-aarch64', [programPath, ...args]);
   else captureOutput(programPath, args);
-  return new Float32Array(Uint8Array.from(readFileSync(outputPath)).buffer);
+  return convertBytesToSamples(readFileSync(outputPath));
 }
 
 describe.each(['baseline', 'neon'])('the %s build', (build) => {

@@ -14,3 +14,8 @@ export function deinterleaveStereo(interleaved: Float32Array): StereoSignal {
   );
   return { left, right };
 }
+
+/** Copies, because a Buffer's offset need not be a multiple of 4. */
+export function convertBytesToSamples(bytes: Uint8Array): Float32Array {
+  return new Float32Array(new Uint8Array(bytes).buffer);
+}
