@@ -18,12 +18,12 @@ import {
   sliceStereoSeconds,
 } from '../../test/signal';
 import { expectNear } from '../../test/sound/expectNear';
+import { PLAIN_WET_PARAMS } from '../../test/sound/plainWetParams';
 import {
   ABSENT_DB,
   createTaps,
   generateProgression,
   measureNoteDbAt,
-  PLAIN_WET_PARAMS,
   renderHold,
   renderWet,
   TONE_LEVEL_DB,

@@ -1,4 +1,4 @@
-import { OfflinePlayer, PLAIN_WET_PARAMS } from '../../test/player/OfflinePlayer';
+import { OfflinePlayer } from '../../test/player/OfflinePlayer';
 import {
   computeSpectrum,
   measureEnvelopeDb,
@@ -10,6 +10,7 @@ import {
   scaleSignal,
   sliceSeconds,
 } from '../../test/signal';
+import { PLAIN_WET_PARAMS } from '../../test/sound/plainWetParams';
 
 const FIRST_CHORD = [50, 57, 64, 66, 73];
 const SECOND_CHORD = [47, 54, 62, 69, 73];

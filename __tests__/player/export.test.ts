@@ -1,5 +1,5 @@
 import type { StereoSignal } from '../../scripts/engine/StereoSignal';
-import { OfflinePlayer, PLAIN_WET_PARAMS } from '../../test/player/OfflinePlayer';
+import { OfflinePlayer } from '../../test/player/OfflinePlayer';
 import {
   concatSignals,
   generateNoise,
@@ -15,6 +15,7 @@ import {
   measureNote,
   sliceSeconds,
 } from '../../test/signal';
+import { PLAIN_WET_PARAMS } from '../../test/sound/plainWetParams';
 
 const NOTES_HZ = [220, 330, 495];
 const MELODY = concatSignals(...NOTES_HZ.map((frequencyHz) => generateTone(frequencyHz, 1)));

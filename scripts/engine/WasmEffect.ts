@@ -5,13 +5,14 @@ import {
   getParameterIndex,
   type ParameterValue,
 } from '../../src/audio/parameterEncoding';
+import type { Pointer } from '../../src/audio/web/wasm/instantiateWasm';
 import { BIN_COUNT } from '../../src/constants/engine';
 import {
   PARAMETER_BY_ID,
   type HostParameterId,
   type ParameterSet,
 } from '../../src/constants/parameters';
-import { instantiateEffectExports, type Pointer } from './effectExports';
+import { instantiateEffectExports } from './effectExports';
 import type { StereoSignal } from './StereoSignal';
 
 export const DEFAULT_SAMPLE_RATE = 48000;

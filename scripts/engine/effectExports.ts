@@ -1,8 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { instantiateWasm, type WasmRuntime } from '../../src/audio/web/wasm/instantiateWasm';
-import { WASM_PATH } from '../buildWasm/configuration';
-
-export type Pointer = number;
+import {
+  instantiateWasm,
+  type Pointer,
+  type WasmRuntime,
+} from '../../src/audio/web/wasm/instantiateWasm';
+import { loadWasmModule } from './loadWasmModule';
 
 /** The functions of cpp/bindings/wasm/effectExports.cpp. */
 export interface EffectExports extends WasmRuntime {
@@ -26,9 +27,6 @@ export interface EffectExports extends WasmRuntime {
   effectRestoreHold(effect: Pointer, snapshot: Pointer): void;
 }
 
-let compiledModule: WebAssembly.Module | undefined;
-
 export function instantiateEffectExports(): EffectExports {
-  compiledModule ??= new WebAssembly.Module(readFileSync(WASM_PATH));
-  return instantiateWasm<EffectExports>(compiledModule);
+  return instantiateWasm<EffectExports>(loadWasmModule());
 }

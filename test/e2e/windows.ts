@@ -1,9 +1,10 @@
 import type { BrowserContext, Page } from 'playwright-core';
 
+import { DESKTOP_SIZE, PHONE_SIZE } from '../windowSizes';
 import { installOutputTap } from './outputTap';
 
-export const DESKTOP = { viewport: { width: 1440, height: 900 } };
-export const PHONE = { viewport: { width: 390, height: 780 }, hasTouch: true, isMobile: true };
+export const DESKTOP = { viewport: DESKTOP_SIZE };
+export const PHONE = { viewport: PHONE_SIZE, hasTouch: true, isMobile: true };
 
 export async function prepareWindows(context: BrowserContext): Promise<void> {
   await context.addInitScript(installOutputTap);

@@ -16,9 +16,6 @@ import { MemoryRecordingDriver } from './MemoryRecordingDriver';
 import { MemorySongDriver } from './MemorySongDriver';
 import { createPlayerWasm } from './playerWasm';
 
-/** The hold alone, with nothing that moves its level. */
-export const PLAIN_WET_PARAMS = { mix: 1, reverb: 0, motion: 0, spread: 0 };
-
 /** The real `PlayerEngine` and wasm player over an in-memory driver, in audio time. */
 export class OfflinePlayer implements PlayerDriver {
   readonly engine: PlayerEngine;

@@ -1,9 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { WASM_PATH } from '../../scripts/buildWasm/configuration';
+import { loadWasmModule } from '../../scripts/engine/loadWasmModule';
 import { instantiatePlayerWasm } from '../../src/audio/web/wasm/playerExports';
 
-const wasmModule = new WebAssembly.Module(readFileSync(WASM_PATH));
-
 export function createPlayerWasm() {
-  return instantiatePlayerWasm(wasmModule);
+  return instantiatePlayerWasm(loadWasmModule());
 }

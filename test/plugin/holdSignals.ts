@@ -11,10 +11,11 @@ import {
   SAMPLE_RATE,
   sliceSeconds,
 } from '../signal';
+import { PLAIN_WET_PARAMS } from '../sound/plainWetParams';
 import { setValues } from './pluginEvents';
 
 /** Leaves only the plain hold in the output. */
-export const WET_ONLY = setValues(0, { mix: 1, reverb: 0, motion: 0, spread: 0 });
+export const WET_ONLY = setValues(0, PLAIN_WET_PARAMS);
 
 /** The RMS level of the generators' default tone. */
 export const TONE_DB = -23;

@@ -16,8 +16,7 @@ import {
   sliceStereoSeconds,
   type MagnitudeSpectrum,
 } from '../signal';
-
-export const PLAIN_WET_PARAMS: EffectParams = { mix: 1, reverb: 0, motion: 0, spread: 0 };
+import { PLAIN_WET_PARAMS } from './plainWetParams';
 
 /** The level of the generators' default sine. */
 export const TONE_LEVEL_DB = -20;

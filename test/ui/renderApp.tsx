@@ -3,9 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
 import type { Services } from '../../src/services/Services';
-
-export const PHONE_SIZE = { width: 390, height: 780 };
-export const DESKTOP_SIZE = { width: 1440, height: 900 };
+import { PHONE_SIZE } from '../windowSizes';
 
 /** Renders the whole app in a window of `size`, and resolves when the Main Panel is shown. */
 export async function renderApp<AppServices extends Services>(

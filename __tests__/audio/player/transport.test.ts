@@ -1,8 +1,9 @@
 import { getParameterIndex } from '../../../src/audio/parameterEncoding';
 import { encodeCommand } from '../../../src/audio/player/protocol';
 import { collectEvents } from '../../../test/contract/collectEvents';
-import { OfflinePlayer, PLAIN_WET_PARAMS } from '../../../test/player/OfflinePlayer';
+import { OfflinePlayer } from '../../../test/player/OfflinePlayer';
 import { concatSignals, generateTone, measurePeak, measurePitchHz } from '../../../test/signal';
+import { PLAIN_WET_PARAMS } from '../../../test/sound/plainWetParams';
 
 let player: OfflinePlayer;
 

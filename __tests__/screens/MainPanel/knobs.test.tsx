@@ -9,7 +9,8 @@ import {
   getKnob,
   pressControl,
 } from '../../../test/ui/mainPanel';
-import { DESKTOP_SIZE, renderApp } from '../../../test/ui/renderApp';
+import { renderApp } from '../../../test/ui/renderApp';
+import { DESKTOP_SIZE } from '../../../test/windowSizes';
 
 jest.useFakeTimers();
 

@@ -11,7 +11,8 @@ import {
   getPadButton,
   pressControl,
 } from '../../../test/ui/mainPanel';
-import { DESKTOP_SIZE, renderApp } from '../../../test/ui/renderApp';
+import { renderApp } from '../../../test/ui/renderApp';
+import { DESKTOP_SIZE } from '../../../test/windowSizes';
 
 jest.useFakeTimers();
 

@@ -1,5 +1,6 @@
 import { EXPORT_SAMPLE_RATE } from '../../player/protocol';
-import type { PlayerWasm, Pointer } from './playerExports';
+import type { Pointer } from './instantiateWasm';
+import type { PlayerWasm } from './playerExports';
 import { readFloats, transferIn, writeMemory } from './playerMemory';
 import type { SongFormat } from './WasmSongFeed';
 

@@ -1,6 +1,7 @@
 import { BIN_COUNT } from '../../../constants/engine';
 import { STATUS_LENGTH, type Command } from '../../player/protocol';
-import type { PlayerWasm, Pointer } from './playerExports';
+import type { Pointer } from './instantiateWasm';
+import type { PlayerWasm } from './playerExports';
 import { readBytes, readFloats, transferIn } from './playerMemory';
 
 /** Web Audio's limit for one node. */

@@ -1,4 +1,5 @@
-import type { PlayerWasm, Pointer } from './playerExports';
+import type { Pointer } from './instantiateWasm';
+import type { PlayerWasm } from './playerExports';
 import { readBytes, transferIn } from './playerMemory';
 
 /** What a decoder produces: interleaved floats, with channels in WAV order. */

@@ -1,4 +1,5 @@
-import type { PlayerWasm, Pointer } from './playerExports';
+import type { Pointer } from './instantiateWasm';
+import type { PlayerWasm } from './playerExports';
 import { readFloats, transferIn } from './playerMemory';
 
 /** cpp/player/song/WaveformPeaks.h. */

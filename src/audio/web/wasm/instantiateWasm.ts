@@ -1,3 +1,6 @@
+/** An address in the instance's memory. */
+export type Pointer = number;
+
 export interface WasmRuntime {
   readonly memory: WebAssembly.Memory;
   /** Runs the static constructors. */

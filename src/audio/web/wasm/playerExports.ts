@@ -1,7 +1,5 @@
-import { instantiateWasm, type WasmRuntime } from './instantiateWasm';
+import { instantiateWasm, type Pointer, type WasmRuntime } from './instantiateWasm';
 
-/** An address in the instance's memory. */
-export type Pointer = number;
 /** WebAssembly returns a C++ `bool` as 0 or 1. */
 type Flag = number;
 

@@ -1,6 +1,7 @@
 /** Copies in and out of an instance. No view is kept, since memory that grows detaches them all. */
 
-import type { PlayerWasm, Pointer } from './playerExports';
+import type { Pointer } from './instantiateWasm';
+import type { PlayerWasm } from './playerExports';
 
 export function writeMemory(wasm: PlayerWasm, pointer: Pointer, data: ArrayBufferView): void {
   const bytes = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
