@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { describeError } from '../src/audio/player/describeError';
 import { STARTUP_STRINGS } from '../src/constants/strings/startup';
 import { COLORS, TEXT_STYLES } from '../src/constants/theme';
+import { describeError } from '../src/utils/describeError';
 
 /** Shown in place of the app where the browser cannot run the audio engine. */
 export function StartupFailure({ error }: { readonly error: unknown }): ReactElement {

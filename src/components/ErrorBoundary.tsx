@@ -1,9 +1,9 @@
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeError } from '../audio/player/describeError';
 import { COMMON_STRINGS } from '../constants/strings/common';
 import { COLORS, SPACING } from '../constants/theme';
+import { describeError } from '../utils/describeError';
 import { Button } from './Button';
 import { Text } from './Text';
 

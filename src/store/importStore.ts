@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ImportedSong, ImportResult } from '../audio/AudioEngine';
-import { describeError } from '../audio/player/describeError';
 import { MAX_SONG_HOURS } from '../audio/player/songImport';
 import { IMPORT_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
+import { describeError } from '../utils/describeError';
 import type { PlaybackStore } from './playbackStore';
 import type { SongStore } from './songStore';
 

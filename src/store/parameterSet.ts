@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { PRESET_PARAMETERS, type Parameter, type ParameterSet } from '../constants/parameters';
+import { clamp } from '../utils/clamp';
 
 /** A fraction of a parameter's range. A value returns from a host with about six digits. */
 const ROUNDING_TOLERANCE = 1e-5;
@@ -17,7 +18,7 @@ function createValueSchema(parameter: Parameter): z.ZodMiniType {
       return z.number().check(
         z.gte(min - tolerance),
         z.lte(max + tolerance),
-        z.overwrite((value) => Math.min(max, Math.max(min, value))),
+        z.overwrite((value) => clamp(value, min, max)),
       );
     }
     case 'choice':

@@ -8,12 +8,12 @@ import type {
   Source,
   SourceResult,
 } from '../audio/AudioEngine';
-import { describeError } from '../audio/player/describeError';
 import {
   ENGINE_ERROR_MESSAGES,
   INTERRUPTION_MESSAGES,
   SOURCE_MESSAGES,
 } from '../constants/strings/messages';
+import { describeError } from '../utils/describeError';
 import type { NoticeStore } from './noticeStore';
 import type { SettingsStore } from './settings/settingsStore';
 

@@ -2,9 +2,9 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Recording } from '../audio/AudioEngine';
-import { describeError } from '../audio/player/describeError';
 import { RECORDING_MESSAGES, SHARE_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
+import { describeError } from '../utils/describeError';
 import type { NoticeStore } from './noticeStore';
 import type { SettingsStore } from './settings/settingsStore';
 import { shareFile } from './shareFile';

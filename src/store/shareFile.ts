@@ -1,6 +1,6 @@
-import { describeError } from '../audio/player/describeError';
 import { SHARE_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
+import { describeError } from '../utils/describeError';
 import type { NoticeStore } from './noticeStore';
 
 /** Opens the share sheet for `uri`, and reports a failure as a notice. */

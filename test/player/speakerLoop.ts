@@ -1,3 +1,4 @@
+import { clamp } from '../../src/utils/clamp';
 import {
   addSignal,
   concatSignals,
@@ -37,7 +38,7 @@ export function renderSpeakerLoop(
   for (let start = 0; start < performance.length; start += STEP_FRAME_COUNT) {
     const input = room
       .subarray(start, start + STEP_FRAME_COUNT)
-      .map((sample) => Math.max(-1, Math.min(1, sample)));
+      .map((sample) => clamp(sample, -1, 1));
     const { left } = player.render(STEP_SEC, [input]);
     for (const { delayFrames, gain } of ROOM_TAPS) {
       addSignal(

@@ -16,6 +16,7 @@ import {
   type SourceResult,
 } from '../../src/audio/AudioEngine';
 import { Emitter } from '../../src/audio/Emitter';
+import { delay } from '../../src/utils/delay';
 import { StandInEffectEngine } from './StandInEffectEngine';
 
 const EXPORT_STEP_COUNT = 10;
@@ -203,7 +204,7 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
     this.exportCancelled = false;
     this.exportedFiles.add(outputUri);
     for (let step = 1; step <= EXPORT_STEP_COUNT; step++) {
-      await new Promise<void>((resolve) => setTimeout(resolve, this.exportStepMs));
+      await delay(this.exportStepMs);
       if (this.exportCancelled || this.diskFull) {
         this.exportedFiles.delete(outputUri);
         return this.exportCancelled

@@ -1,7 +1,7 @@
 import type { EffectEngine } from '../../../src/audio/EffectEngine';
-import { delay } from '../../../src/audio/plugin/delay';
 import { MIN_PRESS_MS } from '../../../src/audio/plugin/HostTrigger';
 import { BIN_COUNT } from '../../../src/constants/engine';
+import { delay } from '../../../src/utils/delay';
 import {
   connectServices,
   encodeField,

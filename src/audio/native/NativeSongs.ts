@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 
 import { PHONE_STRINGS } from '../../constants/strings/phone';
+import { describeError } from '../../utils/describeError';
 import type { ImportedSong, ImportResult } from '../AudioEngine';
 import { Emitter } from '../Emitter';
-import { describeError } from '../player/describeError';
 import type { SongDriver, SongStreamRequest } from '../player/PlayerDriver';
 import { probeSong } from '../player/songImport';
 import { copyDocument, pickDocument, removeCopies } from './documentPicker';

@@ -1,6 +1,6 @@
+import { describeError } from '../../utils/describeError';
 import { WRITE_FAILED, type ExportJob } from '../AudioEngine';
 import { Emitter } from '../Emitter';
-import { describeError } from './describeError';
 import { createExportRequest, type ExportContext } from './exportRequest';
 import type { ExportDriver, ExportOutcome } from './PlayerDriver';
 

@@ -1,4 +1,5 @@
 import type { ParameterSet } from '../../constants/parameters';
+import { describeError } from '../../utils/describeError';
 import type {
   AudioEngine,
   EngineError,
@@ -17,7 +18,6 @@ import type {
 import type { FreezeControl, HoldState, Spectrum, Subscribe } from '../EffectEngine';
 import { Emitter } from '../Emitter';
 import { CommandSender } from './CommandSender';
-import { describeError } from './describeError';
 import { EffectControls } from './EffectControls';
 import { Exporter } from './Exporter';
 import { MarkerTrack } from './MarkerTrack';

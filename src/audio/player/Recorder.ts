@@ -1,5 +1,5 @@
+import { describeError } from '../../utils/describeError';
 import type { EngineError, PlaybackState, Recording } from '../AudioEngine';
-import { describeError } from './describeError';
 import { createRecordingName } from './fileNames';
 import type { ObservableState } from './ObservableState';
 import type { PlayerDriver } from './PlayerDriver';

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp';
 import type { ImportedSong, SourceResult } from '../AudioEngine';
 import { Emitter } from '../Emitter';
 import type { CommandSender } from './CommandSender';
@@ -62,7 +63,7 @@ export class SongStream {
 
   seek(timeSec: number): void {
     if (this.song === null || Number.isNaN(timeSec)) return;
-    const startSec = Math.min(Math.max(timeSec, 0), this.song.durationSec);
+    const startSec = clamp(timeSec, 0, this.song.durationSec);
     this.generation += 1;
     this.commands.send('seekSong', this.generation, startSec);
     this.startStream(this.song.uri, startSec);

@@ -1,3 +1,5 @@
+import { padTwoDigits } from '../../utils/formatTime';
+
 /** Path syntax, what Windows forbids, controls, lone surrogates and bidirectional overrides. */
 const UNSAFE_CHARACTERS = /[<>:"/\\|?*\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 const OUTER_DOTS_AND_SPACES = /^[.\s]+|[.\s]+$/g;
@@ -26,9 +28,8 @@ export function createFileName(title: string, extension: string): string {
 }
 
 function formatRecordingName(date: Date): string {
-  const pad = (value: number): string => String(value).padStart(2, '0');
-  const day = [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(pad).join('-');
-  const time = [date.getHours(), date.getMinutes(), date.getSeconds()].map(pad).join('.');
+  const day = [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padTwoDigits).join('-');
+  const time = [date.getHours(), date.getMinutes(), date.getSeconds()].map(padTwoDigits).join('.');
   return `${DEFAULT_STEM} ${day} ${time}.wav`;
 }
 

@@ -1,5 +1,5 @@
+import { delay } from '../../utils/delay';
 import { getParameterIndex } from '../parameterEncoding';
-import { delay } from './delay';
 import type { HostParameters } from './HostParameters';
 import type { SessionClient } from './SessionClient';
 

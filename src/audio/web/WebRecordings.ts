@@ -1,8 +1,8 @@
 import { transfer } from 'comlink';
 
+import { describeError } from '../../utils/describeError';
 import type { Recording } from '../AudioEngine';
 import { Emitter } from '../Emitter';
-import { describeError } from '../player/describeError';
 import type { RecordingDriver } from '../player/PlayerDriver';
 import { listUnlockedUris, lockFile } from './files/fileLocks';
 import {

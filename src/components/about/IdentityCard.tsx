@@ -7,9 +7,9 @@ import { ABOUT_STRINGS as STRINGS } from '../../constants/strings/about';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { COLORS } from '../../constants/theme';
 import { useServices } from '../../store';
+import { formatSampleRate } from '../../utils/formatSampleRate';
 import { Card } from '../Card';
 import { FactRow } from '../FactRow';
-import { formatSampleRate } from '../formatSampleRate';
 import { Text } from '../Text';
 
 export function IdentityCard(): ReactElement {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EXPORT_STRINGS as STRINGS } from '../../constants/strings/export';
 import { COLORS, SPACING } from '../../constants/theme';
-import { formatTime } from '../formatTime';
+import { formatTime } from '../../utils/formatTime';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 

@@ -6,9 +6,9 @@ import { EXPORT_STRINGS as STRINGS } from '../../constants/strings/export';
 import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useExport } from '../../store';
 import { estimateByteCount, type ExportRequest } from '../../store/export/exportRequest';
+import { formatTime } from '../../utils/formatTime';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { formatTime } from '../formatTime';
 import { Text } from '../Text';
 
 interface ExportFooterProps {

@@ -11,8 +11,8 @@ import {
   TAIL_RANGE,
   type SecondsRange,
 } from '../../store/export/exportRequest';
+import { formatTime } from '../../utils/formatTime';
 import { Card } from '../Card';
-import { formatTime } from '../formatTime';
 import { SegmentedControl } from '../SegmentedControl';
 import { Text } from '../Text';
 import { TextField } from '../TextField';

@@ -5,7 +5,7 @@ import {
   type NumberParameterId,
   type ParameterSet,
 } from '../../constants/parameters';
-import { clamp } from '../clamp';
+import { clamp } from '../../utils/clamp';
 
 const DRAG_DISTANCE = 200;
 const DRAG_DISTANCE_PER_SEMITONE = 10;

@@ -6,7 +6,7 @@ import { convertValueToPosition } from '../../constants/parameterCurves';
 import { PARAMETER_BY_ID, type NumberParameterId } from '../../constants/parameters';
 import { CONTROL_STRINGS } from '../../constants/strings/mainPanel';
 import { useSettings, useSound } from '../../store';
-import { clamp } from '../clamp';
+import { clamp } from '../../utils/clamp';
 import { usePairedCallbacks } from '../hooks/usePairedCallbacks';
 import { createSliderProps } from '../sliderProps';
 import { formatValue } from './formatValue';

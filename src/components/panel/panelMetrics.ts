@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import { SPACING } from '../../constants/theme';
-import { clamp } from '../clamp';
+import { clamp } from '../../utils/clamp';
 import type { Size } from '../hooks/useLayoutSize';
 
 /** The panel's labels grow this far with the system's text size. Its dialogs have no limit. */

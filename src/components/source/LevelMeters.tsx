@@ -5,7 +5,7 @@ import type { Meters } from '../../audio/AudioEngine';
 import { SOURCE_STRINGS } from '../../constants/strings/mainPanel';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useStandaloneServices } from '../../store';
-import { clamp } from '../clamp';
+import { clamp } from '../../utils/clamp';
 import { usePolledValue } from '../hooks/usePolledValue';
 import { ISOLATED_LAYER_STYLE } from '../renderingHints';
 import { usePanelMetrics } from '../panel/panelMetrics';

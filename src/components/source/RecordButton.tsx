@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HEADER_STRINGS } from '../../constants/strings/mainPanel';
 import { addAlpha, COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useRecording } from '../../store';
-import { formatTime } from '../formatTime';
+import { formatTime } from '../../utils/formatTime';
 import { usePolledValue } from '../hooks/usePolledValue';
 import { usePanelMetrics } from '../panel/panelMetrics';
 import { Text } from '../Text';

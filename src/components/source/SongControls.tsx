@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
 import { useSong, useStandaloneServices } from '../../store';
-import { formatTime } from '../formatTime';
+import { formatTime } from '../../utils/formatTime';
 import { usePolledValue } from '../hooks/usePolledValue';
 import { Text } from '../Text';
 import { SeekableWaveform } from '../Waveform';

@@ -1,5 +1,5 @@
 import { BIN_COUNT, FRAME_SIZE } from '../../constants/engine';
-import { clamp } from '../clamp';
+import { clamp } from '../../utils/clamp';
 import type { Size } from '../hooks/useLayoutSize';
 
 const MIN_FREQUENCY_HZ = 30;

@@ -1,6 +1,6 @@
-import { delay } from '../../audio/plugin/delay';
 import { decodeBytes } from '../../audio/plugin/message';
 import type { SessionClient } from '../../audio/plugin/SessionClient';
+import { delay } from '../../utils/delay';
 import type { KeyValueStorage } from '../Services';
 
 const MAX_ATTEMPT_COUNT = 200;

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ExportJob } from '../../audio/AudioEngine';
-import { describeError } from '../../audio/player/describeError';
 import { SHARE_MESSAGES } from '../../constants/strings/messages';
 import type { StandaloneServices } from '../../services/Services';
+import { describeError } from '../../utils/describeError';
 import type { NoticeStore } from '../noticeStore';
 import { shareFile } from '../shareFile';
 import type { ExportOptions, ExportRequest } from './exportRequest';

@@ -1,4 +1,5 @@
 import type { Marker } from '../../audio/AudioEngine';
+import { clamp } from '../../utils/clamp';
 
 function isGateMarker({ action }: Marker): boolean {
   return action === 'press' || action === 'release';
@@ -21,7 +22,7 @@ export function moveMarker(
   targetSec: number,
 ): Marker[] {
   const { previous, next } = findGateNeighbors(markers, marker);
-  const timeSec = Math.min(Math.max(targetSec, previous?.timeSec ?? 0), next?.timeSec ?? Infinity);
+  const timeSec = clamp(targetSec, previous?.timeSec ?? 0, next?.timeSec ?? Infinity);
   return markers
     .map((other) => (other.id === marker.id ? { ...other, timeSec } : other))
     .sort((left, right) => left.timeSec - right.timeSec);

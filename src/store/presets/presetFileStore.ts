@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { describeError } from '../../audio/player/describeError';
 import { createFileName } from '../../audio/player/fileNames';
 import { FACTORY_PRESETS, type Preset } from '../../constants/factoryPresets';
 import { PRESET_FILE_MESSAGES as MESSAGES } from '../../constants/strings/messages';
 import type { PresetFiles } from '../../services/Services';
+import { describeError } from '../../utils/describeError';
 import type { NoticeStore } from '../noticeStore';
 import { excludeDuplicates, parsePresetFile, serializePresetFile } from './presetFile';
 import { createUserPreset } from './presetRecords';

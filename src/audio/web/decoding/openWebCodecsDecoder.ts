@@ -1,5 +1,6 @@
 import { AudioSampleSink, type AudioSample, type InputAudioTrack } from 'mediabunny';
 
+import { clamp } from '../../../utils/clamp';
 import type { SongFormat } from '../wasm/WasmSongFeed';
 import type { TimedBlock, TrackDecoder } from './TrackDecoder';
 
@@ -19,7 +20,7 @@ function convertSample(sample: AudioSample): DecodedBlock {
 }
 
 function createSilenceBefore(block: DecodedBlock, startSec: number): DecodedBlock {
-  const gapSec = Math.min(Math.max(block.startSec - startSec, 0), MAX_SKIP_SEC);
+  const gapSec = clamp(block.startSec - startSec, 0, MAX_SKIP_SEC);
   const sampleCount = Math.round(gapSec * block.sampleRate) * block.channelCount;
   return { ...block, startSec, samples: new Float32Array(sampleCount) };
 }

@@ -1,4 +1,4 @@
-import { describeError } from '../../player/describeError';
+import { describeError } from '../../../utils/describeError';
 import { createStoredFile } from './storedFiles';
 
 /** Exists only in workers, so TypeScript's DOM library leaves it out. */

@@ -1,6 +1,6 @@
 /** The AudioWorklet's entry: runs the C++ player on the browser's audio thread. */
 
-import { describeError } from '../../player/describeError';
+import { describeError } from '../../../utils/describeError';
 import type { Command } from '../../player/protocol';
 import { instantiatePlayerWasm } from '../wasm/playerExports';
 import { WasmPlayer } from '../wasm/WasmPlayer';

@@ -1,4 +1,4 @@
-function padTwoDigits(value: number): string {
+export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -9,4 +9,10 @@ export function formatTime(timeSec: number): string {
   const minutes = Math.floor(wholeSeconds / 60) % 60;
   const seconds = padTwoDigits(wholeSeconds % 60);
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** `m:ss.cc`, rounded to the nearest hundredth of a second. */
+export function formatPreciseTime(timeSec: number): string {
+  const centiseconds = Math.round(timeSec * 100);
+  return `${formatTime(centiseconds / 100)}.${String(centiseconds % 100).padStart(2, '0')}`;
 }

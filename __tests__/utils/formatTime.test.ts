@@ -1,4 +1,4 @@
-import { formatTime } from '../../src/components/formatTime';
+import { formatTime } from '../../src/utils/formatTime';
 
 test.each([
   [-1, '0:00'],
