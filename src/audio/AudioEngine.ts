@@ -1,4 +1,5 @@
-import type { EffectEngine, Subscribe } from './EffectEngine';
+import type { Subscribe } from '../utils/Emitter';
+import type { EffectEngine } from './EffectEngine';
 
 export type Source = 'demo' | 'mic' | 'song';
 

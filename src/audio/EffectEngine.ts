@@ -1,7 +1,5 @@
 import type { ParameterSet } from '../constants/parameters';
-
-export type Unsubscribe = () => void;
-export type Subscribe<Event = void> = (listener: (event: Event) => void) => Unsubscribe;
+import type { Subscribe } from '../utils/Emitter';
 
 /** Owned and reported by the engine; the interface never derives it from the gestures it sent. */
 export interface HoldState {

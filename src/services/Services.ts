@@ -1,6 +1,7 @@
 import type { AudioEngine } from '../audio/AudioEngine';
-import type { EffectEngine, Subscribe } from '../audio/EffectEngine';
+import type { EffectEngine } from '../audio/EffectEngine';
 import type { ParameterId, ParameterSet } from '../constants/parameters';
+import type { Subscribe } from '../utils/Emitter';
 
 /** Both methods reject when the underlying read or write fails. */
 export interface KeyValueStorage {

@@ -1,4 +1,4 @@
-import type { Subscribe } from '../../src/audio/EffectEngine';
+import type { Subscribe } from '../../src/utils/Emitter';
 
 /** The returned array grows with each event. */
 export function collectEvents<Event>(subscribe: Subscribe<Event>): Event[] {

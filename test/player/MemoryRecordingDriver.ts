@@ -1,7 +1,7 @@
 import type { StereoSignal } from '../../scripts/engine/StereoSignal';
-import { Emitter } from '../../src/audio/Emitter';
 import type { RecordingDriver } from '../../src/audio/player/PlayerDriver';
 import type { WasmPlayer } from '../../src/audio/web/wasm/WasmPlayer';
+import { Emitter } from '../../src/utils/Emitter';
 import { deinterleaveStereo } from '../signal';
 
 /** Reads the tap only when it stops, so a recording must fit the tap's buffer. */

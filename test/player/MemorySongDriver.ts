@@ -1,10 +1,10 @@
 import type { ImportedSong, ImportResult } from '../../src/audio/AudioEngine';
-import { Emitter } from '../../src/audio/Emitter';
 import type { SongDriver, SongStreamRequest } from '../../src/audio/player/PlayerDriver';
 import type { PlayerWasm } from '../../src/audio/web/wasm/playerExports';
 import type { WasmPlayer } from '../../src/audio/web/wasm/WasmPlayer';
 import { WasmSongFeed, type SongFormat } from '../../src/audio/web/wasm/WasmSongFeed';
 import { WasmWaveformPeaks } from '../../src/audio/web/wasm/WasmWaveformPeaks';
+import { Emitter } from '../../src/utils/Emitter';
 
 export interface MemorySong extends SongFormat {
   readonly interleaved: Float32Array;

@@ -1,6 +1,5 @@
 import type { StereoSignal } from '../../scripts/engine/StereoSignal';
 import type { ExportJob, InterruptionReason } from '../../src/audio/AudioEngine';
-import { Emitter } from '../../src/audio/Emitter';
 import type {
   MicrophoneDriver,
   OutputDriver,
@@ -9,6 +8,7 @@ import type {
 import { PlayerEngine } from '../../src/audio/player/PlayerEngine';
 import { WasmPlayer } from '../../src/audio/web/wasm/WasmPlayer';
 import { DEFAULT_PARAMS, type ParameterSet } from '../../src/constants/parameters';
+import { Emitter } from '../../src/utils/Emitter';
 import { DEMO_EXPORT_JOB } from '../contract/demoExportJob';
 import { generateSilence, interleaveChannels, SAMPLE_RATE } from '../signal';
 import { MemoryExportDriver } from './MemoryExportDriver';

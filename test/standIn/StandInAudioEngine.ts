@@ -15,8 +15,8 @@ import {
   type Source,
   type SourceResult,
 } from '../../src/audio/AudioEngine';
-import { Emitter } from '../../src/audio/Emitter';
 import { delay } from '../../src/utils/delay';
+import { Emitter } from '../../src/utils/Emitter';
 import { StandInEffectEngine } from './StandInEffectEngine';
 
 const EXPORT_STEP_COUNT = 10;

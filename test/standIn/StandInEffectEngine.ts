@@ -4,9 +4,9 @@ import type {
   HoldState,
   Spectrum,
 } from '../../src/audio/EffectEngine';
-import { Emitter } from '../../src/audio/Emitter';
 import { BIN_COUNT, MAX_LAYER_COUNT } from '../../src/constants/engine';
 import { DEFAULT_PARAMS, type ParameterSet } from '../../src/constants/parameters';
+import { Emitter } from '../../src/utils/Emitter';
 
 const SAMPLE_RATE = 48_000;
 const FUNDAMENTAL_BIN = 9;

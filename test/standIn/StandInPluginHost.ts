@@ -1,6 +1,6 @@
-import { Emitter } from '../../src/audio/Emitter';
 import type { ParameterId, ParameterSet } from '../../src/constants/parameters';
 import type { PluginHost } from '../../src/services/Services';
+import { Emitter } from '../../src/utils/Emitter';
 import type { StandInEffectEngine } from './StandInEffectEngine';
 
 /** A host that owns the parameters of `engine`, and rounds them to 32-bit floats as hosts do. */

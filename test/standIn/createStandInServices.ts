@@ -1,4 +1,3 @@
-import { Emitter } from '../../src/audio/Emitter';
 import type {
   KeyEvent,
   MidiInput,
@@ -8,6 +7,7 @@ import type {
   PresetFiles,
   StandaloneServices,
 } from '../../src/services/Services';
+import { Emitter } from '../../src/utils/Emitter';
 import { MemoryStorage } from './MemoryStorage';
 import { StandInAudioEngine } from './StandInAudioEngine';
 import { StandInEffectEngine } from './StandInEffectEngine';

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { PlaybackNotificationManager, RecordingNotificationManager } from 'react-native-audio-api';
 
 import { connectLockScreenControls } from '../../../src/audio/native/lockScreenControls';
-import { ObservableState } from '../../../src/audio/player/ObservableState';
+import { ObservableState } from '../../../src/utils/ObservableState';
 
 jest.mock('react-native', () => ({
   Platform: {},

@@ -7,7 +7,7 @@ import {
   type RecorderAdapterNode,
 } from 'react-native-audio-api';
 
-import { Emitter } from '../Emitter';
+import { Emitter } from '../../utils/Emitter';
 import { activateSession, deactivateSession, selectInputDevice } from './audioSession';
 import NativeNilasPlayer from './specs/NativeNilasPlayer';
 

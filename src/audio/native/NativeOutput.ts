@@ -1,7 +1,7 @@
 import { BIN_COUNT } from '../../constants/engine';
+import { Emitter } from '../../utils/Emitter';
 import type { InterruptionReason } from '../AudioEngine';
 import type { Spectrum } from '../EffectEngine';
-import { Emitter } from '../Emitter';
 import type { OutputDriver } from '../player/PlayerDriver';
 import { STATUS_LENGTH, type Command } from '../player/protocol';
 import type { AudioGraph } from './AudioGraph';

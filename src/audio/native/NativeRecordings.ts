@@ -1,5 +1,5 @@
+import { Emitter } from '../../utils/Emitter';
 import type { Recording } from '../AudioEngine';
-import { Emitter } from '../Emitter';
 import type { RecordingDriver } from '../player/PlayerDriver';
 import { convertPathToUri, convertUriToPath, getBaseName } from './fileUris';
 import NativeNilasFiles from './specs/NativeNilasFiles';

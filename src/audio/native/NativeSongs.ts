@@ -2,8 +2,8 @@ import pLimit from 'p-limit';
 
 import { PHONE_STRINGS } from '../../constants/strings/phone';
 import { describeError } from '../../utils/describeError';
+import { Emitter } from '../../utils/Emitter';
 import type { ImportedSong, ImportResult } from '../AudioEngine';
-import { Emitter } from '../Emitter';
 import type { SongDriver, SongStreamRequest } from '../player/PlayerDriver';
 import { probeSong } from '../player/songImport';
 import { copyDocument, pickDocument, removeCopies } from './documentPicker';

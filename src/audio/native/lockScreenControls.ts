@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { PlaybackNotificationManager, RecordingNotificationManager } from 'react-native-audio-api';
 
 import { PHONE_STRINGS } from '../../constants/strings/phone';
+import { ObservableState } from '../../utils/ObservableState';
 import type { AudioEngine } from '../AudioEngine';
-import { ObservableState } from '../player/ObservableState';
 import type { AudioGraph } from './AudioGraph';
 import NativeNilasPlatform from './specs/NativeNilasPlatform';
 

@@ -1,10 +1,10 @@
 import { DEFAULT_PARAMS, type ParameterSet } from '../../constants/parameters';
+import { Emitter } from '../../utils/Emitter';
+import { ObservableState } from '../../utils/ObservableState';
 import type { PlaybackState } from '../AudioEngine';
 import type { FreezeControl, HoldState } from '../EffectEngine';
-import { Emitter } from '../Emitter';
 import { encodeParams } from '../parameterEncoding';
 import type { CommandSender } from './CommandSender';
-import { ObservableState } from './ObservableState';
 import type { PlayerStatus } from './status';
 
 const MIDI_NOTE_ON = 0x90;

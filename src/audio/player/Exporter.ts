@@ -1,6 +1,6 @@
 import { describeError } from '../../utils/describeError';
+import { Emitter } from '../../utils/Emitter';
 import { WRITE_FAILED, type ExportJob } from '../AudioEngine';
-import { Emitter } from '../Emitter';
 import { createExportRequest, type ExportContext } from './exportRequest';
 import type { ExportDriver, ExportOutcome } from './PlayerDriver';
 

@@ -1,5 +1,5 @@
+import { Emitter } from '../../utils/Emitter';
 import type { Marker } from '../AudioEngine';
-import { Emitter } from '../Emitter';
 import type { CommandSender } from './CommandSender';
 import { isCaptureMarker } from './isCaptureMarker';
 import { GESTURE_ACTIONS } from './protocol';

@@ -3,6 +3,7 @@
  * platform and cpp/player. It holds no policy.
  */
 
+import type { Subscribe } from '../../utils/Emitter';
 import type {
   ExportFormat,
   ImportedSong,
@@ -11,7 +12,7 @@ import type {
   InterruptionReason,
   Recording,
 } from '../AudioEngine';
-import type { Spectrum, Subscribe } from '../EffectEngine';
+import type { Spectrum } from '../EffectEngine';
 import type { Command } from './protocol';
 
 /** The audio output and the C++ Player that runs in it. */

@@ -1,5 +1,7 @@
 import type { ParameterSet } from '../../constants/parameters';
 import { describeError } from '../../utils/describeError';
+import { Emitter, type Subscribe } from '../../utils/Emitter';
+import { ObservableState } from '../../utils/ObservableState';
 import type {
   AudioEngine,
   EngineError,
@@ -15,13 +17,11 @@ import type {
   Source,
   SourceResult,
 } from '../AudioEngine';
-import type { FreezeControl, HoldState, Spectrum, Subscribe } from '../EffectEngine';
-import { Emitter } from '../Emitter';
+import type { FreezeControl, HoldState, Spectrum } from '../EffectEngine';
 import { CommandSender } from './CommandSender';
 import { EffectControls } from './EffectControls';
 import { Exporter } from './Exporter';
 import { MarkerTrack } from './MarkerTrack';
-import { ObservableState } from './ObservableState';
 import type { PlayerDriver } from './PlayerDriver';
 import { STATUS_LENGTH } from './protocol';
 import { Recorder } from './Recorder';

@@ -1,7 +1,7 @@
 import { describeError } from '../../utils/describeError';
+import type { ObservableState } from '../../utils/ObservableState';
 import type { EngineError, PlaybackState, Recording } from '../AudioEngine';
 import { createRecordingName } from './fileNames';
-import type { ObservableState } from './ObservableState';
 import type { PlayerDriver } from './PlayerDriver';
 
 /** Starts and stops recordings. An interruption or a write failure ends one and keeps its file. */

@@ -1,6 +1,6 @@
 import { clamp } from '../../utils/clamp';
+import { Emitter } from '../../utils/Emitter';
 import type { ImportedSong, SourceResult } from '../AudioEngine';
-import { Emitter } from '../Emitter';
 import type { CommandSender } from './CommandSender';
 import type { SongDriver } from './PlayerDriver';
 import { probeSong } from './songImport';

@@ -1,3 +1,5 @@
+import { Emitter } from '../../utils/Emitter';
+import type { ObservableState } from '../../utils/ObservableState';
 import type {
   InputSelection,
   InterruptionReason,
@@ -5,10 +7,8 @@ import type {
   Source,
   SourceResult,
 } from '../AudioEngine';
-import { Emitter } from '../Emitter';
 import type { CommandSender } from './CommandSender';
 import { Microphone } from './Microphone';
-import type { ObservableState } from './ObservableState';
 import type { PlayerDriver } from './PlayerDriver';
 import { ALL_INPUT_CHANNELS, SOURCES } from './protocol';
 import type { SongStream } from './SongStream';

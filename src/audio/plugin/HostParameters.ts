@@ -4,7 +4,7 @@ import {
   type HostParameterId,
   type ParameterSet,
 } from '../../constants/parameters';
-import { Emitter } from '../Emitter';
+import { Emitter } from '../../utils/Emitter';
 import { decodeValue, encodeParams, getParameterIndex } from '../parameterEncoding';
 import { HostParameter } from './HostParameter';
 import type { SessionClient } from './SessionClient';

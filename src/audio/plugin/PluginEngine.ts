@@ -1,7 +1,7 @@
 import { BIN_COUNT } from '../../constants/engine';
 import type { ParameterSet } from '../../constants/parameters';
+import { Emitter } from '../../utils/Emitter';
 import type { EffectEngine, HoldState, Spectrum } from '../EffectEngine';
-import { Emitter } from '../Emitter';
 import type { HostParameters } from './HostParameters';
 import { HostTrigger } from './HostTrigger';
 import { decodeFloats } from './message';

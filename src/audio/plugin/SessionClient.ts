@@ -1,4 +1,4 @@
-import type { Subscribe, Unsubscribe } from '../EffectEngine';
+import type { Subscribe, Unsubscribe } from '../../utils/Emitter';
 import { decodeText, formatRequest } from './message';
 
 /** Carries messages between the page and the native EditorSession, in order. */

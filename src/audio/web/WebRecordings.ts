@@ -1,8 +1,8 @@
 import { transfer } from 'comlink';
 
 import { describeError } from '../../utils/describeError';
+import { Emitter } from '../../utils/Emitter';
 import type { Recording } from '../AudioEngine';
-import { Emitter } from '../Emitter';
 import type { RecordingDriver } from '../player/PlayerDriver';
 import { listUnlockedUris, lockFile } from './files/fileLocks';
 import {

@@ -1,8 +1,8 @@
 import { transfer } from 'comlink';
 
 import { describeError } from '../../utils/describeError';
+import { Emitter } from '../../utils/Emitter';
 import type { ImportedSong, ImportResult } from '../AudioEngine';
-import { Emitter } from '../Emitter';
 import type { SongDriver, SongStreamRequest } from '../player/PlayerDriver';
 import { pickFile } from './files/pickFile';
 import type { SongFiles } from './files/SongFiles';

@@ -1,7 +1,7 @@
-import { Emitter } from '../../audio/Emitter';
 import type { HostParameters } from '../../audio/plugin/HostParameters';
 import { decodeText } from '../../audio/plugin/message';
 import type { SessionClient } from '../../audio/plugin/SessionClient';
+import { Emitter } from '../../utils/Emitter';
 import type { PluginHost } from '../Services';
 
 export function createPluginHost(session: SessionClient, parameters: HostParameters): PluginHost {

@@ -1,4 +1,4 @@
-import { Emitter } from '../../audio/Emitter';
+import { Emitter } from '../../utils/Emitter';
 import type { MidiInput, MidiMessage } from '../Services';
 
 /** Status bytes from here up are clock, active sensing and other system messages. */

@@ -1,6 +1,5 @@
-import type { Subscribe } from '../../audio/EffectEngine';
-import { Emitter } from '../../audio/Emitter';
 import type { SongFiles } from '../../audio/web/files/SongFiles';
+import { Emitter, type Subscribe } from '../../utils/Emitter';
 
 /** Emits the URI of a file dropped anywhere on the window, which would otherwise navigate to it. */
 export function watchDroppedFiles(songFiles: SongFiles): Subscribe<string> {

@@ -1,5 +1,4 @@
-import type { Subscribe } from '../../audio/EffectEngine';
-import { Emitter } from '../../audio/Emitter';
+import { Emitter, type Subscribe } from '../../utils/Emitter';
 import type { KeyEvent } from '../Services';
 
 const OPEN_DIALOG = '[aria-modal=true]';

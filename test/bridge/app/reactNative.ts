@@ -3,7 +3,7 @@
  * Those written in Kotlin and Objective-C forward to the test's VirtualSystem.
  */
 
-import { Emitter } from '../../../src/audio/Emitter';
+import { Emitter } from '../../../src/utils/Emitter';
 import { host, system } from './host';
 
 export interface PlatformSettings {

@@ -1,9 +1,9 @@
-import { Emitter } from '../../../src/audio/Emitter';
 import { encodeValue, getParameterIndex } from '../../../src/audio/parameterEncoding';
 import { SessionClient, type MessageTransport } from '../../../src/audio/plugin/SessionClient';
 import { BIN_COUNT } from '../../../src/constants/engine';
 import { PARAMETERS, type HostParameterId } from '../../../src/constants/parameters';
 import { createPluginServices } from '../../../src/services/plugin/createPluginServices';
+import { Emitter } from '../../../src/utils/Emitter';
 
 export const encodeField = (data: string | Uint8Array) => Buffer.from(data).toString('base64');
 

@@ -1,8 +1,8 @@
-import { Emitter } from '../../../src/audio/Emitter';
 import { getParameterIndex } from '../../../src/audio/parameterEncoding';
 import { decodeText } from '../../../src/audio/plugin/message';
 import type { MessageTransport } from '../../../src/audio/plugin/SessionClient';
 import type { HostParameterId } from '../../../src/constants/parameters';
+import { Emitter } from '../../../src/utils/Emitter';
 import { PluginHost } from '../PluginHost';
 import { encodeField } from './FakeSession';
 

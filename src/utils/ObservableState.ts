@@ -1,4 +1,4 @@
-import { Emitter } from '../Emitter';
+import { Emitter } from './Emitter';
 
 /** An immutable record that emits only when one of its fields changes. */
 export class ObservableState<State extends object> {

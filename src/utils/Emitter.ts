@@ -1,4 +1,5 @@
-import type { Subscribe } from './EffectEngine';
+export type Unsubscribe = () => void;
+export type Subscribe<Event = void> = (listener: (event: Event) => void) => Unsubscribe;
 
 /** One typed event. Hand out `subscribe` and keep `emit` private. */
 export class Emitter<Event = void> {
