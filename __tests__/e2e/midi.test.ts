@@ -1,5 +1,11 @@
 import type { Page } from 'playwright-core';
 
+import {
+  MIDI_CONTROL_CHANGE,
+  MIDI_NOTE_OFF,
+  MIDI_NOTE_ON,
+  MIDI_SUSTAIN_CONTROLLER,
+} from '../../src/constants/midi';
 import { pressButton, waitForText } from '../../test/e2e/appActions';
 import { getKnob, waitForKnobText } from '../../test/e2e/panelActions';
 import { reloadApp } from '../../test/e2e/presetActions';
@@ -19,10 +25,6 @@ declare global {
   }
 }
 
-const NOTE_OFF = 0x80;
-const NOTE_ON = 0x90;
-const CONTROL_CHANGE = 0xb0;
-const SUSTAIN = 64;
 const C4 = 60;
 
 const { openApp } = setUpApp();
@@ -56,8 +58,8 @@ async function freezeToneWithPedal() {
   await toggleSwitch(page, 'MIDI');
   await pressButton(page, 'Play');
   await waitForToneHistory(page);
-  await sendMidi(page, CONTROL_CHANGE, SUSTAIN, 127);
-  await sendMidi(page, CONTROL_CHANGE, SUSTAIN, 0);
+  await sendMidi(page, MIDI_CONTROL_CHANGE, MIDI_SUSTAIN_CONTROLLER, 127);
+  await sendMidi(page, MIDI_CONTROL_CHANGE, MIDI_SUSTAIN_CONTROLLER, 0);
   await waitForText(page, /^Holding/);
   await pressButton(page, 'Stop');
   return page;
@@ -66,7 +68,7 @@ async function freezeToneWithPedal() {
 async function learnController(page: Page, knobName: string, controller: number) {
   await toggleSwitch(page, 'Learn');
   await getKnob(page, knobName).click();
-  await sendMidi(page, CONTROL_CHANGE, controller, 64);
+  await sendMidi(page, MIDI_CONTROL_CHANGE, controller, 64);
 }
 
 test('access is requested only when MIDI is turned on', async () => {
@@ -91,7 +93,7 @@ test('the sustain pedal freezes', async () => {
 test('six notes play the hold in tune, with C4 at the captured pitch', async () => {
   const page = await freezeToneWithPedal();
   const intervals = [-12, -5, 0, 4, 7, 14];
-  for (const semitones of intervals) await sendMidi(page, NOTE_ON, C4 + semitones, 80);
+  for (const semitones of intervals) await sendMidi(page, MIDI_NOTE_ON, C4 + semitones, 80);
   const spectrum = computeSpectrum(await recordSettledOutput(page));
   for (const semitones of intervals) {
     const { levelDb, errorCents } = measureNote(spectrum, TONE_HZ * 2 ** (semitones / 12));
@@ -102,17 +104,17 @@ test('six notes play the hold in tune, with C4 at the captured pitch', async () 
 
 test('a low velocity plays more quietly', async () => {
   const page = await freezeToneWithPedal();
-  await sendMidi(page, NOTE_ON, C4, 127);
+  await sendMidi(page, MIDI_NOTE_ON, C4, 127);
   const loudDb = measureRmsDb(await recordSettledOutput(page));
-  await sendMidi(page, NOTE_OFF, C4, 0);
-  await sendMidi(page, NOTE_ON, C4, 40);
+  await sendMidi(page, MIDI_NOTE_OFF, C4, 0);
+  await sendMidi(page, MIDI_NOTE_ON, C4, 40);
   expect(measureRmsDb(await recordSettledOutput(page))).toBeLessThan(loudDb - 6);
 });
 
 test('a controller learned by Pitch transposes the hold', async () => {
   const page = await freezeToneWithPedal();
   await learnController(page, 'Pitch', 21);
-  await sendMidi(page, CONTROL_CHANGE, 21, 96);
+  await sendMidi(page, MIDI_CONTROL_CHANGE, 21, 96);
   expectPitch(await recordSettledOutput(page), 2 * TONE_HZ, 2);
 });
 
@@ -121,7 +123,7 @@ test('a learned controller still works after a restart', async () => {
   await toggleSwitch(page, 'MIDI');
   await learnController(page, 'Blur', 21);
   await reloadApp(page);
-  await sendMidi(page, CONTROL_CHANGE, 21, 127);
+  await sendMidi(page, MIDI_CONTROL_CHANGE, 21, 127);
   await waitForKnobText(page, 'Blur', '100 %');
   expect(await getKnob(page, 'Blur').getAttribute('aria-valuenow')).toBe('1');
 });

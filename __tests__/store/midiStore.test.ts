@@ -1,4 +1,4 @@
-import { PRESET_PARAMETERS, type NumberParameterId } from '../../src/constants/parameters';
+import { KNOB_PARAMETERS, type NumberParameterId } from '../../src/constants/parameters';
 import {
   getNoticeMessage,
   launchPluginStores,
@@ -6,8 +6,6 @@ import {
   relaunchStores,
   type LaunchedStores,
 } from '../../test/store/launchStores';
-
-const KNOBS = PRESET_PARAMETERS.filter((parameter) => parameter.kind === 'number');
 
 async function launchWithMidi() {
   const app = await launchStores();
@@ -65,13 +63,16 @@ test.each([
 });
 
 describe('learn', () => {
-  test.each(KNOBS)('a controller covers the whole range of $label', async ({ id, min, max }) => {
-    const app = await launchWithMidi();
-    learnController(app, id, 21);
-    expect(app.engine.params[id]).toBe(min);
-    sendControlChange(app, 21, 127);
-    expect(app.engine.params[id]).toBe(max);
-  });
+  test.each(KNOB_PARAMETERS)(
+    'a controller covers the whole range of $label',
+    async ({ id, min, max }) => {
+      const app = await launchWithMidi();
+      learnController(app, id, 21);
+      expect(app.engine.params[id]).toBe(min);
+      sendControlChange(app, 21, 127);
+      expect(app.engine.params[id]).toBe(max);
+    },
+  );
 
   test("a controller's centre value puts Warp at exactly 0", async () => {
     const app = await launchWithMidi();

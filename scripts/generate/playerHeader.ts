@@ -1,3 +1,4 @@
+import { SOURCES } from '../../src/audio/AudioEngine';
 import {
   ALL_INPUT_CHANNELS,
   COMMAND_ARGUMENTS,
@@ -8,7 +9,6 @@ import {
   GESTURE_FIELDS,
   GESTURE_LOG_SIZE,
   HOLD_KINDS,
-  SOURCES,
   STATUS_FIELDS,
   STATUS_LENGTH,
 } from '../../src/audio/player/protocol';

@@ -1,7 +1,8 @@
 import type { Subscribe } from '../utils/Emitter';
 import type { EffectEngine } from './EffectEngine';
 
-export type Source = 'demo' | 'mic' | 'song';
+export const SOURCES = ['demo', 'mic', 'song'] as const;
+export type Source = (typeof SOURCES)[number];
 
 export interface ImportedSong {
   /** Stays valid across restarts. */
@@ -29,6 +30,14 @@ export interface PlaybackState {
   /** The microphone is ducked because its feedback was running away. */
   readonly feedbackDucked: boolean;
 }
+
+export const INITIAL_PLAYBACK_STATE: PlaybackState = {
+  source: 'demo',
+  playing: false,
+  interrupted: false,
+  recording: false,
+  feedbackDucked: false,
+};
 
 /** Linear peak levels, where 1 is full scale. */
 export interface Meters {

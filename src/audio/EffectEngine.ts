@@ -1,3 +1,4 @@
+import { BIN_COUNT } from '../constants/engine';
 import type { ParameterSet } from '../constants/parameters';
 import type { Subscribe } from '../utils/Emitter';
 
@@ -10,11 +11,22 @@ export interface HoldState {
   readonly canUndo: boolean;
 }
 
+export const EMPTY_HOLD_STATE: HoldState = {
+  frozen: false,
+  layerCount: 0,
+  clearing: false,
+  canUndo: false,
+};
+
 /** BIN_COUNT linear magnitudes each, where a full-scale sine peaks at 1. */
 export interface Spectrum {
   readonly live: Float32Array;
   readonly held: Float32Array;
   readonly sampleRate: number;
+}
+
+export function createSilentSpectrum(sampleRate: number): Spectrum {
+  return { live: new Float32Array(BIN_COUNT), held: new Float32Array(BIN_COUNT), sampleRate };
 }
 
 /**

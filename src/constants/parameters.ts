@@ -112,6 +112,8 @@ export type Interval = ParameterSet['interval'];
 /** The rows that make up a ParameterSet. */
 export const PRESET_PARAMETERS = PARAMETERS.filter((row): row is PresetRow => row.group !== 'host');
 
+export const KNOB_PARAMETERS = PRESET_PARAMETERS.filter((row) => row.kind === 'number');
+
 export const PARAMETER_BY_ID = Object.fromEntries(PARAMETERS.map((row) => [row.id, row])) as {
   readonly [R in Row as R['id']]: R;
 };

@@ -1,9 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import {
+  MIDI_CONTROL_CHANGE,
+  MIDI_FIRST_CHANNEL_MODE_CONTROLLER,
+  MIDI_SUSTAIN_CONTROLLER,
+  MIDI_TYPE_MASK,
+} from '../constants/midi';
 import { convertPositionToValue } from '../constants/parameterCurves';
 import {
+  KNOB_PARAMETERS,
   PARAMETER_BY_ID,
-  PRESET_PARAMETERS,
   type NumberParameter,
   type NumberParameterId,
 } from '../constants/parameters';
@@ -12,13 +18,6 @@ import type { Services } from '../services/Services';
 import type { NoticeStore } from './noticeStore';
 import type { SettingsStore } from './settings/settingsStore';
 import type { SoundStore } from './soundStore';
-
-const STATUS_TYPE_MASK = 0xf0;
-const CONTROL_CHANGE = 0xb0;
-const SUSTAIN_CONTROLLER = 64;
-const FIRST_CHANNEL_MODE_CONTROLLER = 120;
-
-const KNOB_PARAMETERS = PRESET_PARAMETERS.filter((parameter) => parameter.kind === 'number');
 
 export interface MidiState {
   /** False in a shell without MIDI input of its own. */
@@ -44,9 +43,9 @@ interface Dependencies {
 /** The engine interprets the sustain pedal and the channel mode messages itself. */
 function isAssignableController(status: number, controller: number): boolean {
   return (
-    (status & STATUS_TYPE_MASK) === CONTROL_CHANGE &&
-    controller !== SUSTAIN_CONTROLLER &&
-    controller < FIRST_CHANNEL_MODE_CONTROLLER
+    (status & MIDI_TYPE_MASK) === MIDI_CONTROL_CHANGE &&
+    controller !== MIDI_SUSTAIN_CONTROLLER &&
+    controller < MIDI_FIRST_CHANNEL_MODE_CONTROLLER
   );
 }
 

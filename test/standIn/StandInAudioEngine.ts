@@ -1,4 +1,5 @@
 import {
+  INITIAL_PLAYBACK_STATE,
   WRITE_FAILED,
   type AudioEngine,
   type EngineError,
@@ -15,6 +16,12 @@ import {
   type Source,
   type SourceResult,
 } from '../../src/audio/AudioEngine';
+import {
+  MIDI_CONTROL_CHANGE,
+  MIDI_SUSTAIN_CONTROLLER,
+  MIDI_SWITCH_ON,
+  MIDI_TYPE_MASK,
+} from '../../src/constants/midi';
 import { delay } from '../../src/utils/delay';
 import { Emitter } from '../../src/utils/Emitter';
 import { StandInEffectEngine } from './StandInEffectEngine';
@@ -48,13 +55,7 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
   loop = true;
   monitor = false;
 
-  private playback: PlaybackState = {
-    source: 'demo',
-    playing: false,
-    interrupted: false,
-    recording: false,
-    feedbackDucked: false,
-  };
+  private playback: PlaybackState = INITIAL_PLAYBACK_STATE;
   private songUri: string | undefined;
   private positionSec = 0;
   private markers: readonly Marker[] = [];
@@ -132,8 +133,9 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
   }
 
   sendMidi(status: number, data1: number, data2: number): void {
-    const isSustainPedal = (status & 0xf0) === 0xb0 && data1 === 64;
-    if (isSustainPedal && data2 >= 64) {
+    const isSustainPedal =
+      (status & MIDI_TYPE_MASK) === MIDI_CONTROL_CHANGE && data1 === MIDI_SUSTAIN_CONTROLLER;
+    if (isSustainPedal && data2 >= MIDI_SWITCH_ON) {
       this.pressFreeze('pedal');
     } else if (isSustainPedal) {
       this.releaseFreeze();

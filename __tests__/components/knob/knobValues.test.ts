@@ -12,14 +12,13 @@ import {
 } from '../../../src/constants/parameterCurves';
 import {
   DEFAULT_PARAMS,
+  KNOB_PARAMETERS,
   PARAMETER_BY_ID,
-  PRESET_PARAMETERS,
 } from '../../../src/constants/parameters';
 
 fc.configureGlobal({ seed: 2048, numRuns: 2000 });
 
-const KNOBS = PRESET_PARAMETERS.filter((parameter) => parameter.kind === 'number');
-const anyKnob = fc.constantFrom(...KNOBS);
+const anyKnob = fc.constantFrom(...KNOB_PARAMETERS);
 const anyPosition = fc.integer({ min: 0, max: 100_000 }).map((count) => count / 100_000);
 
 describe('knob curves', () => {
@@ -33,7 +32,7 @@ describe('knob curves', () => {
   });
 
   test('the ends of the travel are exactly the limits', () => {
-    for (const knob of KNOBS) {
+    for (const knob of KNOB_PARAMETERS) {
       expect([getValueAtPosition(knob, 0), getValueAtPosition(knob, 1)]).toEqual([
         knob.min,
         knob.max,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { getParameterIndex } from '../../../src/audio/parameterEncoding';
 import { FRAME_SIZE } from '../../../src/constants/engine';
 import { FACTORY_PRESETS } from '../../../src/constants/factoryPresets';
-import { DEFAULT_PARAMS, PRESET_PARAMETERS } from '../../../src/constants/parameters';
+import { DEFAULT_PARAMS, KNOB_PARAMETERS } from '../../../src/constants/parameters';
 import type { PluginServices } from '../../../src/services/Services';
 import { areParamsEqual } from '../../../src/store/parameterSet';
 import { connectServices, getTapEdits } from '../../../test/plugin/editor/FakeSession';
@@ -49,9 +49,11 @@ test('a reopened editor reads every factory preset back exactly', async () => {
 });
 
 test('a reopened editor shows no modified dot for any knob positions', async () => {
-  const knobs = PRESET_PARAMETERS.filter((row) => row.kind === 'number');
   const property = fc.asyncProperty(fc.integer({ min: 0, max: 1e9 }), async (position) => {
-    const values = knobs.map(({ id, min, max }) => [id, min + ((max - min) * position) / 1e9]);
+    const values = KNOB_PARAMETERS.map(({ id, min, max }) => [
+      id,
+      min + ((max - min) * position) / 1e9,
+    ]);
     const params = { ...DEFAULT_PARAMS, ...Object.fromEntries(values) };
     services.engine.setParams(params);
     services = await connectServices(session.openPage());

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { PRESET_PARAMETERS } from '../../../src/constants/parameters';
+import { KNOB_PARAMETERS } from '../../../src/constants/parameters';
 import { createStandaloneServices } from '../../../test/standIn/createStandInServices';
 import { beginPan, fireGesture } from '../../../test/ui/gestures';
 import {
@@ -21,9 +21,7 @@ function getKnobLabels() {
 describe('groups', () => {
   test('a desktop shows a knob for every number in the parameter table', async () => {
     await renderApp(createStandaloneServices(), DESKTOP_SIZE);
-    const expectedLabels = PRESET_PARAMETERS.filter(({ kind }) => kind === 'number').map(
-      ({ label }) => label,
-    );
+    const expectedLabels = KNOB_PARAMETERS.map(({ label }) => label);
     expect(getKnobLabels().sort()).toEqual(expectedLabels.sort());
   });
 

@@ -1,18 +1,20 @@
+import {
+  MIDI_CONTROL_CHANGE,
+  MIDI_NOTE_ON,
+  MIDI_SWITCH_ON,
+  MIDI_TYPE_MASK,
+} from '../../constants/midi';
 import { DEFAULT_PARAMS, type ParameterSet } from '../../constants/parameters';
 import { Emitter } from '../../utils/Emitter';
 import { ObservableState } from '../../utils/ObservableState';
 import type { PlaybackState } from '../AudioEngine';
-import type { FreezeControl, HoldState } from '../EffectEngine';
+import { EMPTY_HOLD_STATE, type FreezeControl, type HoldState } from '../EffectEngine';
 import { encodeParams } from '../parameterEncoding';
 import type { CommandSender } from './CommandSender';
 import type { PlayerStatus } from './status';
 
-const MIDI_NOTE_ON = 0x90;
-const MIDI_CONTROL_CHANGE = 0xb0;
-const MIDI_SWITCH_ON = 64;
-
 function isMidiPress(status: number, value: number): boolean {
-  const type = status & 0xf0;
+  const type = status & MIDI_TYPE_MASK;
   return (
     (type === MIDI_NOTE_ON && value > 0) ||
     (type === MIDI_CONTROL_CHANGE && value >= MIDI_SWITCH_ON)
@@ -24,12 +26,7 @@ function isMidiPress(status: number, value: number): boolean {
  * during an interruption: a suspended audio thread would apply them on resuming and lose the hold.
  */
 export class EffectControls {
-  readonly hold = new ObservableState<HoldState>({
-    frozen: false,
-    layerCount: 0,
-    clearing: false,
-    canUndo: false,
-  });
+  readonly hold = new ObservableState<HoldState>(EMPTY_HOLD_STATE);
 
   private readonly silentCapture = new Emitter();
   readonly onSilentCapture = this.silentCapture.subscribe;

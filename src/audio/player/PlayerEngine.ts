@@ -2,20 +2,21 @@ import type { ParameterSet } from '../../constants/parameters';
 import { describeError } from '../../utils/describeError';
 import { Emitter, type Subscribe } from '../../utils/Emitter';
 import { ObservableState } from '../../utils/ObservableState';
-import type {
-  AudioEngine,
-  EngineError,
-  ExportJob,
-  ImportResult,
-  InputDevice,
-  InputSelection,
-  InterruptionReason,
-  Marker,
-  Meters,
-  PlaybackState,
-  Recording,
-  Source,
-  SourceResult,
+import {
+  INITIAL_PLAYBACK_STATE,
+  type AudioEngine,
+  type EngineError,
+  type ExportJob,
+  type ImportResult,
+  type InputDevice,
+  type InputSelection,
+  type InterruptionReason,
+  type Marker,
+  type Meters,
+  type PlaybackState,
+  type Recording,
+  type Source,
+  type SourceResult,
 } from '../AudioEngine';
 import type { FreezeControl, HoldState, Spectrum } from '../EffectEngine';
 import { CommandSender } from './CommandSender';
@@ -33,13 +34,7 @@ import { Transport } from './Transport';
 /** The `AudioEngine` of every standalone shell. It routes each call to the class that owns it. */
 export class PlayerEngine implements AudioEngine {
   private readonly errors = new Emitter<EngineError>();
-  private readonly playback = new ObservableState<PlaybackState>({
-    source: 'demo',
-    playing: false,
-    interrupted: false,
-    recording: false,
-    feedbackDucked: false,
-  });
+  private readonly playback = new ObservableState<PlaybackState>(INITIAL_PLAYBACK_STATE);
   private readonly commands: CommandSender;
   private readonly effect: EffectControls;
   private readonly songStream: SongStream;

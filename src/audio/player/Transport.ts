@@ -1,16 +1,17 @@
 import { Emitter } from '../../utils/Emitter';
 import type { ObservableState } from '../../utils/ObservableState';
-import type {
-  InputSelection,
-  InterruptionReason,
-  PlaybackState,
-  Source,
-  SourceResult,
+import {
+  SOURCES,
+  type InputSelection,
+  type InterruptionReason,
+  type PlaybackState,
+  type Source,
+  type SourceResult,
 } from '../AudioEngine';
 import type { CommandSender } from './CommandSender';
 import { Microphone } from './Microphone';
 import type { PlayerDriver } from './PlayerDriver';
-import { ALL_INPUT_CHANNELS, SOURCES } from './protocol';
+import { ALL_INPUT_CHANNELS } from './protocol';
 import type { SongStream } from './SongStream';
 import type { PlayerStatus } from './status';
 

@@ -1,7 +1,7 @@
 import { PARAMETER_BY_ID, type ParameterSet } from '../../constants/parameters';
-import type { Marker, Source } from '../AudioEngine';
+import { SOURCES, type Marker, type Source } from '../AudioEngine';
 import { encodeParams, encodeValue, getParameterIndex } from '../parameterEncoding';
-import { encodeCommand, EXPORT_HEADER_FIELDS, SOURCES, type Command } from './protocol';
+import { encodeCommand, EXPORT_HEADER_FIELDS, type Command } from './protocol';
 
 export interface ExportSettings {
   /** `mic` renders no input. */

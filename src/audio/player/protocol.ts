@@ -3,7 +3,7 @@
  * `npm run generate` derives cpp/player/generated/PlayerProtocol.h from this file.
  */
 
-/** Each command's arguments. Switches are 0 or 1, and choices are indices into the lists below. */
+/** Each command's arguments. Switches are 0 or 1, and choices index SOURCES or a list below. */
 export const COMMAND_ARGUMENTS = {
   setParameter: ['index', 'value'],
   pressPad: [],
@@ -32,7 +32,6 @@ export type CommandCall = {
 export type Command = readonly [type: number, first: number, second: number, third: number];
 
 export const COMMAND_NAMES = Object.keys(COMMAND_ARGUMENTS) as readonly CommandName[];
-export const SOURCES = ['demo', 'mic', 'song'] as const;
 export const GESTURE_ACTIONS = ['freeze', 'press', 'release', 'clear', 'undo'] as const;
 /** `marked` is the hold that the markers' pass began with. */
 export const HOLD_KINDS = ['current', 'marked'] as const;

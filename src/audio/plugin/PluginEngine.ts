@@ -1,7 +1,12 @@
-import { BIN_COUNT } from '../../constants/engine';
 import type { ParameterSet } from '../../constants/parameters';
 import { Emitter } from '../../utils/Emitter';
-import type { EffectEngine, HoldState, Spectrum } from '../EffectEngine';
+import {
+  createSilentSpectrum,
+  EMPTY_HOLD_STATE,
+  type EffectEngine,
+  type HoldState,
+  type Spectrum,
+} from '../EffectEngine';
 import type { HostParameters } from './HostParameters';
 import { HostTrigger } from './HostTrigger';
 import { decodeFloats } from './message';
@@ -14,15 +19,11 @@ export class PluginEngine implements EffectEngine {
   private readonly freezeTrigger: HostTrigger;
   private readonly clearTrigger: HostTrigger;
   private readonly undoTrigger: HostTrigger;
-  private holdState: HoldState = { frozen: false, layerCount: 0, clearing: false, canUndo: false };
+  private holdState: HoldState = EMPTY_HOLD_STATE;
   /** Unknown until the first report, which may count taps from before the editor opened. */
   private silentCaptureCount: number | undefined;
   private isSpectrumRequested = false;
-  private spectrum: Spectrum = {
-    live: new Float32Array(BIN_COUNT),
-    held: new Float32Array(BIN_COUNT),
-    sampleRate: 48000,
-  };
+  private spectrum = createSilentSpectrum(48000);
 
   readonly onHoldChanged = this.holdChanged.subscribe;
   readonly onSilentCapture = this.silentCapture.subscribe;

@@ -1,7 +1,6 @@
-import { BIN_COUNT } from '../../constants/engine';
 import { Emitter } from '../../utils/Emitter';
 import type { InterruptionReason } from '../AudioEngine';
-import type { Spectrum } from '../EffectEngine';
+import { createSilentSpectrum, type Spectrum } from '../EffectEngine';
 import type { OutputDriver } from '../player/PlayerDriver';
 import type { Command } from '../player/protocol';
 import { OUTPUT_SAMPLE_RATE } from './outputSampleRate';
@@ -25,11 +24,7 @@ export class WebOutput implements OutputDriver {
 
   private readonly deviceWatcher = watchOutputDevice(() => this.interrupted.emit('outputLost'));
   private failureDetail: string | null = null;
-  private spectrum: Spectrum = {
-    live: new Float32Array(BIN_COUNT),
-    held: new Float32Array(BIN_COUNT),
-    sampleRate: OUTPUT_SAMPLE_RATE,
-  };
+  private spectrum = createSilentSpectrum(OUTPUT_SAMPLE_RATE);
 
   private constructor(
     private readonly context: AudioContext,

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
-  PRESET_PARAMETERS,
+  KNOB_PARAMETERS,
   type NumberParameterId,
   type ParameterGroup,
 } from '../../constants/parameters';
@@ -22,9 +22,9 @@ interface KnobGroupProps {
 }
 
 export function getKnobIds(group: ParameterGroup): NumberParameterId[] {
-  return PRESET_PARAMETERS.filter((parameter) => parameter.kind === 'number')
-    .filter((parameter) => parameter.group === group)
-    .map((parameter) => parameter.id);
+  return KNOB_PARAMETERS.filter((parameter) => parameter.group === group).map(
+    (parameter) => parameter.id,
+  );
 }
 
 /** The knobs of one group of the parameter table, evenly spaced. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Source } from '../../audio/AudioEngine';
+import { SOURCES, type Source } from '../../audio/AudioEngine';
 import { SOURCE_STRINGS } from '../../constants/strings/mainPanel';
 import { COLORS, SPACING } from '../../constants/theme';
 import { usePlayback, useSong } from '../../store';
@@ -15,7 +15,6 @@ import { MicrophoneControls } from './MicrophoneControls';
 import { PlayButton } from './PlayButton';
 import { SongControls } from './SongControls';
 
-const SOURCES: readonly Source[] = ['demo', 'mic', 'song'];
 const SOURCE_OPTIONS = SOURCES.map((value) => ({ value, label: SOURCE_STRINGS[value] }));
 const SOURCE_CONTROLS = { demo: null, mic: <MicrophoneControls />, song: <SongControls /> };
 

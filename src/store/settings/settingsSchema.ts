@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { SOURCES } from '../../audio/AudioEngine';
 import { DEFAULT_PRESET } from '../../constants/factoryPresets';
 import { isJsonObject, parseJson, type JsonObject } from '../json';
 import { parameterSetSchema } from '../parameterSet';
@@ -11,7 +12,7 @@ const settingsSchema = z.object({
   lastPresetId: z.catch(z.string(), DEFAULT_PRESET.id),
   /** The panel's values, unsaved tweaks included. */
   lastParams: z.catch(z.nullable(parameterSetSchema), null),
-  lastSource: z.catch(z.enum(['demo', 'mic', 'song']), 'demo'),
+  lastSource: z.catch(z.enum(SOURCES), 'demo'),
   lastSongUri: z.catch(z.nullable(z.string()), null),
   loop: z.catch(z.boolean(), true),
   knobSensitivity: z.catch(z.number().check(z.gte(0.25), z.lte(4)), 1),
