@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 /** Writes changes in batches, one batch at a time. A failed batch is retried by the next flush. */
 export class WriteQueue<Change> {
-  private readonly runExclusive = pLimit(1);
+  private readonly enqueue = pLimit(1);
   private pendingChanges: readonly Change[] = [];
 
   constructor(private readonly writeChanges: (changes: readonly Change[]) => Promise<void>) {}
@@ -17,7 +17,7 @@ export class WriteQueue<Change> {
 
   /** Resolves with whether every change added before the call has been written. */
   flush(): Promise<boolean> {
-    return this.runExclusive(async () => {
+    return this.enqueue(async () => {
       const changes = this.pendingChanges;
       if (changes.length === 0) {
         return true;

@@ -32,7 +32,7 @@ export function createRecordingStore(
   const { engine } = services;
   const { showError, showInfo } = notices.getState();
   const { updateSettings } = settings.getState();
-  const runExclusive = pLimit(1);
+  const enqueue = pLimit(1);
 
   /** Resolves with the recording that was stopped, if any. */
   async function startOrStopRecording(): Promise<Recording | null> {
@@ -52,7 +52,7 @@ export function createRecordingStore(
     recordings: null,
 
     async toggleRecording() {
-      const recording = await runExclusive(startOrStopRecording);
+      const recording = await enqueue(startOrStopRecording);
       if (recording) {
         showInfo(RECORDING_MESSAGES.saved);
         await Promise.all([get().shareRecording(recording.uri), get().refreshRecordings()]);

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { describeError } from '../../utils/describeError';
 import type { ObservableState } from '../../utils/ObservableState';
 import type { EngineError, PlaybackState, Recording } from '../AudioEngine';
@@ -7,7 +8,7 @@ import type { PlayerDriver } from './PlayerDriver';
 /** Starts and stops recordings. An interruption or a write failure ends one and keeps its file. */
 export class Recorder {
   private activeName: string | null = null;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = pLimit(1);
 
   constructor(
     private readonly driver: PlayerDriver,
@@ -18,8 +19,8 @@ export class Recorder {
       this.stop().catch((error: unknown) => this.reportWriteFailure(describeError(error)));
     });
     driver.recordings.onWriteFailed((detail) => {
-      const report = (): void => this.reportWriteFailure(detail);
-      this.stop().then(report, report);
+      const reportFailure = (): void => this.reportWriteFailure(detail);
+      this.stop().then(reportFailure, reportFailure);
     });
   }
 
@@ -58,12 +59,6 @@ export class Recorder {
         .filter(({ name }) => name !== this.activeName)
         .sort((first, second) => (first.name < second.name ? 1 : -1)),
     );
-  }
-
-  private enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
   }
 
   private setActiveName(name: string | null): void {

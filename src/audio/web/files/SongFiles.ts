@@ -1,4 +1,4 @@
-import createLimiter from 'p-limit';
+import pLimit from 'p-limit';
 
 import { deleteUnlockedFiles, lockFile, type FileLock } from './fileLocks';
 import { createStoredFile, createStoredUri, deleteStoredFile, readStoredFile } from './storedFiles';
@@ -13,7 +13,7 @@ async function copyToStorage(file: File, uri: string): Promise<void> {
 /** A song plays from the user's own file at once, and from a stored copy after a restart. */
 export class SongFiles {
   private readonly originals = new Map<string, File>();
-  private readonly runInOrder = createLimiter(1);
+  private readonly enqueue = pLimit(1);
   private keptUri: string | null = null;
   private keptLock: FileLock | null = null;
 
@@ -40,7 +40,7 @@ export class SongFiles {
   keepFile(uri: string): void {
     if (uri === this.keptUri) return;
     this.keptUri = uri;
-    void this.runInOrder(() => this.replaceKeptFile(uri));
+    void this.enqueue(() => this.replaceKeptFile(uri));
   }
 
   private async replaceKeptFile(uri: string): Promise<void> {

@@ -1,4 +1,4 @@
-import createLimiter from 'p-limit';
+import pLimit from 'p-limit';
 
 import type { SongStreamRequest } from '../../player/PlayerDriver';
 import { openSongReader } from '../decoding/openSongReader';
@@ -17,7 +17,7 @@ async function sendReadyChunks(feed: WasmSongFeed, sender: ChunkSender): Promise
 /** Decodes and resamples the playing song, and feeds it to the worklet. */
 export class SongStreamer {
   /** One stream at a time, so that a drag across the waveform decodes only its last position. */
-  private readonly runInOrder = createLimiter(1);
+  private readonly enqueue = pLimit(1);
   private sender: ChunkSender | null = null;
   /** Kept across seeks, since the demuxer indexes packets as it goes. */
   private openSong: { readonly uri: string; readonly reader: SongReader } | null = null;
@@ -29,7 +29,7 @@ export class SongStreamer {
     const sender = new ChunkSender(port);
     this.sender?.close();
     this.sender = sender;
-    return this.runInOrder(async () => {
+    return this.enqueue(async () => {
       if (sender.isClosed()) return;
       try {
         await this.feedPlayer(await this.openReader(request.uri, file), request, sender);
