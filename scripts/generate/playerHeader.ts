@@ -1,10 +1,10 @@
 import { SOURCES } from '../../src/audio/AudioEngine';
+import { EXPORT_SAMPLE_RATE } from '../../src/audio/exportRules';
 import {
   ALL_INPUT_CHANNELS,
   COMMAND_ARGUMENTS,
   COMMAND_NAMES,
   EXPORT_HEADER_FIELDS,
-  EXPORT_SAMPLE_RATE,
   GESTURE_ACTIONS,
   GESTURE_FIELDS,
   GESTURE_LOG_SIZE,

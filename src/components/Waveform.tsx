@@ -4,7 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Marker } from '../audio/AudioEngine';
-import { isCaptureMarker } from '../audio/player/isCaptureMarker';
+import { isCaptureMarker } from '../audio/isCaptureMarker';
 import { COMMON_STRINGS } from '../constants/strings/common';
 import { COLORS, RADIUS, TOUCH_TARGET } from '../constants/theme';
 import { clamp } from '../utils/clamp';

@@ -1,7 +1,7 @@
 import { Emitter } from '../../utils/Emitter';
 import type { Marker } from '../AudioEngine';
+import { isCaptureMarker } from '../isCaptureMarker';
 import type { CommandSender } from './CommandSender';
-import { isCaptureMarker } from './isCaptureMarker';
 import { GESTURE_ACTIONS } from './protocol';
 import type { GestureRecord } from './status';
 

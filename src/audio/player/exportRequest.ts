@@ -1,5 +1,6 @@
 import type { ParameterSet } from '../../constants/parameters';
 import type { ExportFormat, ExportJob, Marker, PlaybackState } from '../AudioEngine';
+import { isSourceExported } from '../exportRules';
 import { createExportPlan } from './exportPlan';
 import { createFileName } from './fileNames';
 import type { ExportRequest } from './PlayerDriver';
@@ -25,15 +26,17 @@ export function createExportRequest(job: ExportJob, context: ExportContext): Exp
   if (source === 'song' && context.songUri === null) throw new Error('no song is loaded');
 
   const isAsPlayed = source === 'song' && job.content === 'asPlayed';
-  // A stopped demo is left out, unless the file would be silent without it.
-  const isHoldAlone = source === 'demo' && !context.playback.playing && context.frozen;
+  const includesSource = isSourceExported(source, {
+    playing: context.playback.playing,
+    frozen: context.frozen,
+  });
   return {
     fileName: createFileName(job.title, EXTENSIONS[job.format]),
     format: job.format,
     songUri: source === 'song' ? context.songUri : null,
     holdKind: HOLD_KINDS.indexOf(isAsPlayed ? 'marked' : 'current'),
     plan: createExportPlan({
-      source: isHoldAlone ? 'mic' : source,
+      source: includesSource ? source : 'mic',
       lengthSec,
       tailSec,
       params: context.params,

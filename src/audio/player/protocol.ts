@@ -60,7 +60,6 @@ export const STATUS_LENGTH = STATUS_FIELDS.length + GESTURE_LOG_SIZE * GESTURE_F
 
 /** An export plan is these fields, then rows of a time in seconds and a Command, in time order. */
 export const EXPORT_HEADER_FIELDS = ['source', 'lengthSec', 'tailSec'] as const;
-export const EXPORT_SAMPLE_RATE = 48000;
 
 /** The `setInputChannel` argument that selects every channel. */
 export const ALL_INPUT_CHANNELS = -1;

@@ -1,4 +1,4 @@
-import { EXPORT_SAMPLE_RATE } from '../player/protocol';
+import { EXPORT_SAMPLE_RATE } from '../exportRules';
 
 /**
  * The browser resamples this to the device's rate. The effect's frequency resolution depends on

@@ -1,5 +1,6 @@
 import type { ExportJob, Marker, Source } from '../../audio/AudioEngine';
-import { isCaptureMarker } from '../../audio/player/isCaptureMarker';
+import { isSourceExported } from '../../audio/exportRules';
+import { isCaptureMarker } from '../../audio/isCaptureMarker';
 import type { ParameterSet } from '../../constants/parameters';
 
 export interface ExportContext {
@@ -27,7 +28,7 @@ export function planExport(context: ExportContext): ExportPlan {
   const { source, playing, frozen, markers, params, preferredContent } = context;
   const canReplayMarkers = source === 'song' && markers.some(isCaptureMarker);
   const content = canReplayMarkers ? preferredContent : 'currentHold';
-  const includesSource = source === 'song' || (source === 'demo' && (playing || !frozen));
+  const includesSource = isSourceExported(source, { playing, frozen });
 
   function findWetOrigin(): ExportPlan['wetOrigin'] {
     if (content === 'asPlayed') return 'markers';

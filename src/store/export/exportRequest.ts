@@ -1,4 +1,5 @@
 import type { ExportFormat, ExportJob, ImportedSong } from '../../audio/AudioEngine';
+import { EXPORT_SAMPLE_RATE, M4A_BITRATE } from '../../audio/exportRules';
 import type { ExportPlan } from './exportPlan';
 
 export interface SecondsRange {
@@ -11,8 +12,8 @@ export const LENGTH_RANGE: SecondsRange = { min: 10, max: 600 };
 export const TAIL_RANGE: SecondsRange = { min: 0, max: 60 };
 
 const BYTES_PER_SECOND: Record<ExportFormat, number> = {
-  wav24: 48_000 * 2 * 3,
-  m4a256: 256_000 / 8,
+  wav24: EXPORT_SAMPLE_RATE * 2 * 3,
+  m4a256: M4A_BITRATE / 8,
 };
 
 export interface ExportOptions {

@@ -8,10 +8,10 @@ import {
   type StreamTargetChunk,
 } from 'mediabunny';
 
+import { M4A_BITRATE } from '../../exportRules';
 import type { FileWriter } from '../files/FileWriter';
 import type { AudioWriter } from './AudioWriter';
 
-const BITRATE = 256_000;
 const CHANNEL_COUNT = 2;
 const CHUNK_BYTE_COUNT = 256 * 1024;
 
@@ -27,7 +27,10 @@ export async function openM4aWriter(file: FileWriter, sampleRate: number): Promi
     format: new Mp4OutputFormat({ fastStart: false }),
     target: new StreamTarget(stream, { chunked: true, chunkSize: CHUNK_BYTE_COUNT }),
   });
-  const track = new AudioSampleSource({ codec: 'aac', quality: new Quality({ bitrate: BITRATE }) });
+  const track = new AudioSampleSource({
+    codec: 'aac',
+    quality: new Quality({ bitrate: M4A_BITRATE }),
+  });
   output.addAudioTrack(track);
   await output.start();
 

@@ -1,4 +1,4 @@
-import { EXPORT_SAMPLE_RATE } from '../../player/protocol';
+import { EXPORT_SAMPLE_RATE } from '../../exportRules';
 import type { Pointer } from './instantiateWasm';
 import type { PlayerWasm } from './playerExports';
 import { readFloats, transferIn, writeMemory } from './playerMemory';

@@ -1,6 +1,6 @@
 import type { ExportFormat } from '../../AudioEngine';
+import { EXPORT_SAMPLE_RATE } from '../../exportRules';
 import type { ExportOutcome } from '../../player/PlayerDriver';
-import { EXPORT_SAMPLE_RATE } from '../../player/protocol';
 import type { AudioWriter } from '../encoding/AudioWriter';
 import { createWavWriter } from '../encoding/createWavWriter';
 import { openM4aWriter } from '../encoding/openM4aWriter';

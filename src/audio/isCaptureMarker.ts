@@ -1,4 +1,4 @@
-import type { Marker } from '../AudioEngine';
+import type { Marker } from './AudioEngine';
 
 export function isCaptureMarker({ action }: Marker): boolean {
   return action === 'freeze' || action === 'press';
