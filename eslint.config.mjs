@@ -5,10 +5,22 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TOOLING_IMPORTS = ['**/test/**', '**/dev/**', '**/scripts/**'];
-const PLATFORM_IMPORTS = ['**/audio/web/**', '**/audio/native/**', '**/audio/plugin/**'];
+const SHELL_IMPORTS = ['**/web/**', '**/native/**', '**/plugin/**'];
+
+/** The directories of src/. Each may import only from those after it. */
+const LAYERS = ['screens', 'components', 'store', 'services', 'audio', 'constants', 'utils'];
 
 function forbidImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+/** Only a shell's own directory, such as src/services/web, may import from a shell's directory. */
+function restrictLayerImports(layer, index) {
+  const patterns = [...TOOLING_IMPORTS, ...LAYERS.slice(0, index).map((name) => `**/${name}/**`)];
+  return [
+    forbidImports([`src/${layer}/**`], [...patterns, ...SHELL_IMPORTS]),
+    forbidImports([`src/${layer}/{web,native,plugin}/**`], patterns),
+  ];
 }
 
 export default defineConfig(
@@ -31,16 +43,6 @@ export default defineConfig(
     languageOptions: { globals: { ...globals.jest, ...globals.browser } },
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
-  // Imports run one way: screens, components, store, audio, constants.
   forbidImports(['src/**', 'web/**'], TOOLING_IMPORTS),
-  forbidImports(['src/screens/**'], [...TOOLING_IMPORTS, ...PLATFORM_IMPORTS]),
-  forbidImports(['src/components/**'], [...TOOLING_IMPORTS, ...PLATFORM_IMPORTS, '**/screens/**']),
-  forbidImports(
-    ['src/store/**'],
-    [...TOOLING_IMPORTS, ...PLATFORM_IMPORTS, '**/screens/**', '**/components/**'],
-  ),
-  forbidImports(
-    ['src/audio/**', 'src/constants/**'],
-    [...TOOLING_IMPORTS, '**/screens/**', '**/components/**', '**/store/**'],
-  ),
+  LAYERS.flatMap(restrictLayerImports),
 );
