@@ -16,7 +16,7 @@ import { instantiateEffectExports } from './effectExports';
 import type { StereoSignal } from './StereoSignal';
 
 export const DEFAULT_SAMPLE_RATE = 48000;
-export const DEFAULT_BLOCK_SIZE = 128;
+const DEFAULT_BLOCK_SIZE = 128;
 export const MAX_BLOCK_SIZE = 65536;
 
 const STATUS_FIELD_COUNT = 6;

@@ -1,3 +1,2 @@
 export * from './hooks';
-export type { Notice } from './noticeStore';
 export { StoreProvider } from './StoreProvider';

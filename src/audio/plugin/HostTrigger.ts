@@ -5,7 +5,7 @@ import type { SessionClient } from './SessionClient';
 
 /** LV2 hosts and automation lanes sample a parameter, so they would miss a shorter level. */
 export const MIN_PRESS_MS = 100;
-export const MIN_RELEASE_MS = 50;
+const MIN_RELEASE_MS = 50;
 
 /** Plays Freeze, Clear or Undo through its host parameter. Each press is one automation gesture. */
 export class HostTrigger {
