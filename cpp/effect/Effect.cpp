@@ -3,6 +3,7 @@
 #include <algorithm>
 
 #include "effect/GestureProcessor.h"
+#include "effect/Midi.h"
 #include "effect/SpectralPath.h"
 #include "effect/analysis/OnsetDetector.h"
 #include "effect/output/OutputStage.h"
@@ -13,13 +14,6 @@ namespace {
 
 /// +60 dBFS. A larger sample, like NaN and infinity, is a fault upstream and counts as silence.
 constexpr float kMaxInputLevel = 1000.0f;
-
-constexpr int kNoteOffStatus = 0x80;
-constexpr int kNoteOnStatus = 0x90;
-constexpr int kControlChangeStatus = 0xB0;
-constexpr int kSustainController = 64;
-constexpr int kAllSoundOffController = 120;
-constexpr int kAllNotesOffController = 123;
 
 void zeroInvalidSamples(StereoChunk& chunk) {
   simd::vectorize([&chunk]<typename V>() NILAS_INLINE {
@@ -156,19 +150,19 @@ void Effect::undo() {
 void Effect::handleMidi(std::uint8_t status, std::uint8_t data1, std::uint8_t data2) {
   if (data1 > 127 || data2 > 127) return;
   VoiceAllocator& voices = stages_->spectralPath.getVoiceAllocator();
-  const int type = status & 0xF0;
-  if (type == kNoteOnStatus && data2 > 0) {
+  const int type = status & kMidiTypeMask;
+  if (type == kMidiNoteOn && data2 > 0) {
     voices.startNote(data1, static_cast<float>(data2) / 127.0f);
-  } else if (type == kNoteOnStatus || type == kNoteOffStatus) {
+  } else if (type == kMidiNoteOn || type == kMidiNoteOff) {
     voices.stopNote(data1);
-  } else if (type == kControlChangeStatus && data1 == kSustainController) {
+  } else if (type == kMidiControlChange && data1 == kMidiSustainController) {
     // A half-damper pedal sends a stream of values; only crossing the middle counts.
-    const bool isDown = data2 >= 64;
+    const bool isDown = data2 >= kMidiSwitchOn;
     if (isDown == isSustainDown_) return;
     isSustainDown_ = isDown;
     enqueueGesture(isDown ? GestureKind::pedalPress : GestureKind::release);
-  } else if (type == kControlChangeStatus &&
-             (data1 == kAllSoundOffController || data1 == kAllNotesOffController)) {
+  } else if (type == kMidiControlChange &&
+             (data1 == kMidiAllSoundOff || data1 == kMidiAllNotesOff)) {
     voices.stopAllNotes();
   }
 }

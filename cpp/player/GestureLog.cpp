@@ -1,14 +1,8 @@
 #include "player/GestureLog.h"
 
+#include "effect/Midi.h"
+
 namespace nilas {
-namespace {
-
-constexpr unsigned kMidiTypeMask = 0xf0;
-constexpr unsigned kMidiControlChange = 0xb0;
-constexpr int kMidiSustainController = 64;
-constexpr int kMidiSwitchOn = 64;
-
-}  // namespace
 
 void GestureLog::observeCommand(const Command& command) {
   switch (command.type) {

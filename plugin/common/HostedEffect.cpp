@@ -4,9 +4,9 @@
 #include <cmath>
 #include <utility>
 
-#include "common/Midi.h"
 #include "common/ParameterRange.h"
 #include "common/generated/FactoryPresets.h"
+#include "effect/Midi.h"
 
 namespace nilas {
 

@@ -5,9 +5,9 @@
 #include <cstdio>
 
 #include "common/BlockSplitter.h"
-#include "common/Midi.h"
 #include "common/ParameterText.h"
 #include "dpf/StateStream.h"
+#include "effect/Midi.h"
 
 namespace nilas {
 namespace {
