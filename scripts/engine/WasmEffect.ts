@@ -75,10 +75,6 @@ export class WasmEffect {
     return decodeValue(PARAMETER_BY_ID[id], encodedValue);
   }
 
-  setDryMuted(muted: boolean): void {
-    this.wasm.effectSetDryMuted(this.effect, muted);
-  }
-
   pressFreeze(control: FreezeControl): void {
     this.wasm.effectPressFreeze(this.effect, control === 'pedal');
   }

@@ -13,7 +13,6 @@ export interface EffectExports extends WasmRuntime {
   effectReset(effect: Pointer): void;
   effectSetParameter(effect: Pointer, index: number, value: number): void;
   effectGetParameter(effect: Pointer, index: number): number;
-  effectSetDryMuted(effect: Pointer, muted: boolean): void;
   effectPressFreeze(effect: Pointer, isPedal: boolean): void;
   effectReleaseFreeze(effect: Pointer): void;
   effectClear(effect: Pointer): void;

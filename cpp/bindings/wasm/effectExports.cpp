@@ -33,10 +33,6 @@ NILAS_EXPORT(effectGetParameter) float effectGetParameter(const Effect* effect, 
   return effect->getParameters().get(static_cast<nilas::ParameterId>(index));
 }
 
-NILAS_EXPORT(effectSetDryMuted) void effectSetDryMuted(Effect* effect, bool muted) {
-  effect->setDryMuted(muted);
-}
-
 NILAS_EXPORT(effectPressFreeze) void effectPressFreeze(Effect* effect, bool isPedal) {
   effect->pressFreeze(isPedal ? nilas::FreezeControl::pedal : nilas::FreezeControl::pad);
 }
