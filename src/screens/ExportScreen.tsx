@@ -23,7 +23,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
   useSuspendedPanelKeys();
   useEffect(() => dismissUnsuccessfulJob, [dismissUnsuccessfulJob]);
 
-  /** The job goes on if the player leaves this screen. */
+  /** The job goes on if the user leaves this screen. */
   async function handleExport(request: ExportRequest): Promise<void> {
     Keyboard.dismiss();
     const { state, error } = await startExport(request);

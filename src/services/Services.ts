@@ -25,7 +25,7 @@ export interface PresetFiles {
 export type MidiMessage = readonly [status: number, data1: number, data2: number];
 
 export interface MidiInput {
-  /** Asks for access, so call it only when the player turns MIDI on. */
+  /** Asks for access, so call it only when the user turns MIDI on. */
   enable(): Promise<'ok' | 'denied'>;
   disable(): void;
   readonly onMessage: Subscribe<MidiMessage>;

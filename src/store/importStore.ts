@@ -8,7 +8,7 @@ import { describeError } from '../utils/describeError';
 import type { PlaybackStore } from './playbackStore';
 import type { SongStore } from './songStore';
 
-/** A file that has been opened, and becomes the source once the player confirms it. */
+/** A file that has been opened, and becomes the source once the user confirms it. */
 export interface ImportCandidate {
   readonly song: ImportedSong;
   readonly waveform: Float32Array | null;

@@ -59,7 +59,7 @@ export function createSongStore(
           return;
         }
         const result = await engine.openSong(uri).catch(() => ({ status: 'unreadable' as const }));
-        // The player may have chosen another song or source while the file was opening.
+        // The user may have chosen another song or source while the file was opening.
         const { lastSongUri, lastSource } = settings.getState();
         if (lastSongUri !== uri) {
           return;

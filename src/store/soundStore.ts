@@ -17,7 +17,7 @@ interface Sound {
 export interface SoundState extends Sound {
   /** The parameters whose knobs are being dragged. */
   readonly activeGestures: readonly ParameterId[];
-  /** The parameter that the player last touched. A new object for each touch. */
+  /** The parameter that the user last touched. A new object for each touch. */
   readonly lastTouch: { readonly id: ParameterId } | null;
   setParam<Id extends ParameterId>(id: Id, value: ParameterSet[Id]): void;
   resetParam(id: ParameterId): void;

@@ -34,7 +34,7 @@ export interface PresetState {
   createPreset(name: string, params: ParameterSet): Preset;
   addPresets(presets: readonly Preset[]): void;
   overwritePreset(preset: Preset, params: ParameterSet): void;
-  /** `replacedId` is the preset that had `name`, which the player agreed to overwrite. */
+  /** `replacedId` is the preset that had `name`, which the user agreed to overwrite. */
   renamePreset(id: string, name: string, replacedId?: string): void;
   deletePresets(ids: readonly string[]): void;
 }
