@@ -95,8 +95,15 @@ describe('markers', () => {
     expect(engine.getMarkers()).toMatchObject([{ timeSec: 11.9 }, { timeSec: 30 }]);
   });
 
+  test('removing the only tap falls back to Current hold', async () => {
+    await openExportWithMarkers();
+    await pressControl('button', 'Remove marker');
+    expect(screen.getByRole('radio', { name: 'Current hold' })).toBeChecked();
+  });
+
   test('removing every marker falls back to Current hold', async () => {
     await openExportWithMarkers();
+    await pressControl('button', 'Next marker');
     await pressControl('button', 'Remove marker');
     await pressControl('button', 'Remove marker');
     expect(screen.getByRole('radio', { name: 'Current hold' })).toBeChecked();
