@@ -1,6 +1,6 @@
 import { getButton, pressButton, selectRadio, waitForText } from '../../test/e2e/appActions';
 import { dragPointer } from '../../test/e2e/dragPointer';
-import { getKnob } from '../../test/e2e/panelActions';
+import { getCenter, getKnob } from '../../test/e2e/panelActions';
 import { openPresetBrowser } from '../../test/e2e/presetActions';
 import { setUpApp } from '../../test/e2e/setUpApp';
 import { expectPitch } from '../../test/e2e/soundAssertions';
@@ -53,6 +53,16 @@ test.each([
   expectPitch(await recordSettledOutput(page), TONE_HZ);
   await page.keyboard.press(backKey);
   expect(measurePeak(await recordSettledOutput(page))).toBeLessThan(SILENT_PEAK);
+});
+
+test('a pedal freezes while a knob is being dragged', async () => {
+  const page = await playToneWithKey('p');
+  const { x, y } = await getCenter(getKnob(page, 'Spread'));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y - 20, { steps: 4 });
+  await page.keyboard.press('PageDown');
+  expectPitch(await recordSettledOutput(page), TONE_HZ);
 });
 
 test('scrolling About with the arrow keys keeps the hold', async () => {
