@@ -25,6 +25,8 @@ export class JobWorker {
 
   terminate(): void {
     this.worker.terminate();
+    // Comlink holds the worker until its proxy is collected, and this handler holds that proxy.
+    this.worker.onerror = null;
   }
 }
 
