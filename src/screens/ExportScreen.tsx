@@ -8,12 +8,12 @@ import { LastExportCard } from '../components/export/LastExportCard';
 import { RecordingsCard } from '../components/export/RecordingsCard';
 import { Screen } from '../components/Screen';
 import { EXPORT_STRINGS as STRINGS } from '../constants/strings/export';
-import { useExport, useExportPlan, useNotices, useSong, useSuspendedPanelKeys } from '../store';
-import { buildExportRequest, type ExportRequest } from '../store/export/exportRequest';
+import { useExport, useExportPreview, useNotices, useSong, useSuspendedPanelKeys } from '../store';
+import { buildExportJobRequest, type ExportJobRequest } from '../store/export/exportJobRequest';
 import type { ScreenProps } from './routes';
 
 export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElement {
-  const plan = useExportPlan();
+  const preview = useExportPreview();
   const song = useSong((state) => state.song);
   const options = useExport((state) => state.options);
   const startExport = useExport((state) => state.startExport);
@@ -24,7 +24,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
   useEffect(() => dismissUnsuccessfulJob, [dismissUnsuccessfulJob]);
 
   /** The job goes on if the user leaves this screen. */
-  async function handleExport(request: ExportRequest): Promise<void> {
+  async function handleExport(request: ExportJobRequest): Promise<void> {
     Keyboard.dismiss();
     const { state, error } = await startExport(request);
     if (state === 'done' && navigation.isFocused()) {
@@ -34,12 +34,12 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
     }
   }
 
-  const request = buildExportRequest(plan, options, song);
+  const request = buildExportJobRequest(preview, options, song);
   return (
     <Screen footer={<ExportFooter request={request} onExport={handleExport} />}>
       <LastExportCard />
-      <ContentCard plan={plan} />
-      <FileCard source={plan.source} />
+      <ContentCard preview={preview} />
+      <FileCard source={preview.source} />
       <RecordingsCard />
     </Screen>
   );

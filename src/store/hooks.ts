@@ -4,7 +4,7 @@ import { useStore, type StoreApi } from 'zustand';
 import type { Preset } from '../constants/factoryPresets';
 import type { Services, StandaloneServices } from '../services/Services';
 import type { StandaloneStores, Stores } from './createStores';
-import { planExport, type ExportPlan } from './export/exportPlan';
+import { previewExport, type ExportPreview } from './export/exportPreview';
 import { areParamsEqual } from './parameterSet';
 import { getPresetById } from './presets/presetStore';
 import { StoresContext } from './StoreProvider';
@@ -66,8 +66,8 @@ export function useIsModified(): boolean {
   return useSound((state) => !areParamsEqual(state.params, preset.params));
 }
 
-export function useExportPlan(): ExportPlan {
-  return planExport({
+export function useExportPreview(): ExportPreview {
+  return previewExport({
     source: usePlayback((state) => state.source),
     playing: usePlayback((state) => state.playing),
     frozen: useHold((state) => state.frozen),

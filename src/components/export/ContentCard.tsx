@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { EXPORT_STRINGS as STRINGS } from '../../constants/strings/export';
 import { COLORS } from '../../constants/theme';
 import { useExport, useSong } from '../../store';
-import type { ExportPlan } from '../../store/export/exportPlan';
+import type { ExportPreview } from '../../store/export/exportPreview';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { SegmentedControl } from '../SegmentedControl';
 import { Text } from '../Text';
 import { MarkerEditor } from './MarkerEditor';
 
-function describeSource({ source, includesSource }: ExportPlan, songName: string): string {
+function describeSource({ source, includesSource }: ExportPreview, songName: string): string {
   if (source === 'demo') {
     return includesSource ? STRINGS.sourceNotes.demo : STRINGS.sourceNotes.stoppedDemo;
   }
@@ -18,32 +18,32 @@ function describeSource({ source, includesSource }: ExportPlan, songName: string
 }
 
 /** An offline render has no taps, so this card says what will be frozen. */
-export function ContentCard({ plan }: { readonly plan: ExportPlan }): ReactElement {
+export function ContentCard({ preview }: { readonly preview: ExportPreview }): ReactElement {
   const song = useSong((state) => state.song);
   const setOptions = useExport((state) => state.setOptions);
   const { asPlayed, currentHold } = STRINGS.contentOptions;
   return (
     <Card title={STRINGS.contentTitle}>
-      {plan.source === 'song' && (
+      {preview.source === 'song' && (
         <SegmentedControl
           label={STRINGS.contentTitle}
           options={[
-            { value: 'asPlayed', label: asPlayed, disabled: !plan.canReplayMarkers },
+            { value: 'asPlayed', label: asPlayed, disabled: !preview.canReplayMarkers },
             { value: 'currentHold', label: currentHold },
           ]}
-          value={plan.content}
+          value={preview.content}
           onChange={(preferredContent) => setOptions({ preferredContent })}
         />
       )}
-      {song && plan.content === 'asPlayed' && <MarkerEditor durationSec={song.durationSec} />}
-      {plan.silenceCause ? (
-        <Banner tone="warning" message={STRINGS.silenceCauses[plan.silenceCause]} />
+      {song && preview.content === 'asPlayed' && <MarkerEditor durationSec={song.durationSec} />}
+      {preview.silenceCause ? (
+        <Banner tone="warning" message={STRINGS.silenceCauses[preview.silenceCause]} />
       ) : (
-        <Text>{STRINGS.wetOrigins[plan.wetOrigin]}</Text>
+        <Text>{STRINGS.wetOrigins[preview.wetOrigin]}</Text>
       )}
       <Text variant="caption" color={COLORS.secondary}>
-        {describeSource(plan, song?.name ?? '')}
-        {plan.wetOrigin !== 'none' && ` ${STRINGS.knobNote}`}
+        {describeSource(preview, song?.name ?? '')}
+        {preview.wetOrigin !== 'none' && ` ${STRINGS.knobNote}`}
       </Text>
     </Card>
   );

@@ -5,7 +5,7 @@ import { COMMON_STRINGS } from '../../constants/strings/common';
 import { EXPORT_STRINGS as STRINGS } from '../../constants/strings/export';
 import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useExport } from '../../store';
-import { estimateByteCount, type ExportRequest } from '../../store/export/exportRequest';
+import { estimateByteCount, type ExportJobRequest } from '../../store/export/exportJobRequest';
 import { formatTime } from '../../utils/formatTime';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -13,8 +13,8 @@ import { Text } from '../Text';
 
 interface ExportFooterProps {
   /** `null` disables the Export button. */
-  readonly request: ExportRequest | null;
-  readonly onExport: (request: ExportRequest) => void;
+  readonly request: ExportJobRequest | null;
+  readonly onExport: (request: ExportJobRequest) => void;
 }
 
 function formatSize(byteCount: number): string {

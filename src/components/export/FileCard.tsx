@@ -10,7 +10,7 @@ import {
   parseSeconds,
   TAIL_RANGE,
   type SecondsRange,
-} from '../../store/export/exportRequest';
+} from '../../store/export/exportJobRequest';
 import { formatTime } from '../../utils/formatTime';
 import { Card } from '../Card';
 import { SegmentedControl } from '../SegmentedControl';

@@ -6,7 +6,7 @@ import type { StandaloneServices } from '../../services/Services';
 import { describeError } from '../../utils/describeError';
 import type { NoticeStore } from '../noticeStore';
 import { shareFile } from '../shareFile';
-import type { ExportOptions, ExportRequest } from './exportRequest';
+import type { ExportOptions, ExportJobRequest } from './exportJobRequest';
 
 export interface ExportState {
   /** The Export screen's form. It is kept here so that leaving the screen loses nothing. */
@@ -15,7 +15,7 @@ export interface ExportState {
   readonly job: ExportJob | null;
   setOptions(changes: Partial<ExportOptions>): void;
   /** Renders, opens the share sheet if the job is done, and resolves with the finished job. */
-  startExport(request: ExportRequest): Promise<ExportJob>;
+  startExport(request: ExportJobRequest): Promise<ExportJob>;
   cancelExport(): void;
   /** Forgets the last job if it failed or was cancelled. */
   dismissUnsuccessfulJob(): void;

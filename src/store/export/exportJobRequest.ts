@@ -1,6 +1,6 @@
 import type { ExportFormat, ExportJob, ImportedSong } from '../../audio/AudioEngine';
 import { EXPORT_SAMPLE_RATE, M4A_BITRATE } from '../../audio/exportRules';
-import type { ExportPlan } from './exportPlan';
+import type { ExportPreview } from './exportPreview';
 
 export interface SecondsRange {
   readonly min: number;
@@ -23,7 +23,7 @@ export interface ExportOptions {
   readonly tailText: string;
 }
 
-export type ExportRequest = Omit<ExportJob, 'id' | 'progress' | 'state' | 'outputUri' | 'error'>;
+export type ExportJobRequest = Omit<ExportJob, 'id' | 'progress' | 'state' | 'outputUri' | 'error'>;
 
 /** Accepts a decimal point or comma. Returns `null` unless `text` is a number within `range`. */
 export function parseSeconds(text: string, { min, max }: SecondsRange): number | null {
@@ -33,11 +33,11 @@ export function parseSeconds(text: string, { min, max }: SecondsRange): number |
 }
 
 /** Returns `null` if an option is invalid or the file would be silent. */
-export function buildExportRequest(
-  { source, content, silenceCause }: ExportPlan,
+export function buildExportJobRequest(
+  { source, content, silenceCause }: ExportPreview,
   { format, lengthText, tailText }: ExportOptions,
   currentSong: ImportedSong | null,
-): ExportRequest | null {
+): ExportJobRequest | null {
   const song = source === 'song' ? currentSong : null;
   const lengthSec = song ? song.durationSec : parseSeconds(lengthText, LENGTH_RANGE);
   const tailSec = parseSeconds(tailText, TAIL_RANGE);
@@ -48,6 +48,6 @@ export function buildExportRequest(
   return { source, content, format, title, lengthSec, tailSec };
 }
 
-export function estimateByteCount({ format, lengthSec, tailSec }: ExportRequest): number {
+export function estimateByteCount({ format, lengthSec, tailSec }: ExportJobRequest): number {
   return BYTES_PER_SECOND[format] * (lengthSec + tailSec);
 }

@@ -1,10 +1,10 @@
 import { DEFAULT_PARAMS, type ParameterSet } from '../../../src/constants/parameters';
-import { planExport, type ExportContext } from '../../../src/store/export/exportPlan';
+import { previewExport, type ExportPreviewInput } from '../../../src/store/export/exportPreview';
 import {
-  buildExportRequest,
+  buildExportJobRequest,
   parseSeconds,
   LENGTH_RANGE,
-} from '../../../src/store/export/exportRequest';
+} from '../../../src/store/export/exportJobRequest';
 import { SAMPLE_SONG } from '../../../test/standIn/StandInAudioEngine';
 
 const MARKERS = [{ id: 1, timeSec: 2, action: 'freeze', layer: false }] as const;
@@ -15,8 +15,8 @@ const OPTIONS = {
   tailText: '10',
 } as const;
 
-function createPlan(context: Partial<ExportContext>, params: Partial<ParameterSet> = {}) {
-  return planExport({
+function createPreview(context: Partial<ExportPreviewInput>, params: Partial<ParameterSet> = {}) {
+  return previewExport({
     source: 'demo',
     playing: false,
     frozen: false,
@@ -27,7 +27,7 @@ function createPlan(context: Partial<ExportContext>, params: Partial<ParameterSe
   });
 }
 
-describe('planExport', () => {
+describe('previewExport', () => {
   test.each([
     [{ source: 'song', markers: MARKERS }, {}, 'markers'],
     [
@@ -40,7 +40,7 @@ describe('planExport', () => {
     [{ source: 'song' }, { mode: 'smear' }, 'smear'],
     [{ source: 'mic' }, { mode: 'smear' }, 'none'],
   ] as const)('%j with %j has the wet origin %s', (context, params, expected) => {
-    expect(createPlan(context, params).wetOrigin).toBe(expected);
+    expect(createPreview(context, params).wetOrigin).toBe(expected);
   });
 
   test.each([
@@ -51,26 +51,28 @@ describe('planExport', () => {
     [{ source: 'song' }, { mix: 1 }, 'mixIsWet'],
     [{ source: 'demo' }, {}, null],
   ] as const)('%j with %j has the silence cause %s', (context, params, expected) => {
-    expect(createPlan(context, params).silenceCause).toBe(expected);
+    expect(createPreview(context, params).silenceCause).toBe(expected);
   });
 
   test('a Clear marker without a tap does not keep the current hold out of the export', () => {
     const markers = [{ ...MARKERS[0], action: 'clear' }] as const;
-    expect(createPlan({ source: 'song', markers, frozen: true }).content).toBe('currentHold');
+    expect(createPreview({ source: 'song', markers, frozen: true }).content).toBe('currentHold');
   });
 });
 
-describe('buildExportRequest', () => {
+describe('buildExportJobRequest', () => {
   test('a song is exported whole, whatever the length field holds', () => {
     const options = { ...OPTIONS, lengthText: '' };
-    expect(buildExportRequest(createPlan({ source: 'song' }), options, SAMPLE_SONG)).toMatchObject({
+    expect(
+      buildExportJobRequest(createPreview({ source: 'song' }), options, SAMPLE_SONG),
+    ).toMatchObject({
       title: 'Harbour Lights (Nilas)',
       lengthSec: SAMPLE_SONG.durationSec,
     });
   });
 
   test('a silent render is not offered', () => {
-    expect(buildExportRequest(createPlan({ source: 'mic' }), OPTIONS, null)).toBeNull();
+    expect(buildExportJobRequest(createPreview({ source: 'mic' }), OPTIONS, null)).toBeNull();
   });
 });
 

@@ -3,7 +3,7 @@ import { isSourceExported } from '../../audio/exportRules';
 import { isCaptureMarker } from '../../audio/isCaptureMarker';
 import type { ParameterSet } from '../../constants/parameters';
 
-export interface ExportContext {
+export interface ExportPreviewInput {
   readonly source: Source;
   readonly playing: boolean;
   readonly frozen: boolean;
@@ -13,7 +13,7 @@ export interface ExportContext {
 }
 
 /** What an export would contain if it started now. */
-export interface ExportPlan {
+export interface ExportPreview {
   readonly source: Source;
   readonly content: ExportJob['content'];
   readonly canReplayMarkers: boolean;
@@ -24,13 +24,13 @@ export interface ExportPlan {
   readonly silenceCause: 'noHold' | 'mixIsDry' | 'mixIsWet' | null;
 }
 
-export function planExport(context: ExportContext): ExportPlan {
+export function previewExport(context: ExportPreviewInput): ExportPreview {
   const { source, playing, frozen, markers, params, preferredContent } = context;
   const canReplayMarkers = source === 'song' && markers.some(isCaptureMarker);
   const content = canReplayMarkers ? preferredContent : 'currentHold';
   const includesSource = isSourceExported(source, { playing, frozen });
 
-  function findWetOrigin(): ExportPlan['wetOrigin'] {
+  function findWetOrigin(): ExportPreview['wetOrigin'] {
     if (content === 'asPlayed') return 'markers';
     if (includesSource && params.autoFreeze) return 'autoFreeze';
     if (frozen) return 'hold';
@@ -38,7 +38,7 @@ export function planExport(context: ExportContext): ExportPlan {
   }
   const wetOrigin = findWetOrigin();
 
-  function findSilenceCause(): ExportPlan['silenceCause'] {
+  function findSilenceCause(): ExportPreview['silenceCause'] {
     if (!includesSource && !frozen) return 'noHold';
     if (!includesSource && params.mix === 0) return 'mixIsDry';
     return wetOrigin === 'none' && params.mix === 1 ? 'mixIsWet' : null;
