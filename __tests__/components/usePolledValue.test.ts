@@ -3,7 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { usePolledValue } from '../../src/components/hooks/usePolledValue';
-import { advanceTimers } from '../../test/ui/mainPanel';
+import { advanceTimers } from '../../test/ui/events';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.useFakeTimers();

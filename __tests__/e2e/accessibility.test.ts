@@ -18,7 +18,8 @@ import {
 } from '../../test/e2e/appActions';
 import { createFile, createToneFile } from '../../test/e2e/audioFiles';
 import { openPresetBrowser, savePresetAs, submitPresetName } from '../../test/e2e/presetActions';
-import { DESKTOP, PHONE, setUpApp } from '../../test/e2e/setUpApp';
+import { setUpApp } from '../../test/e2e/setUpApp';
+import { DESKTOP, PHONE } from '../../test/e2e/windows';
 
 declare const axe: typeof axeCore;
 

@@ -15,13 +15,14 @@ import {
 import { createFile, createToneFile, createWavFile } from '../../test/e2e/audioFiles';
 import { decodeFile } from '../../test/e2e/decodeFile';
 import { recordOutput } from '../../test/e2e/outputTap';
-import { INPUT_METHODS, openWindow, restartApp, setUpApp } from '../../test/e2e/setUpApp';
+import { INPUT_METHODS, setUpApp } from '../../test/e2e/setUpApp';
 import { expectPitch, expectSteadyLevel } from '../../test/e2e/soundAssertions';
 import {
   limitFreeSpace,
   listStoredFileSizes,
   waitForStoredFiles,
 } from '../../test/e2e/systemConditions';
+import { openWindow, restartApp } from '../../test/e2e/windows';
 import {
   concatSignals,
   generateNoise,

@@ -13,13 +13,14 @@ import {
 } from '../../test/e2e/appActions';
 import { createFile, createToneFile, createWavFile } from '../../test/e2e/audioFiles';
 import { recordOutput } from '../../test/e2e/outputTap';
-import { INPUT_METHODS, openWindow, restartApp, setUpApp } from '../../test/e2e/setUpApp';
+import { INPUT_METHODS, setUpApp } from '../../test/e2e/setUpApp';
 import { expectPitch } from '../../test/e2e/soundAssertions';
 import {
   limitFreeSpace,
   listStoredFileSizes,
   waitForStoredFiles,
 } from '../../test/e2e/systemConditions';
+import { openWindow, restartApp } from '../../test/e2e/windows';
 import { concatSignals, generateTone } from '../../test/signal';
 
 const { openApp } = setUpApp();

@@ -19,8 +19,9 @@ import {
 import { createToneFile } from '../../test/e2e/audioFiles';
 import { decodeFile } from '../../test/e2e/decodeFile';
 import { recordOutput } from '../../test/e2e/outputTap';
-import { DESKTOP, INPUT_METHODS, setUpApp } from '../../test/e2e/setUpApp';
+import { INPUT_METHODS, setUpApp } from '../../test/e2e/setUpApp';
 import { expectPitch } from '../../test/e2e/soundAssertions';
+import { DESKTOP } from '../../test/e2e/windows';
 import {
   generateTone,
   measurePeak,

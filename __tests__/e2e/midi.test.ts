@@ -8,7 +8,6 @@ import {
 } from '../../src/constants/midi';
 import { pressButton, waitForText } from '../../test/e2e/appActions';
 import { getKnob, waitForKnobText } from '../../test/e2e/panelActions';
-import { reloadApp } from '../../test/e2e/presetActions';
 import { setUpApp } from '../../test/e2e/setUpApp';
 import { expectPitch } from '../../test/e2e/soundAssertions';
 import {
@@ -17,6 +16,7 @@ import {
   TONE_HZ,
   waitForToneHistory,
 } from '../../test/e2e/toneSession';
+import { reloadApp } from '../../test/e2e/windows';
 import { computeSpectrum, measureNote, measureRmsDb } from '../../test/signal';
 
 declare global {

@@ -14,9 +14,10 @@ import {
 } from '../../test/e2e/appActions';
 import { createToneFile } from '../../test/e2e/audioFiles';
 import { decodeFile } from '../../test/e2e/decodeFile';
-import { INPUT_METHODS, restartApp, setUpApp } from '../../test/e2e/setUpApp';
+import { INPUT_METHODS, setUpApp } from '../../test/e2e/setUpApp';
 import { expectPitch } from '../../test/e2e/soundAssertions';
 import { APP_DIRECTORY } from '../../test/e2e/viteCli';
+import { restartApp } from '../../test/e2e/windows';
 
 const { openApp, takePageErrors } = setUpApp();
 

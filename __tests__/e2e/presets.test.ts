@@ -16,11 +16,11 @@ import { getKnob } from '../../test/e2e/panelActions';
 import {
   importPresets,
   openPresetBrowser,
-  reloadApp,
   savePresetAs,
   submitPresetName,
 } from '../../test/e2e/presetActions';
-import { DESKTOP, openWindow, PHONE, setUpApp } from '../../test/e2e/setUpApp';
+import { setUpApp } from '../../test/e2e/setUpApp';
+import { DESKTOP, openWindow, PHONE, reloadApp } from '../../test/e2e/windows';
 import { buildPreset, buildPresets } from '../../test/store/presetFixtures';
 
 const { openApp } = setUpApp();

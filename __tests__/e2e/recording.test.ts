@@ -11,7 +11,7 @@ import {
 } from '../../test/e2e/appActions';
 import { createToneFile } from '../../test/e2e/audioFiles';
 import { decodeFile } from '../../test/e2e/decodeFile';
-import { DESKTOP, INPUT_METHODS, openWindow, restartApp, setUpApp } from '../../test/e2e/setUpApp';
+import { INPUT_METHODS, setUpApp } from '../../test/e2e/setUpApp';
 import { expectPitch, expectSteadyLevel } from '../../test/e2e/soundAssertions';
 import {
   blockMainThread,
@@ -19,6 +19,7 @@ import {
   limitFreeSpace,
   waitForStoredFiles,
 } from '../../test/e2e/systemConditions';
+import { DESKTOP, openWindow, restartApp } from '../../test/e2e/windows';
 import { sliceStereoSeconds } from '../../test/signal';
 
 const TONE_HZ = 400;

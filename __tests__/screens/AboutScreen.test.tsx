@@ -8,7 +8,7 @@ import {
 } from '../../test/standIn/createStandInServices';
 import { pressDialogButton } from '../../test/ui/dialogs';
 import { buildPresets } from '../../test/store/presetFixtures';
-import { pressControl } from '../../test/ui/mainPanel';
+import { pressControl } from '../../test/ui/events';
 import { renderApp } from '../../test/ui/renderApp';
 
 beforeEach(() => jest.useFakeTimers());

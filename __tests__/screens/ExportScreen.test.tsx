@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createStandaloneServices } from '../../test/standIn/createStandInServices';
 import { SAMPLE_SONG, type StandInAudioEngine } from '../../test/standIn/StandInAudioEngine';
 import { pressDialogButton } from '../../test/ui/dialogs';
-import { fireAccessibilityAction, pressControl } from '../../test/ui/mainPanel';
+import { fireAccessibilityAction, pressControl } from '../../test/ui/events';
 import { renderApp } from '../../test/ui/renderApp';
 
 const SONG_SETTINGS = { lastSource: 'song', lastSongUri: SAMPLE_SONG.uri };

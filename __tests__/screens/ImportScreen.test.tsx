@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { ImportResult } from '../../src/audio/AudioEngine';
 import { createStandaloneServices } from '../../test/standIn/createStandInServices';
 import { SAMPLE_SONG } from '../../test/standIn/StandInAudioEngine';
-import { fireAccessibilityAction, pressControl } from '../../test/ui/mainPanel';
+import { fireAccessibilityAction, pressControl } from '../../test/ui/events';
 import { renderApp } from '../../test/ui/renderApp';
 
 beforeEach(() => jest.useFakeTimers());

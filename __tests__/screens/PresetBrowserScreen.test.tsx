@@ -6,7 +6,7 @@ import {
   createStandaloneServices,
 } from '../../test/standIn/createStandInServices';
 import { buildPreset, buildPresets } from '../../test/store/presetFixtures';
-import { pressControl } from '../../test/ui/mainPanel';
+import { pressControl } from '../../test/ui/events';
 import { renderApp } from '../../test/ui/renderApp';
 import { pressDialogButton } from '../../test/ui/dialogs';
 

@@ -27,17 +27,3 @@ export async function importPresets(page: Page, presets: readonly Preset[]): Pro
   await chooseFile(page, 'Import presets', file);
   await waitForText(page, /^Imported/);
 }
-
-/** A write holds a Web Lock that is named after its storage key. */
-export function waitForStorageWrites(page: Page): Promise<void> {
-  return page.evaluate(async () => {
-    const isStorageLock = ({ name }: LockInfo) => name!.endsWith('/v1');
-    while ((await navigator.locks.query()).held!.some(isStorageLock));
-  });
-}
-
-export async function reloadApp(page: Page): Promise<void> {
-  await waitForStorageWrites(page);
-  await page.reload();
-  await getButton(page, 'Freeze').waitFor();
-}

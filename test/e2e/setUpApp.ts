@@ -9,8 +9,6 @@ import {
 import { getLaunchOptions } from './chromium';
 import { DESKTOP, openWindow, PHONE, prepareWindows } from './windows';
 
-export { DESKTOP, openWindow, PHONE, restartApp } from './windows';
-
 /** For `describe.each`. */
 export const INPUT_METHODS = [
   { inputMethod: 'mouse', device: DESKTOP },

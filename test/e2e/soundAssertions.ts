@@ -11,7 +11,7 @@ const AUDIBLE_DB = -45;
 /** Excludes the DC offset of a real recording. */
 const MIN_PITCH_HZ = 20;
 
-export function expectAudible(samples: Float32Array): void {
+function expectAudible(samples: Float32Array): void {
   expect(measureRmsDb(samples)).toBeGreaterThan(AUDIBLE_DB);
 }
 

@@ -1,6 +1,7 @@
 import type { BrowserContext, Page } from 'playwright-core';
 
 import { DESKTOP_SIZE, PHONE_SIZE } from '../windowSizes';
+import { getButton } from './appActions';
 import { installOutputTap } from './outputTap';
 
 export const DESKTOP = { viewport: DESKTOP_SIZE };
@@ -16,7 +17,7 @@ export async function prepareWindows(context: BrowserContext): Promise<void> {
 export async function openWindow(context: BrowserContext): Promise<Page> {
   const page = await context.newPage();
   await page.goto('./');
-  await page.getByRole('button', { name: 'Freeze', exact: true }).first().waitFor();
+  await getButton(page, 'Freeze').first().waitFor();
   return page;
 }
 
@@ -24,4 +25,18 @@ export async function openWindow(context: BrowserContext): Promise<Page> {
 export async function restartApp(page: Page): Promise<Page> {
   await page.close();
   return openWindow(page.context());
+}
+
+/** A write holds a Web Lock that is named after its storage key. */
+function waitForStorageWrites(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const isStorageLock = ({ name }: LockInfo) => name!.endsWith('/v1');
+    while ((await navigator.locks.query()).held!.some(isStorageLock));
+  });
+}
+
+export async function reloadApp(page: Page): Promise<void> {
+  await waitForStorageWrites(page);
+  await page.reload();
+  await getButton(page, 'Freeze').waitFor();
 }

@@ -4,7 +4,8 @@ import {
   getKnob,
   waitForKnobText,
 } from '../../../test/e2e/panelActions';
-import { PHONE, setUpApp } from '../../../test/e2e/setUpApp';
+import { setUpApp } from '../../../test/e2e/setUpApp';
+import { PHONE } from '../../../test/e2e/windows';
 
 const SCROLLING_VIEWPORT = { width: 320, height: 540 };
 

@@ -15,8 +15,9 @@ import {
   waitForKnobText,
   waitForLayerCount,
 } from '../../../test/e2e/panelActions';
-import { PHONE, setUpApp } from '../../../test/e2e/setUpApp';
+import { setUpApp } from '../../../test/e2e/setUpApp';
 import { expectPitch } from '../../../test/e2e/soundAssertions';
+import { PHONE } from '../../../test/e2e/windows';
 import {
   computeSpectrum,
   concatSignals,

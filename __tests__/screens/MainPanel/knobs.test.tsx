@@ -2,13 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { KNOB_PARAMETERS } from '../../../src/constants/parameters';
 import { createStandaloneServices } from '../../../test/standIn/createStandInServices';
+import { createKeyEvent, fireAccessibilityAction, pressControl } from '../../../test/ui/events';
 import { beginPan, fireGesture } from '../../../test/ui/gestures';
-import {
-  createKeyEvent,
-  fireAccessibilityAction,
-  getKnob,
-  pressControl,
-} from '../../../test/ui/mainPanel';
+import { getKnob } from '../../../test/ui/mainPanel';
 import { renderApp } from '../../../test/ui/renderApp';
 import { DESKTOP_SIZE } from '../../../test/windowSizes';
 

@@ -2,15 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { LONG_PRESS_MS } from '../../../src/constants/engine';
 import { createStandaloneServices } from '../../../test/standIn/createStandInServices';
-import { beginPan, fireGesture } from '../../../test/ui/gestures';
 import {
   advanceTimers,
   createKeyEvent,
   fireAccessibilityAction,
-  getPad,
-  getPadButton,
   pressControl,
-} from '../../../test/ui/mainPanel';
+} from '../../../test/ui/events';
+import { beginPan, fireGesture } from '../../../test/ui/gestures';
+import { getPad, getPadButton } from '../../../test/ui/mainPanel';
 import { renderApp } from '../../../test/ui/renderApp';
 import { DESKTOP_SIZE } from '../../../test/windowSizes';
 

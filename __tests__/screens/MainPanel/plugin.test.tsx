@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createPluginServices } from '../../../test/standIn/createStandInServices';
+import { pressControl } from '../../../test/ui/events';
 import { beginPan } from '../../../test/ui/gestures';
-import { getKnob, pressControl } from '../../../test/ui/mainPanel';
+import { getKnob } from '../../../test/ui/mainPanel';
 import { renderApp } from '../../../test/ui/renderApp';
 
 jest.useFakeTimers();

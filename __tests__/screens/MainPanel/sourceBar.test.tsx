@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { INFO_NOTICE_TIMEOUT_MS } from '../../../src/components/NoticeOverlay';
 import { createStandaloneServices } from '../../../test/standIn/createStandInServices';
 import { SAMPLE_SONG } from '../../../test/standIn/StandInAudioEngine';
+import { advanceTimers, fireLayout, pressControl } from '../../../test/ui/events';
 import { fireGesture } from '../../../test/ui/gestures';
-import { advanceTimers, fireLayout, getPad, pressControl } from '../../../test/ui/mainPanel';
+import { getPad } from '../../../test/ui/mainPanel';
 import { renderApp } from '../../../test/ui/renderApp';
 
 jest.useFakeTimers();
