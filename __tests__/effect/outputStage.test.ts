@@ -69,16 +69,19 @@ describe('Mix', () => {
 });
 
 describe('Width', () => {
-  const renderHold = (width) =>
+  const renderWithWidth = (width) =>
     renderWet({ input: generateMusic(0.5), params: { width }, events: createTaps(0.3) });
   const measureSideDb = ({ left, right }) => measureRmsDb(mixSignals(left, scaleSignal(right, -1)));
 
   test('0 is mono', () => {
-    expect(measureSideDb(renderHold(0))).toBe(-Infinity);
+    expect(measureSideDb(renderWithWidth(0))).toBe(-Infinity);
   });
 
   test('2 doubles the side signal', () => {
-    expect(measureSideDb(renderHold(2)) - measureSideDb(renderHold(1))).toBeCloseTo(gainToDb(2), 2);
+    expect(measureSideDb(renderWithWidth(2)) - measureSideDb(renderWithWidth(1))).toBeCloseTo(
+      gainToDb(2),
+      2,
+    );
   });
 
   test('leaves the dry signal alone', () => {

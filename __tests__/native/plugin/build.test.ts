@@ -29,13 +29,13 @@ describe('DPF_DIR', () => {
   const dpfDirectory = join(directory, 'dpf-source');
   afterEach(() => rmSync(directory, { recursive: true }));
 
-  function configure() {
+  function configurePlugin() {
     const args = ['-GNinja', '-S', 'plugin', '-B', directory, '-DNILAS_EDITOR=OFF'];
     captureOutput('cmake', args, { DPF_DIR: dpfDirectory });
   }
 
   test('a directory without DPF is named in the error', () => {
-    expect(configure).toThrow(/DPF is not in\s+\S+dpf-source/);
+    expect(configurePlugin).toThrow(/DPF is not in\s+\S+dpf-source/);
   });
 
   test('a DPF that a patch does not fit stops the build', () => {
@@ -43,6 +43,6 @@ describe('DPF_DIR', () => {
     const wrapperPath = join(dpfDirectory, 'distrho/src/DistrhoPluginVST3.cpp');
     const wrapper = readFileSync(wrapperPath, 'utf8');
     writeFileSync(wrapperPath, wrapper.replaceAll('getTailSamples', 'getTail'));
-    expect(configure).toThrow(/A patch does not apply: "uint32_t getTailSamples/);
+    expect(configurePlugin).toThrow(/A patch does not apply: "uint32_t getTailSamples/);
   });
 });

@@ -78,7 +78,7 @@ export class WebOutput implements OutputDriver {
     source.connect(this.node);
     track.onended = () => this.interrupted.emit('inputLost');
     // The microphone's permission also reveals the outputs.
-    void this.deviceWatcher.refresh();
+    void this.deviceWatcher.refreshDevices();
     return () => {
       source.disconnect();
       track.stop();

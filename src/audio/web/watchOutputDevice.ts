@@ -7,17 +7,17 @@ async function listOutputGroupIds(): Promise<string[]> {
  * Calls `onLost` when the default output, which is listed first, is unplugged. The browser would
  * otherwise carry on through the speakers. It identifies outputs only with microphone permission.
  */
-export function watchOutputDevice(onLost: () => void): { refresh(): Promise<void> } {
+export function watchOutputDevice(onLost: () => void): { refreshDevices(): Promise<void> } {
   let defaultGroupId: string | undefined;
 
-  async function refresh(): Promise<void> {
+  async function refreshDevices(): Promise<void> {
     const groupIds = await listOutputGroupIds();
     const isLost = Boolean(defaultGroupId) && groupIds.every((id) => id && id !== defaultGroupId);
     defaultGroupId = groupIds[0];
     if (isLost) onLost();
   }
 
-  navigator.mediaDevices.addEventListener('devicechange', refresh);
-  void refresh();
-  return { refresh };
+  navigator.mediaDevices.addEventListener('devicechange', refreshDevices);
+  void refreshDevices();
+  return { refreshDevices };
 }
