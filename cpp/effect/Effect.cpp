@@ -12,9 +12,6 @@
 namespace nilas {
 namespace {
 
-/// +60 dBFS. A larger sample, like NaN and infinity, is a fault upstream and counts as silence.
-constexpr float kMaxInputLevel = 1000.0f;
-
 void zeroInvalidSamples(StereoChunk& chunk) {
   simd::vectorize([&chunk]<typename V>() NILAS_INLINE {
     for (float* channel : {chunk.left.data(), chunk.right.data()}) {

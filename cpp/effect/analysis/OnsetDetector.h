@@ -35,7 +35,6 @@ class OnsetDetector {
   State getNextState() const;
   const Powers& getPastPowers(int hopsAgo) const;
   float countRisingBins(HopRange range) const;
-  float sumNewPower(const Powers& powers, float floorPower) const;
   bool isSwelling() const;
   bool hasNewNote(float minPower) const;
 

@@ -78,20 +78,6 @@ NILAS_INLINE inline V computeSine(V turns) {
   return computePhasor(wrapTurns(turns)).sine;
 }
 
-/// The angle of a complex number in turns, within 3e-7. Zero has the angle 0.
-template <typename V>
-NILAS_INLINE inline V computeAngle(V real, V imaginary) {
-  const V realSize = abs(real);
-  const V imaginarySize = abs(imaginary);
-  const V ratio = min(realSize, imaginarySize) / (max(realSize, imaginarySize) + 1e-30f);
-  const V x = ratio * ratio;
-  V turns = -0.018565240f + x * (0.0084067085f + x * -0.0018731662f);
-  turns = ratio * (0.15915173f + x * (-0.052943744f + x * (0.030823452f + x * turns)));
-  turns = realSize < imaginarySize ? 0.25f - turns : turns;
-  turns = real < 0.0f ? 0.5f - turns : turns;
-  return imaginary < 0.0f ? -turns : turns;
-}
-
 /// For positive normal numbers, within 2e-5.
 template <typename V>
 NILAS_INLINE inline V log2(V vector) {

@@ -1,10 +1,9 @@
 #pragma once
 
 #include <algorithm>
-#include <array>
 #include <cmath>
 
-#include "effect/dsp/Simd.h"
+#include "effect/dsp/SimdMath.h"
 #include "effect/dsp/StereoChunk.h"
 
 namespace nilas {
@@ -60,9 +59,8 @@ template <typename V>
 class VectorRamp {
  public:
   NILAS_INLINE VectorRamp(float start, float end, int frameCount = kChunkSize) {
-    static constexpr std::array<float, simd::kMaxLaneCount> kFrameNumbers{1, 2, 3, 4, 5, 6, 7, 8};
     const float slope = (end - start) / static_cast<float>(frameCount);
-    values_ = start + slope * simd::load<V>(kFrameNumbers.data());
+    values_ = start + slope * (simd::getLaneIndices<V>() + 1.0f);
     step_ = simd::broadcast<V>(slope * simd::kLaneCount<V>);
   }
 

@@ -7,9 +7,9 @@
 
 namespace nilas {
 
-/// Replaces NaN, infinity and anything over +60 dBFS with silence.
+/// Replaces NaN, infinity and anything over kMaxInputLevel with silence.
 inline float silenceInvalidSample(float sample) {
-  return std::abs(sample) <= 1000.0f ? sample : 0.0f;
+  return std::abs(sample) <= kMaxInputLevel ? sample : 0.0f;
 }
 
 /// Skips NaN.
