@@ -3,9 +3,8 @@ import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import { compileObject } from './buildWasm/compileObject';
 import {
-  C_FLAGS,
   COMPILER,
-  CXX_FLAGS,
+  getCompileFlags,
   HASH_PATH,
   isTranslationUnit,
   LINK_FLAGS,
@@ -26,13 +25,15 @@ async function buildModule(sourcePaths: readonly string[]): Promise<void> {
 runMain(async () => {
   const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
   const inputPaths = listInputFiles();
-  const sourceHash = hashInputs([...C_FLAGS, ...CXX_FLAGS, ...LINK_FLAGS], inputPaths);
+  const sourcePaths = inputPaths.filter(isTranslationUnit);
+  const flags = [...sourcePaths.flatMap(getCompileFlags), ...LINK_FLAGS];
+  const sourceHash = hashInputs(flags, inputPaths);
   if (existsSync(WASM_PATH) && readOptionalText(HASH_PATH).trim() === sourceHash) return;
 
   if (options.check) {
     throw new Error(`${WASM_PATH} is stale. Run "npm run build:wasm" and commit the result.`);
   }
   console.error(`The C++ sources have changed. Building ${WASM_PATH} with ${COMPILER}.`);
-  await buildModule(inputPaths.filter(isTranslationUnit));
+  await buildModule(sourcePaths);
   writeFileSync(HASH_PATH, `${sourceHash}\n`);
 });

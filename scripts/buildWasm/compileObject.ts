@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { runCommand } from '../process/runCommand';
-import { C_FLAGS, COMPILER, CXX_FLAGS, OBJECT_DIRECTORY } from './configuration';
+import { COMPILER, getCompileFlags, OBJECT_DIRECTORY } from './configuration';
 import { hashInputs, readOptionalText } from './hashing';
 
 /** The prerequisites in a dependency file, which has the form `target: source header...`. */
@@ -12,7 +12,7 @@ function readPrerequisites(dependencyPath: string): string[] {
 
 /** Returns the object's path. Compiles only if the source, its headers or the flags have changed. */
 export async function compileObject(sourcePath: string): Promise<string> {
-  const flags = sourcePath.endsWith('.c') ? C_FLAGS : CXX_FLAGS;
+  const flags = getCompileFlags(sourcePath);
   const objectPath = `${OBJECT_DIRECTORY}/${sourcePath.replaceAll('/', '.')}.o`;
   const dependencyPath = `${objectPath}.d`;
   const hashPath = `${objectPath}.sha256`;

@@ -13,6 +13,7 @@ export const AUDIO_API_DIRECTORY = 'node_modules/react-native-audio-api/common/c
 const PFFFT_DIRECTORY = `${AUDIO_API_DIRECTORY}/audioapi/libs/pffft`;
 const R8BRAIN_DIRECTORY = `${AUDIO_API_DIRECTORY}/audioapi/dsp/r8brain`;
 const PFFFT_SOURCE_PATH = `${PFFFT_DIRECTORY}/pffft.c`;
+const RESAMPLER_SOURCE_PATH = 'cpp/player/song/Resampler.cpp';
 
 const TARGET_FLAGS = [
   '--target=wasm32-wasi',
@@ -30,7 +31,7 @@ const COMPILE_FLAGS = [
   `-isystem${AUDIO_API_DIRECTORY}`,
 ];
 
-export const C_FLAGS = [...COMPILE_FLAGS, '-xc', '-DPFFFT_SIMD_SSE'];
+const C_FLAGS = [...COMPILE_FLAGS, '-xc', '-DPFFFT_SIMD_SSE'];
 export const CXX_FLAGS = [
   ...COMPILE_FLAGS,
   '-std=c++20',
@@ -39,12 +40,28 @@ export const CXX_FLAGS = [
   '-Wall',
   '-Wextra',
 ];
+/**
+ * r8brain has no SIMD code for wasm. Reassociation lets clang vectorize its interpolator, and its
+ * pffft option, which reads arrays of doubles as floats, gives it a SIMD FFT.
+ */
+const RESAMPLER_FLAGS = [
+  ...CXX_FLAGS,
+  '-fassociative-math',
+  '-fno-signed-zeros',
+  '-DR8B_PFFFT=1',
+  '-fno-strict-aliasing',
+];
 export const LINK_FLAGS = [
   ...TARGET_FLAGS,
   '-mexec-model=reactor',
   // With the stack first, an overflow traps instead of overwriting static data.
   '-Wl,-s,--stack-first,-z,stack-size=524288',
 ];
+
+export function getCompileFlags(sourcePath: string): string[] {
+  if (sourcePath === RESAMPLER_SOURCE_PATH) return RESAMPLER_FLAGS;
+  return sourcePath.endsWith('.c') ? C_FLAGS : CXX_FLAGS;
+}
 
 function listFiles(directory: string): string[] {
   return readdirSync(directory, { recursive: true, withFileTypes: true })
