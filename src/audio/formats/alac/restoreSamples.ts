@@ -21,6 +21,11 @@ function accumulateDifferences(samples: Int32Array, bitCount: number): void {
   }
 }
 
+/** `Math.sign` without its branches, which audio makes unpredictable. */
+function getSign(value: number): number {
+  return (value >> 31) | (-value >>> 31);
+}
+
 /** Sign-sign LMS, from the oldest tap, until the steps account for the residual. */
 function adaptCoefficients(
   { coefficients, quantizationShift }: Predictor,
@@ -29,11 +34,11 @@ function adaptCoefficients(
   residual: number,
 ): void {
   const base = samples[index - coefficients.length - 1];
-  const direction = residual > 0 ? 1 : -1;
+  const direction = getSign(residual);
   let error = residual;
   for (let tap = coefficients.length - 1; tap >= 0 && Math.imul(error, direction) > 0; tap--) {
     const difference = base - samples[index - 1 - tap];
-    const step = Math.imul(Math.sign(difference), direction);
+    const step = Math.imul(getSign(difference), direction);
     coefficients[tap] -= step;
     error -= (Math.imul(difference, step) >> quantizationShift) * (coefficients.length - tap);
   }
