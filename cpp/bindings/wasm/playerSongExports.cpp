@@ -1,11 +1,19 @@
-// The song feed and the waveform, for WasmSongFeed.ts and WasmWaveformPeaks.ts. Frame positions
-// cross as doubles, since JavaScript would need a BigInt for a 64-bit integer.
+// For WasmSongFeed.ts, WasmSongConverter.ts and WasmWaveformPeaks.ts. Frame positions cross as
+// doubles, since JavaScript would need a BigInt for a 64-bit integer.
+
+#include <algorithm>
 
 #include "bindings/wasm/WasmExport.h"
+#include "player/song/SongConverter.h"
 #include "player/song/SongFeed.h"
 #include "player/song/WaveformPeaks.h"
 
 namespace nilas {
+
+struct SongConverterHandle {
+  SongConverter converter;
+  FrameQueue output;
+};
 
 NILAS_EXPORT(getSongChunkByteCount) int getSongChunkByteCount() {
   return sizeof(SongChunk);
@@ -32,6 +40,29 @@ NILAS_EXPORT(songFeedMarkEnd) bool songFeedMarkEnd(SongFeed* feed) {
 
 NILAS_EXPORT(songFeedReadChunk) bool songFeedReadChunk(SongFeed* feed, SongChunk* chunk) {
   return feed->readChunk(*chunk);
+}
+
+NILAS_EXPORT(createSongConverter)
+SongConverterHandle* createSongConverter(double sampleRate, int channelCount, double outputRate) {
+  return new SongConverterHandle{{{sampleRate, channelCount}, outputRate}, {}};
+}
+
+NILAS_EXPORT(songConverterProcess)
+std::size_t songConverterProcess(SongConverterHandle* handle, const float* samples,
+                                 int frameCount) {
+  handle->converter.process(samples, frameCount, handle->output);
+  return handle->output.size();
+}
+
+NILAS_EXPORT(songConverterFlush) std::size_t songConverterFlush(SongConverterHandle* handle) {
+  handle->converter.flush(handle->output);
+  return handle->output.size();
+}
+
+NILAS_EXPORT(songConverterRead)
+void songConverterRead(SongConverterHandle* handle, StereoFrame* frames) {
+  std::ranges::copy(handle->output, frames);
+  handle->output.clear();
 }
 
 NILAS_EXPORT(createWaveform)

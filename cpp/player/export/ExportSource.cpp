@@ -15,8 +15,7 @@ constexpr int kDemoReleaseFrames = kExportSampleRate / 4;
 ExportSource::ExportSource(Source source, std::int64_t frameCount, SongFormat songFormat)
     : source_(source),
       remainingFrameCount_(frameCount),
-      downmixer_(songFormat.channelCount),
-      resampler_(songFormat.sampleRate, kExportSampleRate) {}
+      converter_(songFormat, kExportSampleRate) {}
 
 bool ExportSource::needsSong(int frameCount) const {
   return source_ == Source::song && !hasSongEnded_ &&
@@ -24,8 +23,12 @@ bool ExportSource::needsSong(int frameCount) const {
 }
 
 void ExportSource::writeSong(const float* interleaved, int frameCount) {
-  downmixer_.process(interleaved, frameCount, decoded_);
-  resampler_.process(decoded_, frameCount, song_);
+  converter_.process(interleaved, frameCount, song_);
+}
+
+void ExportSource::endSong() {
+  converter_.flush(song_);
+  hasSongEnded_ = true;
 }
 
 void ExportSource::render(StereoChunk& output, int frameCount) {
@@ -48,11 +51,8 @@ void ExportSource::renderDemo(StereoChunk& output, int frameCount) {
 }
 
 void ExportSource::renderSong(StereoChunk& output, int frameCount) {
-  // Past the end of the file, silence pushes the last frames out of the resampler.
-  while (std::ssize(song_) < frameCount) {
-    decoded_.resize(kChunkSize);
-    resampler_.process(decoded_, kChunkSize, song_);
-  }
+  // Silence follows a song that is shorter than the plan says.
+  if (std::ssize(song_) < frameCount) song_.resize(frameCount);
   popFrames(song_, output.left.data(), output.right.data(), frameCount);
 }
 

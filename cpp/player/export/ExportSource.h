@@ -4,8 +4,7 @@
 
 #include "player/demo/DemoPad.h"
 #include "player/generated/PlayerProtocol.h"
-#include "player/song/Downmixer.h"
-#include "player/song/Resampler.h"
+#include "player/song/SongConverter.h"
 #include "player/song/SongFormat.h"
 
 namespace nilas {
@@ -19,7 +18,7 @@ class ExportSource {
   /// True until `render` can supply `frameCount` more frames.
   bool needsSong(int frameCount) const;
   void writeSong(const float* interleaved, int frameCount);
-  void endSong() { hasSongEnded_ = true; }
+  void endSong();
 
   void render(StereoChunk& output, int frameCount);
 
@@ -30,9 +29,7 @@ class ExportSource {
   Source source_;
   std::int64_t remainingFrameCount_;
   DemoPad demo_{kExportSampleRate};
-  Downmixer downmixer_;
-  Resampler resampler_;
-  FrameQueue decoded_;
+  SongConverter converter_;
   FrameQueue song_;
   bool hasSongEnded_ = false;
 };

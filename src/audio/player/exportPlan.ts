@@ -70,3 +70,10 @@ export function createExportPlan(settings: ExportSettings): number[] {
     ...markerRows,
   ].flat();
 }
+
+/** The length of the file that `plan` renders, with its tail. */
+export function getPlanDurationSec(plan: readonly number[]): number {
+  return (
+    plan[EXPORT_HEADER_FIELDS.indexOf('lengthSec')] + plan[EXPORT_HEADER_FIELDS.indexOf('tailSec')]
+  );
+}

@@ -38,3 +38,20 @@ export function runInNewWorker<Result>(
   const worker = new JobWorker(module);
   return worker.runJob(job).finally(() => worker.terminate());
 }
+
+/** Workers that share a job and end together. */
+export class JobWorkerGroup {
+  private readonly workers: JobWorker[] = [];
+
+  constructor(private readonly module: WebAssembly.Module) {}
+
+  startWorker(): JobWorker {
+    const worker = new JobWorker(this.module);
+    this.workers.push(worker);
+    return worker;
+  }
+
+  terminate(): void {
+    for (const worker of this.workers) worker.terminate();
+  }
+}

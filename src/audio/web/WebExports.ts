@@ -1,12 +1,13 @@
-import { proxy, transfer } from 'comlink';
+import { proxy } from 'comlink';
 
+import { getPlanDurationSec } from '../player/exportPlan';
 import type { ExportDriver, ExportOutcome, ExportRequest } from '../player/PlayerDriver';
 import { deleteUnlockedFiles, lockFile, type FileLock } from './files/fileLocks';
 import type { SongFiles } from './files/SongFiles';
 import { createStoredUri } from './files/storedFiles';
-import { runInNewWorker } from './JobWorker';
+import { JobWorkerGroup } from './JobWorker';
 import type { WebOutput } from './WebOutput';
-import type { RemoteSong } from './worker/remoteSong';
+import { transferAudio, type RemoteAudio } from './worker/remoteAudio';
 
 /** A window keeps its last finished export, so that a dismissed sheet can be reopened. */
 export class WebExports implements ExportDriver {
@@ -29,8 +30,9 @@ export class WebExports implements ExportDriver {
     this.isCancelled = false;
     const uri = createStoredUri('exports', request.fileName);
     const lock = await lockFile(uri);
+    const workers = new JobWorkerGroup(this.module);
     try {
-      const outcome = await this.renderFile(uri, request, onProgress);
+      const outcome = await this.renderFile(uri, request, workers, onProgress);
       if (this.isCancelled) return { status: 'cancelled' };
       if (outcome.status === 'done') {
         await this.finishedLock?.release();
@@ -38,6 +40,7 @@ export class WebExports implements ExportDriver {
       }
       return outcome;
     } finally {
+      workers.terminate();
       if (lock !== this.finishedLock) await lock.release();
       await deleteUnlockedFiles('exports');
     }
@@ -47,27 +50,37 @@ export class WebExports implements ExportDriver {
     this.isCancelled = true;
   }
 
+  /** Decoding, resampling, rendering and writing run at the same time, in a worker each. */
   private async renderFile(
     uri: string,
     { format, plan, holdKind, songUri }: ExportRequest,
+    workers: JobWorkerGroup,
     onProgress: (progress: number) => void,
   ): Promise<ExportOutcome> {
-    const hold = await this.output.readHold(holdKind);
+    const renderer = workers.startWorker();
+    const writer = workers.startWorker();
+    const [hold, song] = await Promise.all([
+      this.output.readHold(holdKind),
+      songUri === null ? null : this.streamSong(songUri, workers),
+    ]);
+    const audio = await renderer.runJob((jobs) =>
+      jobs.renderExport(plan, hold, song && transferAudio(song)),
+    );
+    const file = { uri, format, durationSec: getPlanDurationSec(plan) };
     const reportProgress = proxy(async (progress: number) => {
       onProgress(progress);
       return !this.isCancelled;
     });
-    const renderWithSong = (song: RemoteSong | null): Promise<ExportOutcome> => {
-      const task = transfer({ uri, format, plan, hold, song }, song ? [song.port] : []);
-      return runInNewWorker<ExportOutcome>(this.module, (jobs) =>
-        jobs.renderExport(task, reportProgress),
-      );
-    };
-
-    if (songUri === null) return renderWithSong(null);
-    const songFile = await this.songFiles.getFile(songUri);
-    return runInNewWorker(this.module, async (decoder) =>
-      renderWithSong(await decoder.serveSong(songFile)),
+    return writer.runJob<ExportOutcome>((jobs) =>
+      jobs.writeExport(file, transferAudio(audio), reportProgress),
     );
+  }
+
+  private async streamSong(songUri: string, workers: JobWorkerGroup): Promise<RemoteAudio> {
+    const decoder = workers.startWorker();
+    const converter = workers.startWorker();
+    const file = await this.songFiles.getFile(songUri);
+    const song = await decoder.runJob((jobs) => jobs.decodeSong(file));
+    return converter.runJob((jobs) => jobs.convertSong(transferAudio(song)));
   }
 }

@@ -4,7 +4,7 @@ import type { PlayerWasm } from './playerExports';
 import { readFloats, transferIn, writeMemory } from './playerMemory';
 import type { SongFormat } from './WasmSongFeed';
 
-const OUTPUT_FORMAT: SongFormat = { sampleRate: EXPORT_SAMPLE_RATE, channelCount: 2 };
+export const RENDER_FORMAT: SongFormat = { sampleRate: EXPORT_SAMPLE_RATE, channelCount: 2 };
 
 /** cpp/player/export/ExportRenderer.h. */
 export class WasmExportRenderer {
@@ -18,7 +18,7 @@ export class WasmExportRenderer {
     hold: Uint8Array,
     songFormat: SongFormat | null,
   ) {
-    const { sampleRate, channelCount } = songFormat ?? OUTPUT_FORMAT;
+    const { sampleRate, channelCount } = songFormat ?? RENDER_FORMAT;
     const planValues = Float64Array.from(plan);
     const planPointer = transferIn(wasm, planValues, hold.byteLength);
     const holdPointer = planPointer + planValues.byteLength;

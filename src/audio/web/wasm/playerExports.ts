@@ -42,6 +42,12 @@ interface PlayerExports {
   songFeedMarkEnd(feed: Pointer): Flag;
   songFeedReadChunk(feed: Pointer, chunk: Pointer): Flag;
 
+  createSongConverter(sampleRate: number, channelCount: number, outputRate: number): Pointer;
+  /** Like `songConverterFlush`, returns the number of frames that `songConverterRead` will write. */
+  songConverterProcess(converter: Pointer, samples: Pointer, frameCount: number): number;
+  songConverterFlush(converter: Pointer): number;
+  songConverterRead(converter: Pointer, samples: Pointer): void;
+
   createWaveform(barCount: number, songFrameCount: number, channelCount: number): Pointer;
   destroyWaveform(waveform: Pointer): void;
   waveformWrite(waveform: Pointer, startFrame: number, samples: Pointer, frameCount: number): void;

@@ -4,12 +4,15 @@ import { expose } from 'comlink';
 
 import type { ImportResult } from '../../AudioEngine';
 import type { ExportOutcome, SongStreamRequest } from '../../player/PlayerDriver';
+import { openSongReader } from '../decoding/openSongReader';
 import { instantiatePlayerWasm, type PlayerWasm } from '../wasm/playerExports';
+import { RENDER_FORMAT } from '../wasm/WasmExportRenderer';
+import { convertSong, renderExport } from './exportStages';
 import { probeSongFile } from './probeSongFile';
 import { readWaveform } from './readWaveform';
-import { serveSong, type RemoteSong } from './remoteSong';
-import { renderExport, type ExportTask, type ReportProgress } from './renderExport';
+import { serveAudio, type RemoteAudio } from './remoteAudio';
 import { SongStreamer } from './SongStreamer';
+import { writeExport, type ExportFile, type ReportProgress } from './writeExport';
 import { writeRecording } from './writeRecording';
 
 export class AudioJobs {
@@ -33,12 +36,25 @@ export class AudioJobs {
     return readWaveform(this.wasm, file, barCount);
   }
 
-  serveSong(file: File): Promise<RemoteSong> {
-    return serveSong(file);
+  async decodeSong(file: File): Promise<RemoteAudio> {
+    const reader = await openSongReader(file);
+    return serveAudio(reader, reader.readBlocks(0));
   }
 
-  renderExport(task: ExportTask, reportProgress: ReportProgress): Promise<ExportOutcome> {
-    return renderExport(this.wasm, task, reportProgress);
+  convertSong(song: RemoteAudio): RemoteAudio {
+    return serveAudio(RENDER_FORMAT, convertSong(this.wasm, song));
+  }
+
+  renderExport(plan: readonly number[], hold: Uint8Array, song: RemoteAudio | null): RemoteAudio {
+    return serveAudio(RENDER_FORMAT, renderExport(this.wasm, plan, hold, song));
+  }
+
+  writeExport(
+    file: ExportFile,
+    audio: RemoteAudio,
+    reportProgress: ReportProgress,
+  ): Promise<ExportOutcome> {
+    return writeExport(this.wasm, file, audio, reportProgress);
   }
 
   writeRecording(uri: string, port: MessagePort): Promise<void> {
