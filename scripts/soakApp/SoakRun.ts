@@ -33,7 +33,6 @@ export class SoakRun {
   private readonly totalsByStep: Record<string, StepTotals> = {};
   private readonly countsByMessage: Record<string, number> = {};
   private readonly stepNames: string[] = [];
-  private fileInputCount = 0;
 
   constructor(
     private readonly page: Page,
@@ -66,7 +65,6 @@ export class SoakRun {
 
   private async startMonitors(): Promise<void> {
     const { page } = this;
-    page.on('filechooser', () => this.fileInputCount++);
     page.context().on('weberror', (webError) => this.reportFault(String(webError.error().stack)));
     page.context().on('console', (message) => {
       if (message.type() === 'error') this.reportFault(message.text());
@@ -91,7 +89,7 @@ export class SoakRun {
 
   private async recordCheckpoint(): Promise<void> {
     await this.runStep(runCheckpoint.name, () => runCheckpoint(this.page));
-    const usage = await readResourceUsage(this.page, this.fileInputCount);
+    const usage = await readResourceUsage(this.page);
     this.checkpoints.push(usage);
     console.log(`After step ${this.stepNames.length}: ${JSON.stringify(usage)}`);
   }

@@ -18,14 +18,8 @@ export type ResourceUsage = Readonly<typeof MAX_GROWTH>;
 
 const STORAGE_AREAS = ['songs', 'exports', 'recordings'];
 
-/** Playwright never releases a file input that it has filled. Each one keeps this much. */
-const FILE_INPUT_USAGE = { nodeCount: 10, listenerCount: 2 };
-
-/** Collects garbage first, and leaves out the `fileInputCount` inputs that Playwright holds. */
-export async function readResourceUsage(
-  page: Page,
-  fileInputCount: number,
-): Promise<ResourceUsage> {
+/** Collects garbage first. */
+export async function readResourceUsage(page: Page): Promise<ResourceUsage> {
   const session = await page.context().newCDPSession(page);
   // Finalizers run between collections and release more.
   for (let pass = 0; pass < 3; pass++) await session.send('HeapProfiler.collectGarbage');
@@ -37,8 +31,8 @@ export async function readResourceUsage(
   return {
     heapMb: Number((usedSize / 2 ** 20).toFixed(1)),
     residentMb: (await readRendererUsage(page)).residentMb,
-    nodeCount: nodes - fileInputCount * FILE_INPUT_USAGE.nodeCount,
-    listenerCount: jsEventListeners - fileInputCount * FILE_INPUT_USAGE.listenerCount,
+    nodeCount: nodes,
+    listenerCount: jsEventListeners,
     workerCount: page.workers().length,
     fileCount: fileSizes.flat().length,
     lockCount: held.length,

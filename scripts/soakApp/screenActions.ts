@@ -1,15 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import {
-  chooseFile,
-  getButton,
-  pressButton,
-  selectRadio,
-  startExport,
-} from '../../test/e2e/appActions';
+import { getButton, pressButton, selectRadio, startExport } from '../../test/e2e/appActions';
 import type { FilePayload } from '../../test/e2e/audioFiles';
 import { openPresetBrowser, submitPresetName } from '../../test/e2e/presetActions';
 import type { Action } from './Action';
+import { chooseFileWithoutLeak } from './chooseFileWithoutLeak';
 import { corruptFile, createPresetFile, pickSongFile } from './inputFiles';
 import type { Random } from './Random';
 
@@ -20,7 +15,7 @@ const PRESET_NAMES = ['Air Bell', 'air bell', 'Drone <b>2</b>', 'Ледяной 
 export async function tryImportSong(page: Page, file: FilePayload): Promise<void> {
   // With a song already imported, the first press only selects it.
   while (!(await getButton(page, 'Back').isVisible())) await selectRadio(page, 'Song');
-  await chooseFile(page, /^Choose/, file);
+  await chooseFileWithoutLeak(page, /^Choose/, file);
   await page.getByRole('button', { name: /^Choose/, disabled: false }).waitFor();
   const isOpened = await page.getByText(file.name, { exact: true }).isVisible();
   await pressButton(page, isOpened ? 'Use this song' : 'Back');
@@ -46,7 +41,11 @@ async function savePreset(page: Page, random: Random): Promise<void> {
 async function importPresetFile(page: Page, random: Random): Promise<void> {
   const file = createPresetFile(random);
   await openPresetBrowser(page);
-  await chooseFile(page, 'Import presets', random.getBoolean() ? file : corruptFile(file, random));
+  await chooseFileWithoutLeak(
+    page,
+    'Import presets',
+    random.getBoolean() ? file : corruptFile(file, random),
+  );
   await pressButton(page, 'Back');
 }
 
