@@ -65,6 +65,18 @@ test('a pedal freezes while a knob is being dragged', async () => {
   expectPitch(await recordSettledOutput(page), TONE_HZ);
 });
 
+test('a held pedal does not scroll a panel that is taller than the window', async () => {
+  const page = await openApp({ viewport: { width: 400, height: 500 } });
+  const pad = getButton(page, 'Freeze');
+  await pad.click();
+  const expectedBox = await pad.boundingBox();
+  // The second press is a key repeat.
+  await page.keyboard.down('PageDown');
+  await page.keyboard.down('PageDown');
+  await recordSettledOutput(page);
+  expect(await pad.boundingBox()).toEqual(expectedBox);
+});
+
 test('scrolling About with the arrow keys keeps the hold', async () => {
   const page = await playToneWithKey('p');
   await page.keyboard.press('f');

@@ -36,6 +36,8 @@ export interface KeyEvent {
   /** A `KeyboardEvent.key` value, with letters in lower case. */
   readonly key: string;
   readonly pressed: boolean;
+  /** On a press: keeps the key and its repeats from also scrolling the page. */
+  readonly preventDefault?: () => void;
 }
 
 /** The host owns the parameters: an opening editor reads them and writes nothing. */

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { KEY_BINDINGS, type KeyAction } from '../constants/keys';
-import type { StandaloneServices } from '../services/Services';
+import type { KeyEvent, StandaloneServices } from '../services/Services';
 import type { HoldStore } from './holdStore';
 import type { PlaybackStore } from './playbackStore';
 import type { RecordingStore } from './recordingStore';
@@ -44,24 +44,25 @@ export function createKeyStore(
     previousPreset: () => sound.getState().stepPreset(-1),
   };
 
-  function handleKeyDown(key: string): void {
+  function handleKeyDown({ key, preventDefault }: KeyEvent): void {
     const binding = KEY_BINDINGS.find(
       ({ keys, panelKeys }) =>
         keys.includes(key) || (suspensionCount === 0 && panelKeys.includes(key)),
     );
     if (binding) {
+      preventDefault?.();
       handlers[binding.action](key);
     }
   }
 
-  function handleKeyUp(key: string): void {
+  function handleKeyUp({ key }: KeyEvent): void {
     if (key === pressedFreezeKey) {
       pressedFreezeKey = null;
       hold.getState().releaseFreeze();
     }
   }
 
-  onKey?.(({ key, pressed }) => (pressed ? handleKeyDown(key) : handleKeyUp(key)));
+  onKey?.((event) => (event.pressed ? handleKeyDown(event) : handleKeyUp(event)));
 
   return createStore<KeyState>(() => ({
     suspendPanelKeys() {

@@ -18,19 +18,26 @@ export function watchKeys(): Subscribe<KeyEvent> {
   const events = new Emitter<KeyEvent>();
   /** By physical key, since Shift may change a key's value between its press and its release. */
   const pressedKeys = new Map<string, string>();
+  /** Physical keys whose press was handled. */
+  const handledCodes = new Set<string>();
 
   function releaseKey(code: string): void {
     const key = pressedKeys.get(code);
     if (key === undefined) return;
     pressedKeys.delete(code);
+    handledCodes.delete(code);
     events.emit({ key, pressed: false });
   }
 
-  window.addEventListener('keydown', (event) => {
-    if (event.repeat || isConsumed(event)) return;
+  function pressKey(event: KeyboardEvent): void {
     const key = event.key.length === 1 ? event.key.toLowerCase() : event.key;
     pressedKeys.set(event.code, key);
-    events.emit({ key, pressed: true });
+    events.emit({ key, pressed: true, preventDefault: () => handledCodes.add(event.code) });
+  }
+
+  window.addEventListener('keydown', (event) => {
+    if (!event.repeat && !isConsumed(event)) pressKey(event);
+    if (handledCodes.has(event.code)) event.preventDefault();
   });
   window.addEventListener('keyup', ({ code }) => releaseKey(code), { capture: true });
   window.addEventListener('blur', () => [...pressedKeys.keys()].forEach(releaseKey));
