@@ -22,6 +22,7 @@ async function countWorkerObjects(page: Page) {
 test("finished exports leave only the song stream's Worker in memory", async () => {
   const page = await openApp();
   await exportFile(page, { lengthSec: 10 });
-  await exportFile(page, { lengthSec: 10 });
+  await exportFile(page, { lengthSec: 10, format: 'M4A AAC 256k' });
+  while (page.workers().length > 1) await page.evaluate(() => new Promise(requestAnimationFrame));
   expect(await countWorkerObjects(page)).toBe(1);
 });

@@ -28,6 +28,7 @@ const TONE_RMS_DB = -23;
 /** These allow for the Motion and the reverb of the Default preset. */
 const MAX_PITCH_ERROR_CENTS = 5;
 const MAX_LEVEL_ERROR_DB = 12;
+const WORKER_SHUTDOWN_SEC = 3;
 
 async function resetPanel(page: Page): Promise<void> {
   // A change of layout remounts the controls, which keep listeners once they have been hovered.
@@ -83,4 +84,5 @@ export async function runCheckpoint(page: Page): Promise<void> {
   await pressButton(page, 'Clear');
   await waitForLayerCount(page, 0);
   await dismissNotices(page);
+  await recordOutput(page, WORKER_SHUTDOWN_SEC);
 }

@@ -7,7 +7,8 @@ import { readRendererUsage } from '../benchApp/rendererUsage';
 const MAX_GROWTH = {
   heapMb: 2,
   residentMb: 50,
-  nodeCount: 50,
+  /** The count rises and falls by up to about 500 between checkpoints. */
+  nodeCount: 600,
   listenerCount: 50,
   workerCount: 0,
   fileCount: 0,

@@ -39,6 +39,12 @@ export function runInNewWorker<Result>(
   return worker.runJob(job).finally(() => worker.terminate());
 }
 
+/**
+ * Chromium leaks both threads if a worker is terminated while a worker of its own, such as the AAC
+ * encoder's, is still shutting down.
+ */
+const TERMINATION_DELAY_MS = 1000;
+
 /** Workers that share a job and end together. */
 export class JobWorkerGroup {
   private readonly workers: JobWorker[] = [];
@@ -52,6 +58,6 @@ export class JobWorkerGroup {
   }
 
   terminate(): void {
-    for (const worker of this.workers) worker.terminate();
+    setTimeout(() => this.workers.forEach((worker) => worker.terminate()), TERMINATION_DELAY_MS);
   }
 }
