@@ -94,14 +94,30 @@ void ExportRenderer::renderChunk(int frameCount) {
   }
 
   processInPlace(effect_, chunk, frameCount);
-  for (int frame = 0; frame < frameCount; ++frame) {
-    const std::int64_t outputIndex = inputIndex_ + frame - kLatencySamples;
-    if (outputIndex >= 0) appendFrame({chunk.left[frame], chunk.right[frame]}, outputIndex);
+  const std::int64_t startIndex = inputIndex_ - kLatencySamples;
+  const std::int64_t fadeStartIndex = plan_.fileFrameCount - plan_.fadeFrameCount;
+  if (startIndex >= openingFrameCount_ && startIndex + frameCount <= fadeStartIndex) {
+    appendChunk(chunk, frameCount);
+  } else {
+    for (int frame = 0; frame < frameCount; ++frame) {
+      const std::int64_t outputIndex = startIndex + frame;
+      if (outputIndex >= 0) appendFadedFrame({chunk.left[frame], chunk.right[frame]}, outputIndex);
+    }
   }
   inputIndex_ += frameCount;
 }
 
-void ExportRenderer::appendFrame(StereoFrame frame, std::int64_t outputIndex) {
+void ExportRenderer::appendChunk(const StereoChunk& chunk, int frameCount) {
+  const std::size_t offset = block_.size();
+  block_.resize(offset + kChannelCount * static_cast<std::size_t>(frameCount));
+  float* output = block_.data() + offset;
+  for (int frame = 0; frame < frameCount; ++frame) {
+    *output++ = chunk.left[frame];
+    *output++ = chunk.right[frame];
+  }
+}
+
+void ExportRenderer::appendFadedFrame(StereoFrame frame, std::int64_t outputIndex) {
   if (outputIndex < openingFrameCount_) {
     const auto index = static_cast<int>(outputIndex);
     const float wetGain = getFadeGain(index, openingFrameCount_);

@@ -42,7 +42,8 @@ class ExportRenderer {
   void applyCommandsUpTo(std::int64_t frameIndex);
   int getNextChunkSize(std::int64_t blockEnd) const;
   void renderChunk(int frameCount);
-  void appendFrame(StereoFrame frame, std::int64_t outputIndex);
+  void appendChunk(const StereoChunk& chunk, int frameCount);
+  void appendFadedFrame(StereoFrame frame, std::int64_t outputIndex);
 
   ExportPlan plan_;
   ExportSource source_;

@@ -13,11 +13,12 @@ using StereoFrame = std::array<float, kChannelCount>;
 using FrameQueue = std::deque<StereoFrame>;
 
 inline void popFrames(FrameQueue& queue, float* left, float* right, int frameCount) {
-  for (int frame = 0; frame < frameCount; ++frame) {
-    left[frame] = queue.front()[0];
-    right[frame] = queue.front()[1];
-    queue.pop_front();
+  auto frame = queue.begin();
+  for (int index = 0; index < frameCount; ++index, ++frame) {
+    left[index] = (*frame)[0];
+    right[index] = (*frame)[1];
   }
+  queue.erase(queue.begin(), frame);
 }
 
 }  // namespace nilas
