@@ -1,4 +1,5 @@
-import { join, resolve } from 'node:path';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import {
   buildPlugin,
   getOutputDirectory,
@@ -17,7 +18,7 @@ import { setValues, tapTrigger } from '../../../test/plugin/pluginEvents';
 import { setUpPluginHost } from '../../../test/plugin/setUpPluginHost';
 import { generateMusic } from '../../../test/signal';
 
-const WINE_ENVIRONMENT = [`WINEPREFIX=${resolve('build/cmake/plugin-windows/wine')}`];
+const WINE_ENVIRONMENT = [`WINEPREFIX=${join(homedir(), '.wine-nilas')}`];
 const OUTPUT_DIRECTORY = getOutputDirectory(WINDOWS_CROSS_BUILD);
 const BINARY_PATHS = {
   clap: join(OUTPUT_DIRECTORY, 'Nilas.clap'),
