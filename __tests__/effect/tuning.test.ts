@@ -32,7 +32,7 @@ function expectInTune(spectrum, notesHz, toleranceCents = 1) {
     expectNear(measureNote(spectrum, noteHz).errorCents, 0, toleranceCents);
 }
 
-describe.each([44100, 48000, 96000])('at %i Hz', (sampleRate) => {
+describe.each([44100, 48000, 96000, 192000])('at %i Hz', (sampleRate) => {
   test('a tone from E2 to E7 is held in tune and without ripple', async () => {
     const figures = await measureTones(freezeWithNilas, sampleRate);
     expect(figures.worstErrorCents).toBeLessThan(0.1);

@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <cmath>
+#include <numeric>
 
 namespace nilas {
 namespace {
@@ -15,28 +16,46 @@ int scaleCount(int count, float factor) {
   return static_cast<int>(static_cast<float>(count) * factor);
 }
 
+/// Averaging is filter enough: its nulls lie on the ultrasonic bands that fold onto the bass.
+const float* decimate(const float* input, int factor, std::vector<float>& output) {
+  if (factor == 1) return input;
+  const float scale = 1.0f / static_cast<float>(factor);
+  for (float& sample : output) {
+    sample = scale * std::accumulate(input, input + factor, 0.0f);
+    input += factor;
+  }
+  return output.data();
+}
+
 }  // namespace
 
 LookbackWindow::LookbackWindow(int frameSize, const Settings& settings)
     : settings_(settings),
-      fft_(scaleCount(frameSize, settings.frameCount)),
+      decimation_(std::max(1, frameSize / kFrameSize)),
+      fft_(scaleCount(frameSize / decimation_, settings.frameCount)),
       binCount_(scaleCount(std::min(frameSize / 2, settings.endBin + kMarginBinCount),
                            settings.frameCount)) {
   sinusoids_.reserve(SinusoidFitter::kMaxSinusoidCount);
+  if (decimation_ > 1) {
+    decimatedLeft_.resize(fft_.getSize());
+    decimatedRight_.resize(fft_.getSize());
+  }
 }
 
 void LookbackWindow::computeSpectrum(InputHistory& history, std::int64_t tapPosition,
                                      PaddedBins<StereoBin>& spectrum) {
-  const InputHistory::Window window = history.getWindow(tapPosition, getSize());
+  const InputHistory::Window window = history.getWindow(tapPosition, fft_.getSize() * decimation_);
   spectrum.clear();
-  fft_.analyze(window.left, window.right, spectrum.first(binCount_));
+  fft_.analyze(decimate(window.left, decimation_, decimatedLeft_),
+               decimate(window.right, decimation_, decimatedRight_), spectrum.first(binCount_));
 }
 
 void LookbackWindow::fitSinusoids(SinusoidFitter& fitter, PaddedBins<StereoBin>& spectrum) {
   fitter.fit(spectrum, binCount_, sinusoids_);
   prediction_.clear();
-  // Both windows end at the tap, so their centres are this many frame lengths apart.
-  const float centerDistance = (settings_.frameCount - 1.0f) / 2.0f;
+  // In frame lengths. Both windows end at the tap, and an average stands for its middle sample.
+  const float averagingShift = (0.5f - 0.5f / static_cast<float>(decimation_)) / kFrameSize;
+  const float centerDistance = (settings_.frameCount - 1.0f) / 2.0f - averagingShift;
   for (Sinusoid& sinusoid : sinusoids_) {
     sinusoid.bin /= settings_.frameCount;
     sinusoid.amplitude = rotate(sinusoid.amplitude, sinusoid.bin * centerDistance);

@@ -33,7 +33,6 @@ class LookbackWindow {
 
   LookbackWindow(int frameSize, const Settings& settings);
 
-  int getSize() const { return fft_.getSize(); }
   bool covers(const PeakRegion& region) const { return region.peakBin < settings_.endBin; }
 
   void computeSpectrum(InputHistory& history, std::int64_t tapPosition,
@@ -46,8 +45,12 @@ class LookbackWindow {
 
  private:
   Settings settings_;
+  /// High rates are decimated to about 48 kHz, so that a capture still fits their short deadlines.
+  int decimation_;
   StereoFft fft_;
   int binCount_;
+  std::vector<float> decimatedLeft_;
+  std::vector<float> decimatedRight_;
   std::vector<Sinusoid> sinusoids_;
   PaddedBins<StereoBin> prediction_;
 };
