@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 
+import { describeError } from '../../../utils/describeError';
+import { Emitter } from '../../../utils/Emitter';
 import { deleteUnlockedFiles, lockFile, type FileLock } from './fileLocks';
 import { createStoredFile, createStoredUri, deleteStoredFile, readStoredFile } from './storedFiles';
 
@@ -12,6 +14,10 @@ async function copyToStorage(file: File, uri: string): Promise<void> {
 
 /** A song plays from the user's own file at once, and from a stored copy after a restart. */
 export class SongFiles {
+  private readonly copyFailed = new Emitter<string>();
+  /** The song plays on from its original, but will not survive a restart. The event is the cause. */
+  readonly onCopyFailed = this.copyFailed.subscribe;
+
   private readonly originals = new Map<string, File>();
   private readonly enqueue = pLimit(1);
   private keptUri: string | null = null;
@@ -51,9 +57,9 @@ export class SongFiles {
     await deleteUnlockedFiles('songs');
     try {
       await copyToStorage(original, uri);
-    } catch {
-      // The song plays on from its original, and the next launch reports that it is gone.
+    } catch (error) {
       await Promise.allSettled([deleteStoredFile(uri)]);
+      if (uri === this.keptUri) this.copyFailed.emit(describeError(error));
     }
   }
 }
