@@ -117,6 +117,15 @@ describe('the job', () => {
     return services;
   }
 
+  async function startSecondExport() {
+    const services = await startExport();
+    await advanceExport();
+    // The first press opens the screen again.
+    await pressControl('button', 'Export');
+    await pressControl('button', 'Export');
+    return services;
+  }
+
   test('shows its progress', async () => {
     await startExport();
     await advanceExport(0.5);
@@ -135,6 +144,22 @@ describe('the job', () => {
     const { sharedUris } = await startExport();
     await advanceExport();
     await pressControl('button', 'Export');
+    await pressControl('button', /^Share /);
+    expect(sharedUris).toEqual([sharedUris[0], sharedUris[0]]);
+  });
+
+  test('still offers the last export after a later one is cancelled', async () => {
+    const { sharedUris } = await startSecondExport();
+    await pressControl('button', 'Cancel');
+    await advanceExport();
+    await pressControl('button', /^Share /);
+    expect(sharedUris).toEqual([sharedUris[0], sharedUris[0]]);
+  });
+
+  test('still offers the last export after a later one fails', async () => {
+    const { engine, sharedUris } = await startSecondExport();
+    engine.diskFull = true;
+    await advanceExport();
     await pressControl('button', /^Share /);
     expect(sharedUris).toEqual([sharedUris[0], sharedUris[0]]);
   });

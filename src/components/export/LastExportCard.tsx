@@ -7,7 +7,7 @@ import { AudioFileRow } from './AudioFileRow';
 
 /** Reopens the share sheet of a finished export. */
 export function LastExportCard(): ReactElement | null {
-  const job = useExport((state) => (state.job?.state === 'done' ? state.job : null));
+  const job = useExport((state) => state.lastDoneJob);
   const shareExport = useExport((state) => state.shareExport);
   return (
     job && (

@@ -13,13 +13,15 @@ export interface ExportState {
   readonly options: ExportOptions;
   /** The running job, or the last one. */
   readonly job: ExportJob | null;
+  /** The last job that left a file. A later job that fails or is cancelled does not replace it. */
+  readonly lastDoneJob: ExportJob | null;
   setOptions(changes: Partial<ExportOptions>): void;
   /** Renders, opens the share sheet if the job is done, and resolves with the finished job. */
   startExport(request: ExportJobRequest): Promise<ExportJob>;
   cancelExport(): void;
   /** Forgets the last job if it failed or was cancelled. */
   dismissUnsuccessfulJob(): void;
-  /** Opens the share sheet again for the last job. */
+  /** Opens the share sheet again for `lastDoneJob`. */
   shareExport(): Promise<void>;
 }
 
@@ -39,6 +41,7 @@ export function createExportStore(services: StandaloneServices, notices: NoticeS
   const store = createStore<ExportState>((set, get) => ({
     options: { preferredContent: 'asPlayed', format: 'wav24', lengthText: '60', tailText: '10' },
     job: null,
+    lastDoneJob: null,
 
     setOptions: (changes) => set({ options: { ...get().options, ...changes } }),
 
@@ -60,6 +63,7 @@ export function createExportStore(services: StandaloneServices, notices: NoticeS
       const finishedJob = await renderJob(job);
       set({ job: finishedJob });
       if (finishedJob.state === 'done') {
+        set({ lastDoneJob: finishedJob });
         notices.getState().showInfo(SHARE_MESSAGES.exportFinished);
         void get().shareExport();
       }
@@ -76,7 +80,7 @@ export function createExportStore(services: StandaloneServices, notices: NoticeS
     },
 
     async shareExport() {
-      const outputUri = get().job?.outputUri;
+      const outputUri = get().lastDoneJob?.outputUri;
       if (outputUri) {
         await shareFile(services, notices, outputUri);
       }
