@@ -23,12 +23,6 @@ void zeroInvalidSamples(StereoChunk& chunk) {
   });
 }
 
-/// A stage that is prepared as it is constructed.
-template <typename Stage>
-struct Prepared : Stage {
-  explicit Prepared(double sampleRate) { Stage::prepare(sampleRate); }
-};
-
 }  // namespace
 
 /// Everything that depends on the sample rate.
@@ -42,9 +36,9 @@ struct Effect::Stages {
         spectralPath(sampleRate, seed, outputStage.getLookaheadFrames(), history),
         gestures(sampleRate, history, spectralPath) {}
 
-  Prepared<OnsetDetector> onsetDetector;
-  Prepared<Reverb> reverb;
-  Prepared<OutputStage> outputStage;
+  OnsetDetector onsetDetector;
+  Reverb reverb;
+  OutputStage outputStage;
   InputHistory history;
   SpectralPath spectralPath;
   GestureProcessor gestures;

@@ -71,9 +71,7 @@ NILAS_INLINE inline float findMaxPower(const OnsetSpectrum::Powers& powers) {
 
 }  // namespace
 
-void OnsetDetector::prepare(double sampleRate) {
-  spectrum_.prepare(sampleRate);
-  history_.resize(kHistorySize);
+OnsetDetector::OnsetDetector(double sampleRate) : spectrum_(sampleRate), history_(kHistorySize) {
   reset();
 }
 

@@ -21,7 +21,7 @@ class OnsetDetector {
     int oldest;
   };
 
-  void prepare(double sampleRate);
+  explicit OnsetDetector(double sampleRate);
   void reset();
   /// Returns true if a capture should be taken now. `sensitivity` is 0 to 1.
   bool process(const StereoChunk& input, float sensitivity);

@@ -21,12 +21,10 @@ float flushToZero(float sample) {
 
 }  // namespace
 
-void OnsetSpectrum::prepare(double sampleRate) {
-  decimationFactor_ = roundToCount(sampleRate / kNominalRateHz);
-  chunksPerHop_ = roundToCount(kNominalHopSeconds * sampleRate / kChunkSize);
-  hopSeconds_ = chunksPerHop_ * kChunkSize / sampleRate;
-  reset();
-}
+OnsetSpectrum::OnsetSpectrum(double sampleRate)
+    : decimationFactor_(roundToCount(sampleRate / kNominalRateHz)),
+      chunksPerHop_(roundToCount(kNominalHopSeconds * sampleRate / kChunkSize)),
+      hopSeconds_(chunksPerHop_ * kChunkSize / sampleRate) {}
 
 void OnsetSpectrum::reset() {
   summedFrameCount_ = ringIndex_ = chunkCountInHop_ = 0;

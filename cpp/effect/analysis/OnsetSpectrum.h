@@ -16,7 +16,7 @@ class OnsetSpectrum {
   /// The mean of both channels, where a full-scale sine peaks at 1.
   using Powers = std::array<float, kPowerBinCount>;
 
-  void prepare(double sampleRate);
+  explicit OnsetSpectrum(double sampleRate);
   void reset();
   double getHopSeconds() const { return hopSeconds_; }
   /// Returns true if `input` completed a hop, and then `getPowers` is new.
@@ -30,9 +30,9 @@ class OnsetSpectrum {
   void decimate(const StereoChunk& input);
 
   StereoFft fft_{kWindowSize};
-  int decimationFactor_ = 1;
-  int chunksPerHop_ = 1;
-  double hopSeconds_ = 0.0;
+  int decimationFactor_;
+  int chunksPerHop_;
+  double hopSeconds_;
 
   int summedFrameCount_ = 0;
   float leftSum_ = 0.0f;

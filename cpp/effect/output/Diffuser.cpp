@@ -25,7 +25,7 @@ NILAS_INLINE inline V runAllpass(const float* input, const float* delayOutput, f
 
 }  // namespace
 
-void Diffuser::prepare(double sampleRate) {
+Diffuser::Diffuser(double sampleRate) {
   for (int stage = 0; stage < kStageCount; ++stage) {
     for (int channel = 0; channel < kChannelCount; ++channel) {
       Allpass& allpass = stages_[stage][channel];

@@ -15,7 +15,7 @@ class Diffuser {
   /// The sums and differences are not normalised, so each stage doubles the power.
   static constexpr float kPowerGain = 1 << kStageCount;
 
-  void prepare(double sampleRate);
+  explicit Diffuser(double sampleRate);
   void reset();
   void process(StereoChunk& chunk);
 

@@ -55,9 +55,9 @@ NILAS_INLINE inline void applyHadamard(std::array<V, kPairCount>& values) {
 
 }  // namespace
 
-void FeedbackDelayNetwork::prepare(double sampleRate) {
-  sampleRate_ = sampleRate;
-  maxTapSpacing_ = static_cast<int>(std::ceil(kMaxTapSpacingSeconds * sampleRate));
+FeedbackDelayNetwork::FeedbackDelayNetwork(double sampleRate)
+    : sampleRate_(sampleRate),
+      maxTapSpacing_(static_cast<int>(std::ceil(kMaxTapSpacingSeconds * sampleRate))) {
   int minDelayFrames = kChunkSize;
   for (int index = 0; index < kLineCount; ++index) {
     Line& line = lines_[index];

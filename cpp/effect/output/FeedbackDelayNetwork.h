@@ -20,7 +20,7 @@ class FeedbackDelayNetwork {
   /// The decay is this many times faster at the cutoff than at DC.
   static constexpr float kDecayRateAtCutoff = 1.3f;
 
-  void prepare(double sampleRate);
+  explicit FeedbackDelayNetwork(double sampleRate);
   void reset();
   /// Takes effect with a crossfade over the next chunk.
   void setDecay(float decaySeconds, float cutoffRadiansPerFrame);
@@ -52,8 +52,8 @@ class FeedbackDelayNetwork {
   template <typename V>
   void feedBack(int channel, float* samples);
 
-  double sampleRate_ = 0.0;
-  int maxTapSpacing_ = 1;
+  double sampleRate_;
+  int maxTapSpacing_;
   bool isCrossfading_ = false;
   float depthPerNeper_ = 0.0f;
   float powerGain_ = 1.0f;

@@ -2,7 +2,7 @@
 
 namespace nilas {
 
-void OutputStage::prepare(double sampleRate) {
+OutputStage::OutputStage(double sampleRate) {
   mixer_.prepare(sampleRate);
   limiter_.prepare(sampleRate);
   dryDelayFrames_ = kLatencySamples - kChunkSize - limiter_.getLookaheadFrames();

@@ -11,7 +11,7 @@ namespace nilas {
 /// The dry delay, Width, Mix, Bypass and the limiter. The output never exceeds 1.
 class OutputStage {
  public:
-  void prepare(double sampleRate);
+  explicit OutputStage(double sampleRate);
   void reset();
   /// 5 ms, kept between 16 and 1024 frames.
   int getLookaheadFrames() const { return limiter_.getLookaheadFrames(); }

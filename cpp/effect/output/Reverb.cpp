@@ -25,10 +25,8 @@ constexpr float kSilenceThreshold = 1e-8f;
 
 }  // namespace
 
-void Reverb::prepare(double sampleRate) {
-  sampleRate_ = static_cast<float>(sampleRate);
-  diffuser_.prepare(sampleRate);
-  network_.prepare(sampleRate);
+Reverb::Reverb(double sampleRate)
+    : sampleRate_(static_cast<float>(sampleRate)), diffuser_(sampleRate), network_(sampleRate) {
   leveler_.prepare(sampleRate);
   size_.prepare(kDecayRampSeconds, sampleRate);
   damp_.prepare(kDecayRampSeconds, sampleRate);

@@ -13,7 +13,7 @@ namespace nilas {
 /// Reverb, Size and Damp. A steady input keeps its level at every Reverb and Size setting.
 class Reverb {
  public:
-  void prepare(double sampleRate);
+  explicit Reverb(double sampleRate);
   void reset();
   void process(StereoChunk& wet, const Parameters& parameters);
 
@@ -22,7 +22,7 @@ class Reverb {
   void updateGains(float amount);
   void mixTail(StereoChunk& wet) const;
 
-  float sampleRate_ = 0.0f;
+  float sampleRate_;
   OnePoleLowpass lowpass_;
   Diffuser diffuser_;
   FeedbackDelayNetwork network_;
