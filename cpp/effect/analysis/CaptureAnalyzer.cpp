@@ -51,13 +51,13 @@ int CaptureAnalyzer::getLongestWindowSize(double sampleRate) {
 void CaptureAnalyzer::runStep(int stepIndex, InputHistory& history, std::int64_t tapPosition) {
   if (stepIndex == 0) {
     analyzeWindow(0, history, tapPosition);
-    analyzeFrame(history, tapPosition);
   } else if (stepIndex == 1) {
     analyzeWindow(1, history, tapPosition);
     analyzeWindow(2, history, tapPosition);
   } else {
     analyzeWindow(3, history, tapPosition);
     analyzeWindow(4, history, tapPosition);
+    analyzeFrame(history, tapPosition);
     selectCandidates();
     shareFramePower();
     writeCapture();

@@ -2,7 +2,6 @@
 
 #include <algorithm>
 #include <cmath>
-#include <numeric>
 
 namespace nilas {
 namespace {
@@ -16,13 +15,23 @@ int scaleCount(int count, float factor) {
   return static_cast<int>(static_cast<float>(count) * factor);
 }
 
+/// The sums of four consecutive groups of `groupSize` samples, which is a power of two above 1.
+simd::Float4 sumGroups(const float* input, int groupSize) {
+  const auto sumHalves = [groupSize](const float* start) {
+    return groupSize == 2 ? simd::load<simd::Float4>(start) : sumGroups(start, groupSize / 2);
+  };
+  const simd::Float4 low = sumHalves(input);
+  const simd::Float4 high = sumHalves(input + 2 * groupSize);
+  return __builtin_shufflevector(low, high, 0, 2, 4, 6) +
+         __builtin_shufflevector(low, high, 1, 3, 5, 7);
+}
+
 /// Averaging is filter enough: its nulls lie on the ultrasonic bands that fold onto the bass.
 const float* decimate(const float* input, int factor, std::vector<float>& output) {
   if (factor == 1) return input;
   const float scale = 1.0f / static_cast<float>(factor);
-  for (float& sample : output) {
-    sample = scale * std::accumulate(input, input + factor, 0.0f);
-    input += factor;
+  for (std::size_t index = 0; index < output.size(); index += 4) {
+    simd::store(&output[index], scale * sumGroups(input + index * factor, factor));
   }
   return output.data();
 }
