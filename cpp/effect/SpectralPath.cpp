@@ -3,20 +3,6 @@
 #include "effect/sculpt/Spread.h"
 
 namespace nilas {
-namespace {
-
-void computeMagnitudes(const PaddedBins<StereoBin>& bins,
-                       std::array<float, kBinCount>& magnitudes) {
-  simd::vectorize([&]<typename V>() NILAS_INLINE {
-    for (int bin = 0; bin < kUsedBinCount; bin += simd::kLaneCount<V>) {
-      const V power = StereoLanes<V>::loadBins(&bins[bin]).getPower();
-      simd::store(&magnitudes[bin], simd::sqrt(power * (1.0f / kChannelCount)));
-    }
-  });
-  magnitudes.back() = 0.0f;
-}
-
-}  // namespace
 
 SpectralPath::SpectralPath(double sampleRate, std::uint32_t seed, int lookaheadFrames,
                            InputHistory& history)
@@ -65,10 +51,10 @@ void SpectralPath::renderFrame(const Parameters& parameters) {
   blur_.advance(sources, parameters.get(ParameterId::blur), motion_, tone);
   blur_.writeNoise(synthesizer_.getSpectrum());
   for (const auto& [partials, voices] : sources) {
-    const StereoAmplitudes& amplitudes = motion_.apply(partials, movingAmplitudes_);
+    motion_.modulate(partials, modulation_);
     for (Voice voice : voices) {
       voice.gain *= blur_.getTonalGain();
-      synthesizer_.addVoice(partials, amplitudes, voice, tone);
+      synthesizer_.addVoice(partials, modulation_, voice, tone);
     }
   }
   synthesizer_.finishFrame();
@@ -113,13 +99,22 @@ void SpectralPath::holdSmear(const Capture& capture, std::int64_t tapPosition) {
 
 void SpectralPath::readSpectrum(DisplaySpectrum& spectrum) {
   analyzeInput();
-  computeMagnitudes(inputSpectrum_, spectrum.live);
-  computeMagnitudes(synthesizer_.getSpectrum(), spectrum.held);
+  const PaddedBins<StereoBin>& heldSpectrum = synthesizer_.getSpectrum();
+  simd::vectorize([&]<typename V>() NILAS_INLINE {
+    for (int bin = 0; bin < kUsedBinCount; bin += simd::kLaneCount<V>) {
+      const V livePower = inputSpectrum_.load<V>(bin).getPower();
+      const V heldPower = StereoLanes<V>::loadBins(&heldSpectrum[bin]).getPower();
+      simd::store(&spectrum.live[bin], simd::sqrt(livePower * (1.0f / kChannelCount)));
+      simd::store(&spectrum.held[bin], simd::sqrt(heldPower * (1.0f / kChannelCount)));
+    }
+  });
+  spectrum.live.back() = 0.0f;
+  spectrum.held.back() = 0.0f;
 }
 
 void SpectralPath::analyzeInput() {
   const InputHistory::Window window = history_.getWindow(history_.getPosition(), kFrameSize);
-  inputFft_.analyze(window.left, window.right, inputSpectrum_.first(kUsedBinCount));
+  inputFft_.analyze(window.left, window.right, inputSpectrum_);
 }
 
 /// From the tap to the input that leaves the effect together with the last frame's centre.

@@ -52,8 +52,8 @@ class SpectralPath {
   InputHistory& history_;
   std::int64_t lastFramePosition_ = 0;
   StereoFft inputFft_{kFrameSize};
-  PaddedBins<StereoBin> inputSpectrum_;
-  const PaddedBins<StereoBin> silentSpectrum_{};
+  SplitSpectrum inputSpectrum_;
+  const SplitSpectrum silentSpectrum_{};
 
   LayerMerger merger_;
   PartialBank bank_;
@@ -69,7 +69,7 @@ class SpectralPath {
   PartialSet layerPartials_;
   Parameters sculptedParameters_;
   PartialSet smearPartials_;
-  StereoAmplitudes movingAmplitudes_;
+  PartialModulation modulation_;
 };
 
 }  // namespace nilas

@@ -37,9 +37,9 @@ void PartialSet::removeSilentBins() {
         const int destination = keptCount + lane;
         const StereoLanes<V> lanes = amplitudes.load<V>(source);
         amplitudes.store(destination, lanes);
-        simd::store(&frequencyHz[destination], simd::load<V>(&frequencyHz[source]));
-        simd::store(&octave[destination], simd::load<V>(&octave[source]));
-        simd::store(&bin[destination], simd::load<V>(&bin[source]));
+        for (PartialValues* values : {&frequencyHz, &octave, &offsetTurns, &bin}) {
+          simd::store(&(*values)[destination], simd::load<V>(&(*values)[source]));
+        }
         power += lanes.getPower();
       }
       if (simd::sumLanes(power) > 0.0f) keptCount += simd::kMaxLaneCount;

@@ -2,7 +2,7 @@
 
 #include <array>
 
-#include "effect/dsp/StereoBin.h"
+#include "effect/dsp/StereoComponents.h"
 
 namespace nilas {
 
@@ -19,36 +19,16 @@ NILAS_INLINE inline V convertToOctave(V frequencyHz) {
   return simd::log2(simd::max(frequencyHz, simd::broadcast<V>(1.0f)) * (1.0f / kPivotHz));
 }
 
-/// A StereoBin for each partial, stored by component.
-struct alignas(32) StereoAmplitudes {
-  PartialValues leftReal{};
-  PartialValues leftImaginary{};
-  PartialValues rightReal{};
-  PartialValues rightImaginary{};
-
-  template <typename V>
-  NILAS_INLINE StereoLanes<V> load(int index) const {
-    return {simd::load<V>(&leftReal[index]), simd::load<V>(&leftImaginary[index]),
-            simd::load<V>(&rightReal[index]), simd::load<V>(&rightImaginary[index])};
-  }
-
-  template <typename V>
-  NILAS_INLINE void store(int index, const StereoLanes<V>& lanes) {
-    simd::store(&leftReal[index], lanes.leftReal);
-    simd::store(&leftImaginary[index], lanes.leftImaginary);
-    simd::store(&rightReal[index], lanes.rightReal);
-    simd::store(&rightImaginary[index], lanes.rightImaginary);
-  }
-};
-
 /// What the sculpting stages and the synthesiser work on: partials in ascending frequency, as
 /// parallel arrays. After `finish`, `count` is a whole number of vectors.
 struct alignas(32) PartialSet {
-  StereoAmplitudes amplitudes;
+  StereoComponents<PartialValues> amplitudes;
   PartialValues frequencyHz{};
   PartialValues octave{};
   /// The engine time at which each partial began to sound.
   PartialValues startSeconds{};
+  /// A phase, within ±0.5 turns, that the synthesiser adds to both channels.
+  PartialValues offsetTurns{};
   /// Only if `holdsBins`: each entry's bin number.
   PartialValues bin{};
   int count = 0;
@@ -59,6 +39,7 @@ struct alignas(32) PartialSet {
     amplitudes.store<float>(count, {amplitude[0], amplitude[1], amplitude[2], amplitude[3]});
     frequencyHz[count] = frequency;
     startSeconds[count] = start;
+    offsetTurns[count] = 0.0f;
     ++count;
   }
 

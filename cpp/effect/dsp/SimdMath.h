@@ -1,6 +1,7 @@
 #pragma once
 
 #include <array>
+#include <bit>
 
 #include "effect/dsp/Simd.h"
 
@@ -37,11 +38,19 @@ NILAS_INLINE inline V sqrt(V vector) {
   return load<V>(lanes.data());
 }
 
-/// Valid for magnitudes under 2^22: adding 1.5 × 2^23 leaves no bits for a fraction.
+/// A sum with this has no bits left for a fraction.
+inline constexpr float kRoundingOffset = 0x1.8p23f;
+
+/// For magnitudes under 2^22.
 template <typename V>
 NILAS_INLINE inline V round(V vector) {
-  constexpr float kOffset = 0x1.8p23f;
-  return (vector + kOffset) - kOffset;
+  return (vector + kRoundingOffset) - kRoundingOffset;
+}
+
+/// The nearest integer, for magnitudes under 2^22. In wasm a conversion costs three times as much.
+template <typename V>
+NILAS_INLINE inline IntOf<V> roundToInt(V vector) {
+  return reinterpret_cast<IntOf<V>>(vector + kRoundingOffset) - std::bit_cast<int>(kRoundingOffset);
 }
 
 /// Wraps an angle into −0.5 to 0.5 turns.
@@ -54,6 +63,13 @@ NILAS_INLINE inline V wrapTurns(V turns) {
 template <typename V>
 NILAS_INLINE inline V convertToTurns(UnsignedOf<V> bits) {
   return __builtin_convertvector(reinterpret_cast<IntOf<V>>(bits), V) * 0x1p-32f;
+}
+
+/// The inverse of `convertToTurns`, for `turns` within ±2. A float from 4 to 8 keeps its fraction
+/// in its lowest 21 bits.
+template <typename V>
+NILAS_INLINE inline UnsignedOf<V> convertToFixedPoint(V turns) {
+  return reinterpret_cast<UnsignedOf<V>>(turns + 6.0f) << (32 - 21);
 }
 
 template <typename V>
@@ -71,6 +87,14 @@ NILAS_INLINE inline Phasor<V> computePhasor(V turns) {
   return {0.99995900f + x * (-19.730939f + x * (64.671366f + x * (-82.390244f + x * 45.619765f))),
           turns * (6.2830540f +
                    x * (-41.331119f + x * (81.365437f + x * (-74.470602f + x * 32.768152f))))};
+}
+
+/// The same for `turns` within ±0.125, at half the cost.
+template <typename V>
+NILAS_INLINE inline Phasor<V> computeSmallPhasor(V turns) {
+  const V x = turns * turns;
+  return {0.99999001f + x * (-19.727673f + x * 62.962051f),
+          turns * (6.2831763f + x * (-41.331308f + x * 79.825318f))};
 }
 
 template <typename V>

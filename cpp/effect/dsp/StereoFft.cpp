@@ -43,37 +43,55 @@ float* StereoFft::getBuffer(Buffer buffer) {
   return reinterpret_cast<float*>(storage_.data() + static_cast<int>(buffer) * linesPerBuffer_);
 }
 
-void StereoFft::analyze(const float* left, const float* right, std::span<StereoBin> bins) {
+const float* StereoFft::transformChannel(const float* input, Buffer output) {
   const float* window = getBuffer(Buffer::window);
   float* frame = getBuffer(Buffer::frame);
-  float* leftBins = getBuffer(Buffer::leftBins);
-  float* rightBins = getBuffer(Buffer::rightBins);
-
-  const auto transform = [&](const float* input, float* packedBins) {
-    simd::vectorize([=, size = size_]<typename V>() NILAS_INLINE {
+  float* packedBins = getBuffer(output);
+  simd::vectorize([=, size = size_]<typename V>() NILAS_INLINE {
 #pragma GCC unroll 4
-      for (int index = 0; index < size; index += simd::kLaneCount<V>) {
-        simd::store(frame + index, simd::load<V>(input + index) * simd::load<V>(window + index));
-      }
-    });
-    pffft_transform_ordered(setup_.get(), frame, packedBins, getBuffer(Buffer::scratch),
-                            PFFFT_FORWARD);
-    packedBins[1] = 0.0f;  // pffft packs Nyquist into the imaginary part of bin 0.
-  };
-  transform(left, leftBins);
-  transform(right, rightBins);
-
-  // Negating the odd bins moves the phase reference from the frame's start to its centre.
-  const float scale = 4.0f / static_cast<float>(size_);
-  simd::vectorize([=, binCount = bins.size()]<typename>() NILAS_INLINE {
-#pragma GCC unroll 4
-    for (std::size_t bin = 0; bin < binCount; bin += 2) {
-      const auto leftPair = simd::load<Float4>(leftBins + 2 * bin);
-      const auto rightPair = simd::load<Float4>(rightBins + 2 * bin);
-      bins[bin] = scale * __builtin_shufflevector(leftPair, rightPair, 0, 1, 4, 5);
-      bins[bin + 1] = -scale * __builtin_shufflevector(leftPair, rightPair, 2, 3, 6, 7);
+    for (int index = 0; index < size; index += simd::kLaneCount<V>) {
+      simd::store(frame + index, simd::load<V>(input + index) * simd::load<V>(window + index));
     }
   });
+  pffft_transform_ordered(setup_.get(), frame, packedBins, getBuffer(Buffer::scratch),
+                          PFFFT_FORWARD);
+  packedBins[1] = 0.0f;  // pffft packs Nyquist into the imaginary part of bin 0.
+  return packedBins;
+}
+
+Float4 StereoFft::getBinScales() const {
+  return Float4{4.0f, -4.0f, 4.0f, -4.0f} / static_cast<float>(size_);
+}
+
+void StereoFft::analyze(const float* left, const float* right, std::span<StereoBin> bins) {
+  const float* leftBins = transformChannel(left, Buffer::leftBins);
+  const float* rightBins = transformChannel(right, Buffer::rightBins);
+  simd::vectorize([=, scales = getBinScales()]<typename>() NILAS_INLINE {
+#pragma GCC unroll 4
+    for (std::size_t bin = 0; bin < bins.size(); bin += 2) {
+      const auto leftPair = simd::load<Float4>(leftBins + 2 * bin);
+      const auto rightPair = simd::load<Float4>(rightBins + 2 * bin);
+      bins[bin] = scales[0] * __builtin_shufflevector(leftPair, rightPair, 0, 1, 4, 5);
+      bins[bin + 1] = scales[1] * __builtin_shufflevector(leftPair, rightPair, 2, 3, 6, 7);
+    }
+  });
+}
+
+void StereoFft::analyze(const float* left, const float* right, SplitSpectrum& spectrum) {
+  const auto analyzeChannel = [this](const float* input, float* real, float* imaginary) {
+    const float* packedBins = transformChannel(input, Buffer::leftBins);
+    simd::vectorize([=, scales = getBinScales()]<typename>() NILAS_INLINE {
+#pragma GCC unroll 4
+      for (int bin = 0; bin < kUsedBinCount; bin += 4) {
+        const auto low = simd::load<Float4>(packedBins + 2 * bin);
+        const auto high = simd::load<Float4>(packedBins + 2 * bin + 4);
+        simd::store(real + bin, scales * __builtin_shufflevector(low, high, 0, 2, 4, 6));
+        simd::store(imaginary + bin, scales * __builtin_shufflevector(low, high, 1, 3, 5, 7));
+      }
+    });
+  };
+  analyzeChannel(left, spectrum.leftReal.data(), spectrum.leftImaginary.data());
+  analyzeChannel(right, spectrum.rightReal.data(), spectrum.rightImaginary.data());
 }
 
 void StereoFft::overlapAdd(const StereoBin* bins, float* left, float* right, int startIndex) {

@@ -5,7 +5,7 @@
 #include <span>
 #include <vector>
 
-#include "effect/dsp/StereoBin.h"
+#include "effect/dsp/StereoComponents.h"
 
 struct PFFFT_Setup;
 
@@ -21,6 +21,8 @@ class StereoFft {
 
   /// Writes the lowest bins: a multiple of 2, and at most half the size. Nyquist is dropped.
   void analyze(const float* left, const float* right, std::span<StereoBin> bins);
+  /// Writes all bins below Nyquist. The size must be kFrameSize.
+  void analyze(const float* left, const float* right, SplitSpectrum& spectrum);
 
   /// Inverts the bins below Nyquist. The frame is windowed and scaled for overlap-add at a quarter
   /// of its size, and added to the ring buffers `left` and `right` from `startIndex`.
@@ -34,6 +36,10 @@ class StereoFft {
   };
 
   float* getBuffer(Buffer buffer);
+  /// Returns `output`, which then holds each bin's real and imaginary part in turn.
+  const float* transformChannel(const float* input, Buffer output);
+  /// Negating the odd bins moves the phase reference from the frame's start to its centre.
+  simd::Float4 getBinScales() const;
 
   int size_;
   std::unique_ptr<PFFFT_Setup, void (*)(PFFFT_Setup*)> setup_;

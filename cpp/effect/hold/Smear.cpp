@@ -35,7 +35,7 @@ void Smear::copyHoldFrom(const Smear& other) {
   heldPartials_ = other.heldPartials_;
 }
 
-void Smear::advance(const PaddedBins<StereoBin>& input, const Parameters& parameters,
+void Smear::advance(const SplitSpectrum& input, const Parameters& parameters,
                     PartialSet& partials) {
   partials.count = 0;
   const bool isSmearMode = parameters.getMode() == Mode::smear;

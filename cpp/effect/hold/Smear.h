@@ -22,8 +22,7 @@ class Smear {
   void copyHoldFrom(const Smear& other);
 
   /// Moves on by one hop. `input` is silent outside Smear mode, so the spectrum dies away.
-  void advance(const PaddedBins<StereoBin>& input, const Parameters& parameters,
-               PartialSet& partials);
+  void advance(const SplitSpectrum& input, const Parameters& parameters, PartialSet& partials);
   std::span<const Voice> getVoices() const { return {&voice_, 1}; }
 
  private:

@@ -10,7 +10,6 @@ namespace nilas {
 namespace {
 
 constexpr double kHighestAudibleHz = 20100.0;
-constexpr int kInputPadding = simd::kMaxLaneCount;
 constexpr float kTurnsPerHopAndBin = static_cast<float>(kHopSize) / kFrameSize;
 /// −160 dBFS. Quieter magnitudes are zeroed before they can become denormal.
 constexpr float kMinMagnitude = 1e-8f;
@@ -51,29 +50,30 @@ void SmearBuffer::reset() {
   isTransposed_ = false;
   for (int bin = 0; bin < binCount_; ++bin) held_.store<float>(bin, {});
   power_.clear();
+  pitchTurns_.clear();
   for (PaddedBins<float>& offsets : offsets_) offsets.clear();
 }
 
 /// The formula of `estimateBinOffset` holds in every bin that one sinusoid dominates.
-void SmearBuffer::trackFrequencies() {
-  simd::vectorize([this, binCount = binCount_]<typename V>() NILAS_INLINE {
+void SmearBuffer::trackFrequencies(const SplitSpectrum& input) {
+  simd::vectorize([this, &input, binCount = binCount_]<typename V>() NILAS_INLINE {
     for (int bin = 0; bin < binCount; bin += simd::kLaneCount<V>) {
       V inputPower{};
       V numerator{};
       V denominator = simd::broadcast<V>(1e-30f);
-      const auto addComponent = [&](const PartialValues& component) NILAS_INLINE {
-        const V below = simd::load<V>(&component[kInputPadding + bin - 1]);
-        const V center = simd::load<V>(&component[kInputPadding + bin]);
-        const V above = simd::load<V>(&component[kInputPadding + bin + 1]);
+      const auto addComponent = [&](const auto& component) NILAS_INLINE {
+        const V below = simd::load<V>(&component[bin - 1]);
+        const V center = simd::load<V>(&component[bin]);
+        const V above = simd::load<V>(&component[bin + 1]);
         const V sum = below + 2.0f * center + above;
         inputPower += center * center;
         numerator += (above - below) * sum;
         denominator += sum * sum;
       };
-      addComponent(input_.leftReal);
-      addComponent(input_.leftImaginary);
-      addComponent(input_.rightReal);
-      addComponent(input_.rightImaginary);
+      addComponent(input.leftReal);
+      addComponent(input.leftImaginary);
+      addComponent(input.rightReal);
+      addComponent(input.rightImaginary);
       const V measured =
           simd::clamp(2.0f * numerator / denominator, -kMaxOffsetBins, kMaxOffsetBins);
 
@@ -92,15 +92,10 @@ void SmearBuffer::trackFrequencies() {
   });
 }
 
-void SmearBuffer::update(const PaddedBins<StereoBin>& input, float weight) {
-  simd::vectorize([this, &input, binCount = binCount_]<typename V>() NILAS_INLINE {
-    for (int bin = 0; bin <= binCount; bin += simd::kLaneCount<V>) {
-      input_.store(kInputPadding + bin, StereoLanes<V>::loadBins(&input[bin]));
-    }
-  });
-  trackFrequencies();
+void SmearBuffer::update(const SplitSpectrum& input, float weight) {
+  trackFrequencies(input);
   advancePhases();
-  blendInput(weight);
+  blendInput(input, weight);
 }
 
 void SmearBuffer::advancePhases() {
@@ -113,16 +108,16 @@ void SmearBuffer::advancePhases() {
   });
 }
 
-void SmearBuffer::blendInput(float weight) {
-  isSilent_ = simd::vectorize([this, weight, binCount = binCount_]<typename V>() NILAS_INLINE {
+void SmearBuffer::blendInput(const SplitSpectrum& input, float weight) {
+  isSilent_ = simd::vectorize([&, weight, binCount = binCount_]<typename V>() NILAS_INLINE {
     V totalPower{};
     for (int bin = 0; bin < binCount; bin += simd::kLaneCount<V>) {
-      const StereoLanes<V> input = input_.load<V>(kInputPadding + bin);
+      const StereoLanes<V> latest = input.load<V>(bin);
       StereoLanes<V> held = held_.load<V>(bin);
-      const V left = blendChannel(held.leftReal, held.leftImaginary, input.leftReal,
-                                  input.leftImaginary, weight);
-      const V right = blendChannel(held.rightReal, held.rightImaginary, input.rightReal,
-                                   input.rightImaginary, weight);
+      const V left = blendChannel(held.leftReal, held.leftImaginary, latest.leftReal,
+                                  latest.leftImaginary, weight);
+      const V right = blendChannel(held.rightReal, held.rightImaginary, latest.rightReal,
+                                   latest.rightImaginary, weight);
       const V power = left * left + right * right;
       held_.store(bin, held);
       simd::store(&power_[bin], power);
@@ -135,27 +130,29 @@ void SmearBuffer::blendInput(float weight) {
 void SmearBuffer::copyTo(PartialSet& bins, float ratio) {
   bins.count = binCount_;
   bins.holdsBins = true;
+  if (ratio != 1.0f) {
+    advancePitchPhases(ratio);
+  } else if (isTransposed_) {
+    pitchTurns_.clear();
+  }
+  isTransposed_ = ratio != 1.0f;
   simd::vectorize([&]<typename V>() NILAS_INLINE {
     for (int bin = 0; bin < bins.count; bin += simd::kLaneCount<V>) {
       const V frequencyHz = simd::load<V>(&frequencyBins_[bin]) * binWidthHz_;
       bins.amplitudes.store(bin, held_.load<V>(bin));
       simd::store(&bins.bin[bin], simd::getLaneIndices<V>() + static_cast<float>(bin));
       simd::store(&bins.frequencyHz[bin], frequencyHz);
+      simd::store(&bins.offsetTurns[bin], simd::load<V>(&pitchTurns_[bin]));
       simd::store(&bins.octave[bin], convertToOctave(frequencyHz));
     }
   });
-  if (ratio != 1.0f) {
-    if (!isTransposed_) pitchTurns_.clear();
-    advancePitchPhases(bins, ratio);
-  }
-  isTransposed_ = ratio != 1.0f;
 }
 
 /// Each bin continues the added phase of its strongest neighbour, which locks a lobe to its peak.
-void SmearBuffer::advancePitchPhases(PartialSet& bins, float ratio) {
+void SmearBuffer::advancePitchPhases(float ratio) {
   previousPitchTurns_ = pitchTurns_;
-  simd::vectorize([&, ratio]<typename V>() NILAS_INLINE {
-    for (int bin = 0; bin < bins.count; bin += simd::kLaneCount<V>) {
+  simd::vectorize([this, ratio, binCount = binCount_]<typename V>() NILAS_INLINE {
+    for (int bin = 0; bin < binCount; bin += simd::kLaneCount<V>) {
       V strongestPower{};
       V turns{};
       for (int neighbor = bin - 1; neighbor <= bin + 1; ++neighbor) {
@@ -166,8 +163,6 @@ void SmearBuffer::advancePitchPhases(PartialSet& bins, float ratio) {
       turns += simd::load<V>(&frequencyBins_[bin]) * ((ratio - 1.0f) * kTurnsPerHopAndBin);
       turns = simd::wrapTurns(turns);
       simd::store(&pitchTurns_[bin], turns);
-      const auto phasor = simd::computePhasor(turns);
-      bins.amplitudes.store(bin, bins.amplitudes.load<V>(bin).rotate(phasor, phasor));
     }
   });
 }

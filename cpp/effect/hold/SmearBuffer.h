@@ -17,26 +17,23 @@ class SmearBuffer {
   void reset();
 
   bool isSilent() const { return isSilent_; }
-  void update(const PaddedBins<StereoBin>& input, float weight);
+  void update(const SplitSpectrum& input, float weight);
   /// Writes the bins, with phases that advance at `ratio` times their frequency. Call once a hop.
   void copyTo(PartialSet& bins, float ratio);
   /// Gives the partials of `capture` the held levels, and adds the held peaks that it lacks.
   void convertToPartials(const Capture& capture, Capture& result);
 
  private:
-  void trackFrequencies();
+  void trackFrequencies(const SplitSpectrum& input);
   void advancePhases();
-  void blendInput(float weight);
-  void advancePitchPhases(PartialSet& bins, float ratio);
+  void blendInput(const SplitSpectrum& input, float weight);
+  void advancePitchPhases(float ratio);
 
   float binWidthHz_;
   int binCount_;
   bool isSilent_ = true;
   bool isTransposed_ = false;
-  /// The input frame, by component. Entry n is bin n − kMaxLaneCount, so that bin 0 has a
-  /// neighbour.
-  StereoAmplitudes input_;
-  StereoAmplitudes held_;
+  SplitSpectrum held_;
   PaddedBins<float> power_;
   /// Each bin's distance to its partial, in bins: smoothed, and as it was one and two hops earlier.
   std::array<PaddedBins<float>, 3> offsets_;

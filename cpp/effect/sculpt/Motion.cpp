@@ -35,18 +35,19 @@ void Motion::advance(float amount) {
   }
 }
 
-const StereoAmplitudes& Motion::apply(const PartialSet& partials, StereoAmplitudes& scratch) const {
-  if (amount_ == 0.0f) return partials.amplitudes;
-  simd::vectorize([&partials, &scratch, motion = *this]<typename V>() NILAS_INLINE {
+void Motion::modulate(const PartialSet& partials, PartialModulation& result) const {
+  simd::vectorize([&partials, &result, motion = *this]<typename V>() NILAS_INLINE {
     for (int index = 0; index < partials.count; index += simd::kLaneCount<V>) {
-      const Modulation<V> modulation = motion.computeModulation(
-          simd::load<V>(&partials.frequencyHz[index]), simd::load<V>(&partials.octave[index]));
-      const simd::Phasor<V> phasor =
-          simd::computePhasor(modulation.driftTurns).scale(modulation.gain);
-      scratch.store(index, partials.amplitudes.load<V>(index).rotate(phasor, phasor));
+      Modulation<V> modulation{simd::broadcast<V>(1.0f), V{}};
+      if (motion.amount_ != 0.0f) {
+        modulation = motion.computeModulation(simd::load<V>(&partials.frequencyHz[index]),
+                                              simd::load<V>(&partials.octave[index]));
+      }
+      simd::store(&result.gain[index], modulation.gain);
+      simd::store(&result.offsetTurns[index],
+                  simd::load<V>(&partials.offsetTurns[index]) + modulation.driftTurns);
     }
   });
-  return scratch;
 }
 
 }  // namespace nilas

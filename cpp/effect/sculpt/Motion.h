@@ -7,6 +7,12 @@
 
 namespace nilas {
 
+/// For each partial of a set: the gain and the added phase with which it sounds in this hop.
+struct alignas(32) PartialModulation {
+  PartialValues gain{};
+  PartialValues offsetTurns{};
+};
+
 /// Breathing and phase drift. Two slow waves travel along the spectrum in opposite directions, at
 /// rates that change at random. Both are continuous in frequency, so a partial moves as a whole.
 class Motion {
@@ -21,8 +27,7 @@ class Motion {
 
   /// Moves on by one hop.
   void advance(float amount);
-  /// Returns the moving amplitudes: `scratch`, or those of `partials` if nothing moves.
-  const StereoAmplitudes& apply(const PartialSet& partials, StereoAmplitudes& scratch) const;
+  void modulate(const PartialSet& partials, PartialModulation& result) const;
 
   template <typename V>
   NILAS_INLINE Modulation<V> computeModulation(V frequencyHz, V octave) const {

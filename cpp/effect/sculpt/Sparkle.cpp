@@ -7,7 +7,7 @@ namespace nilas {
 
 void Sparkle::apply(PartialSet& partials, float amount, const Tone& tone) {
   if (amount == 0.0f) return;
-  float* power = &paddedPower_[kLobeRadius];
+  float* power = &paddedPower_[kPadding];
   std::fill_n(power + partials.count, kLobeRadius, 0.0f);
 
   const float makeUpGain = simd::vectorize([&, tone, power]<typename V>() NILAS_INLINE {

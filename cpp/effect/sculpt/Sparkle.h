@@ -14,8 +14,9 @@ class Sparkle {
  private:
   /// A Hann main lobe reaches this many bins to each side of its peak.
   static constexpr int kLobeRadius = 2;
+  static constexpr int kPadding = simd::kMaxLaneCount;
 
-  std::array<float, kMaxPartialCount + 2 * kLobeRadius> paddedPower_{};
+  alignas(32) std::array<float, kMaxPartialCount + 2 * kPadding> paddedPower_{};
   PartialValues gains_{};
 };
 

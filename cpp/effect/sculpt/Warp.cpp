@@ -36,9 +36,9 @@ void Warp::apply(PartialSet& partials, float amount) {
 void Warp::sumBands(const PartialSet& partials) {
   simd::vectorize([&]<typename V>() NILAS_INLINE {
     for (int index = 0; index < partials.count; index += simd::kLaneCount<V>) {
-      const V band = simd::load<V>(&partials.octave[index]) * kBandsPerOctave + (kPivotBand + 0.5f);
+      const V band = simd::load<V>(&partials.octave[index]) * kBandsPerOctave + kPivotBand;
       const V clamped = simd::clamp(band, 0.0f, kBandCount - 1.0f);
-      simd::store(&bandIndices_[index], __builtin_convertvector(clamped, simd::IntOf<V>));
+      simd::store(&bandIndices_[index], simd::roundToInt(clamped));
       simd::store(&partialValues_[index], partials.amplitudes.load<V>(index).getPower());
     }
   });
@@ -88,17 +88,20 @@ void Warp::computeBandGains(float amount) {
   const float shift = -amount * kBandsPerOctave;
   const int wholeShift = static_cast<int>(std::floor(shift));
   const float fraction = shift - static_cast<float>(wholeShift);
-  const auto getEnvelope = [this](int band) {
-    return envelope_[std::clamp(band, 0, kBandCount - 1)];
+  // The envelope stays level past its ends, as far as the largest shift reaches.
+  constexpr int kPadding = static_cast<int>(kBandsPerOctave) + 1;
+  std::array<float, kBandCount + 2 * kPadding> padded;
+  std::fill_n(padded.begin(), kPadding, envelope_.front());
+  std::ranges::copy(envelope_, padded.begin() + kPadding);
+  std::fill_n(padded.end() - kPadding, kPadding, envelope_.back());
+  const auto loadEnvelope = [&padded](int band) {
+    return simd::load<simd::Float4>(&padded[kPadding + band]);
   };
 
-  for (int band = 0; band < kBandCount; ++band) {
-    const float shifted = (1.0f - fraction) * getEnvelope(band + wholeShift) +
-                          fraction * getEnvelope(band + wholeShift + 1);
-    bandGains_[band] = 0.5f * (shifted - envelope_[band]);
-  }
   for (int band = 0; band < kBandCount; band += 4) {
-    simd::store(&bandGains_[band], simd::exp2(simd::load<simd::Float4>(&bandGains_[band])));
+    const simd::Float4 shifted = (1.0f - fraction) * loadEnvelope(band + wholeShift) +
+                                 fraction * loadEnvelope(band + wholeShift + 1);
+    simd::store(&bandGains_[band], simd::exp2(0.5f * (shifted - loadEnvelope(band))));
   }
   const float gainLimit = kMaxGain / computeMakeUpGain();
   for (float& gain : bandGains_) gain = std::min(gain, gainLimit);

@@ -14,7 +14,7 @@ class Warp {
  private:
   // The envelope has one band for each semitone from 16 Hz to 24 kHz.
   static constexpr int kBandCount = 128;
-  static constexpr int kPivotBand = 72;
+  static constexpr float kPivotBand = 72.0f;
   static constexpr float kBandsPerOctave = 12.0f;
   using BandValues = std::array<float, kBandCount>;
 
@@ -24,7 +24,7 @@ class Warp {
   /// The gain that restores the total energy.
   float computeMakeUpGain() const;
 
-  std::array<std::int32_t, kMaxPartialCount> bandIndices_{};
+  alignas(32) std::array<std::int32_t, kMaxPartialCount> bandIndices_{};
   PartialValues partialValues_{};
   BandValues bandPower_{};
   /// log2 of power.

@@ -49,7 +49,7 @@ class Blur {
   /// For each bin: left power, right power and the real part of the channels' cross power.
   PaddedBins<simd::Float4, kPadding> power_;
   PaddedBins<float> binOctaves_;
-  StereoAmplitudes noiseAmplitudes_;
+  SplitSpectrum noiseAmplitudes_;
 };
 
 }  // namespace nilas

@@ -20,7 +20,7 @@ Synthesizer::Synthesizer(double sampleRate)
       binsPerHz_(static_cast<float>(kFrameSize / sampleRate)),
       highestFrequencyHz_(getHighestFrequencyHz(sampleRate)) {
   for (int step = 0; step < kLobeStepCount; ++step) {
-    const float centerBin = (static_cast<float>(step) + 0.5f) / kLobeStepCount;
+    const float centerBin = static_cast<float>(step) / kLobeStepCount;
     const HannLobe<kLobeWidth> window(centerBin);
     float response = 0.0f;
     for (int index = 0; index < kLobeWidth; ++index) {
@@ -40,10 +40,10 @@ void Synthesizer::reset() {
   readIndex_ = 0;
 }
 
-void Synthesizer::addVoice(const PartialSet& partials, const StereoAmplitudes& amplitudes,
+void Synthesizer::addVoice(const PartialSet& partials, const PartialModulation& modulation,
                            const Voice& voice, const Tone& tone) {
   for (int beginIndex = 0; beginIndex < partials.count; beginIndex += kBatchSize) {
-    const int count = transposeBatch(partials, amplitudes, voice, tone, beginIndex);
+    const int count = transposeBatch(partials, modulation, voice, tone, beginIndex);
     if (partials.holdsBins) {
       addBatchAsBins(count, &partials.bin[beginIndex], voice.ratio);
     } else {
@@ -53,7 +53,7 @@ void Synthesizer::addVoice(const PartialSet& partials, const StereoAmplitudes& a
   }
 }
 
-int Synthesizer::transposeBatch(const PartialSet& partials, const StereoAmplitudes& amplitudes,
+int Synthesizer::transposeBatch(const PartialSet& partials, const PartialModulation& modulation,
                                 const Voice& voice, const Tone& tone, int beginIndex) {
   return simd::vectorize([&, voice, tone, beginIndex]<typename V>() NILAS_INLINE {
     const int maxCount = std::min(kBatchSize, partials.count - beginIndex);
@@ -75,17 +75,20 @@ int Synthesizer::transposeBatch(const PartialSet& partials, const StereoAmplitud
       const V sourceHz = loadSourceHz(index);
       const V shiftedOctave = simd::load<V>(&partials.octave[index]) + octaveShift;
       const V gain = voice.computeGain(simd::load<V>(&partials.startSeconds[index])) *
+                     simd::load<V>(&modulation.gain[index]) *
                      simd::sqrt(tone.computePowerGain(sourceHz * voice.ratio, shiftedOctave));
       simd::store(&gains[count], sourceHz < limit ? gain : V{});
     }
     for (int offset = 0; offset < count; offset += simd::kLaneCount<V>) {
       const int index = beginIndex + offset;
       const V sourceHz = loadSourceHz(index);
-      const auto phasor = simd::computePhasor(voice.clock.computeTurns(sourceHz * stepPerHz))
-                              .scale(simd::load<V>(&gains[offset]));
-      amplitudes.load<V>(index).rotate(phasor, phasor).storeBins(&batchAmplitudes_[offset]);
-      simd::store(&batchPositions_[offset],
-                  __builtin_convertvector(sourceHz * positionsPerHz, simd::IntOf<V>));
+      const V turns = voice.clock.computeTurns(sourceHz * stepPerHz,
+                                               simd::load<V>(&modulation.offsetTurns[index]));
+      const auto phasor = simd::computePhasor(turns).scale(simd::load<V>(&gains[offset]));
+      partials.amplitudes.load<V>(index)
+          .rotate(phasor, phasor)
+          .storeBins(&batchAmplitudes_[offset]);
+      simd::store(&batchPositions_[offset], simd::roundToInt(sourceHz * positionsPerHz));
     }
     return count;
   });
@@ -114,9 +117,8 @@ void Synthesizer::addBatchAsBins(int count, const float* sourceBins, float ratio
           __builtin_convertvector(simd::load<simd::IntOf<V>>(&batchPositions_[index]), V);
       const V bin = simd::load<V>(sourceBins + index);
       // Bins that leave the spectrum land in its padding.
-      const V target =
-          simd::clamp(bin + simd::round(position * shiftPerPosition), -2.0f, kUsedBinCount);
-      simd::store(&targetBins[index], __builtin_convertvector(target, simd::IntOf<V>));
+      const V target = simd::clamp(bin + position * shiftPerPosition, -2.0f, kUsedBinCount);
+      simd::store(&targetBins[index], simd::roundToInt(target));
     }
     for (int index = 0; index < count; ++index)
       spectrum_[targetBins[index]] += batchAmplitudes_[index];

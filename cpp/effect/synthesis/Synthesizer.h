@@ -5,6 +5,7 @@
 #include "effect/dsp/PaddedBins.h"
 #include "effect/dsp/StereoChunk.h"
 #include "effect/dsp/StereoFft.h"
+#include "effect/sculpt/Motion.h"
 #include "effect/sculpt/Tone.h"
 #include "effect/synthesis/Voice.h"
 
@@ -19,8 +20,8 @@ class Synthesizer {
   /// The frame being built, or between frames the last one.
   PaddedBins<StereoBin>& getSpectrum() { return spectrum_; }
 
-  /// Adds `partials` with the given `amplitudes`, transposed by `voice` and filtered by `tone`.
-  void addVoice(const PartialSet& partials, const StereoAmplitudes& amplitudes, const Voice& voice,
+  /// Adds `partials` with their `modulation`, transposed by `voice` and filtered by `tone`.
+  void addVoice(const PartialSet& partials, const PartialModulation& modulation, const Voice& voice,
                 const Tone& tone);
   /// Overlap-adds the spectrum as a frame that begins with the next chunk.
   void finishFrame();
@@ -34,7 +35,7 @@ class Synthesizer {
   static constexpr int kBatchSize = 128;
 
   /// Fills the batch from `beginIndex` on, and returns its size. Stops at the top of the spectrum.
-  int transposeBatch(const PartialSet& partials, const StereoAmplitudes& amplitudes,
+  int transposeBatch(const PartialSet& partials, const PartialModulation& modulation,
                      const Voice& voice, const Tone& tone, int beginIndex);
   void addBatchAsLobes(int count);
   void addBatchAsBins(int count, const float* sourceBins, float ratio);

@@ -24,12 +24,15 @@ class VoiceClock {
     ticks_ += static_cast<std::uint64_t>(static_cast<std::int64_t>(frameCount * 0x1p16)) << 16;
   }
 
-  /// The phase, within ±0.5 turns, of partials with the given phase steps.
+  /// The phase, within ±0.5 turns, of partials with the given phase steps, plus `offsetTurns`,
+  /// which is within ±1.5.
   template <typename V>
-  NILAS_INLINE V computeTurns(V steps) const {
+  NILAS_INLINE V computeTurns(V steps, V offsetTurns = V{}) const {
     const auto wholeFrames = static_cast<std::uint32_t>(ticks_ >> 32);
     const float fraction = static_cast<float>(static_cast<std::uint32_t>(ticks_)) * 0x1p-32f;
-    return simd::convertToTurns<V>(truncate(steps) * wholeFrames + truncate(steps * fraction));
+    const V fractionTurns = steps * (fraction * 0x1p-32f);
+    return simd::convertToTurns<V>(truncate(steps) * wholeFrames +
+                                   simd::convertToFixedPoint(fractionTurns + offsetTurns));
   }
 
  private:
