@@ -8,14 +8,14 @@ void RenderCycle::applyParameterEvent(std::int64_t sampleTime, std::uint64_t add
   const std::optional<ParameterId> id = findParameterId(address);
   if (!id) return;
   processUntil(sampleTime);
-  effect_.setParameter(*id, value);
+  splitter_.setParameter(*id, value);
 }
 
 void RenderCycle::applyMidiEvent(std::int64_t sampleTime, std::span<const std::uint8_t> message) {
   // Notes and controllers, which are all that the effect takes, have three bytes.
   if (message.size() != 3) return;
   processUntil(sampleTime);
-  effect_.handleMidi(message[0], message[1], message[2]);
+  splitter_.handleMidi(message[0], message[1], message[2]);
 }
 
 void RenderCycle::processUntil(std::int64_t sampleTime) {

@@ -12,7 +12,7 @@ namespace nilas {
 class RenderCycle {
  public:
   RenderCycle(HostedEffect& effect, const AudioBlock& block, std::int64_t startSampleTime)
-      : effect_(effect), splitter_(effect, block), startSampleTime_(startSampleTime) {}
+      : splitter_(effect, block), startSampleTime_(startSampleTime) {}
 
   void applyParameterEvent(std::int64_t sampleTime, std::uint64_t address, float value);
   void applyMidiEvent(std::int64_t sampleTime, std::span<const std::uint8_t> message);
@@ -21,7 +21,6 @@ class RenderCycle {
  private:
   void processUntil(std::int64_t sampleTime);
 
-  HostedEffect& effect_;
   BlockSplitter splitter_;
   std::int64_t startSampleTime_;
 };

@@ -13,13 +13,48 @@ namespace nilas {
 namespace {
 
 /// Some hosts send CLAP's own note events to a port that asks for MIDI.
-void applyNoteEvent(HostedEffect& effect, const clap_event_note_t& note) {
+void applyNoteEvent(const clap_event_note_t& note, BlockSplitter& splitter) {
   const bool isOn = note.header.type == CLAP_EVENT_NOTE_ON;
-  if (!isOn && note.key == -1) effect.handleMidi(kMidiControlChange, kMidiAllNotesOff, 0);
+  if (!isOn && note.key == -1) splitter.handleMidi(kMidiControlChange, kMidiAllNotesOff, 0);
   if (note.key < 0 || note.key > 127) return;
   const auto velocity = std::clamp(std::lround(note.velocity * 127.0), 1L, 127L);
-  effect.handleMidi(isOn ? kMidiNoteOn : kMidiNoteOff, static_cast<std::uint8_t>(note.key),
-                    static_cast<std::uint8_t>(velocity));
+  splitter.handleMidi(isOn ? kMidiNoteOn : kMidiNoteOff, static_cast<std::uint8_t>(note.key),
+                      static_cast<std::uint8_t>(velocity));
+}
+
+void applyEvent(const clap_event_header_t& header, BlockSplitter& splitter) {
+  switch (header.type) {
+    case CLAP_EVENT_PARAM_VALUE: {
+      const auto& event = reinterpret_cast<const clap_event_param_value_t&>(header);
+      if (event.param_id < kParameterCount) {
+        splitter.setParameter(static_cast<ParameterId>(event.param_id),
+                              static_cast<float>(event.value));
+      }
+      break;
+    }
+    case CLAP_EVENT_MIDI: {
+      const auto& event = reinterpret_cast<const clap_event_midi_t&>(header);
+      splitter.handleMidi(event.data[0], event.data[1], event.data[2]);
+      break;
+    }
+    case CLAP_EVENT_NOTE_ON:
+    case CLAP_EVENT_NOTE_OFF:
+    case CLAP_EVENT_NOTE_CHOKE:
+      applyNoteEvent(reinterpret_cast<const clap_event_note_t&>(header), splitter);
+      break;
+    default:
+      break;
+  }
+}
+
+void applyEvents(const clap_input_events_t* inputEvents, BlockSplitter& splitter) {
+  const std::uint32_t eventCount = inputEvents == nullptr ? 0 : inputEvents->size(inputEvents);
+  for (std::uint32_t index = 0; index < eventCount; ++index) {
+    const clap_event_header_t& header = *inputEvents->get(inputEvents, index);
+    if (header.space_id != CLAP_CORE_EVENT_SPACE_ID) continue;
+    splitter.processUntil(header.time);
+    applyEvent(header, splitter);
+  }
 }
 
 bool hasChannels(const clap_audio_buffer_t* buffers, std::uint32_t bufferCount) {
@@ -129,40 +164,6 @@ void ClapPlugin::sendEditorEvents(const clap_output_events_t* outputEvents) {
           .param_id = edit.id};
       outputEvents->try_push(outputEvents, &event.header);
     }
-  }
-}
-
-void ClapPlugin::applyEvents(const clap_input_events_t* inputEvents, BlockSplitter& splitter) {
-  const std::uint32_t eventCount = inputEvents == nullptr ? 0 : inputEvents->size(inputEvents);
-  for (std::uint32_t index = 0; index < eventCount; ++index) {
-    const clap_event_header_t& header = *inputEvents->get(inputEvents, index);
-    if (header.space_id != CLAP_CORE_EVENT_SPACE_ID) continue;
-    splitter.processUntil(header.time);
-    applyEvent(header);
-  }
-}
-
-void ClapPlugin::applyEvent(const clap_event_header_t& header) {
-  switch (header.type) {
-    case CLAP_EVENT_PARAM_VALUE: {
-      const auto& event = reinterpret_cast<const clap_event_param_value_t&>(header);
-      if (event.param_id < kParameterCount) {
-        setParameterValue(event.param_id, static_cast<float>(event.value));
-      }
-      break;
-    }
-    case CLAP_EVENT_MIDI: {
-      const auto& event = reinterpret_cast<const clap_event_midi_t&>(header);
-      getHostedEffect().handleMidi(event.data[0], event.data[1], event.data[2]);
-      break;
-    }
-    case CLAP_EVENT_NOTE_ON:
-    case CLAP_EVENT_NOTE_OFF:
-    case CLAP_EVENT_NOTE_CHOKE:
-      applyNoteEvent(getHostedEffect(), reinterpret_cast<const clap_event_note_t&>(header));
-      break;
-    default:
-      break;
   }
 }
 

@@ -10,8 +10,6 @@
 
 namespace nilas {
 
-class BlockSplitter;
-
 /// The calls that clap.cmake takes over from DPF's CLAP wrapper.
 class ClapPlugin final : public DISTRHO::NilasPlugin {
  public:
@@ -44,8 +42,6 @@ class ClapPlugin final : public DISTRHO::NilasPlugin {
 
   void queueEditorEvent(const EditorEvent& event);
   void sendEditorEvents(const clap_output_events_t* outputEvents);
-  void applyEvents(const clap_input_events_t* inputEvents, BlockSplitter& splitter);
-  void applyEvent(const clap_event_header_t& header);
 
   const clap_host_t* host_ = nullptr;
   const clap_host_params_t* hostParams_ = nullptr;

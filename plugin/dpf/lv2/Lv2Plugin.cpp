@@ -13,11 +13,6 @@
 namespace nilas {
 namespace {
 
-/// Ports change together, so this is the order in which simultaneous edges act.
-constexpr std::array kTriggerIds{ParameterId::undo, ParameterId::clear, ParameterId::freeze};
-static_assert(std::ranges::count(kParameterTable, ParameterKind::trigger, &ParameterInfo::kind) ==
-              std::ssize(kTriggerIds));
-
 /// An LV2 host saves and restores every port, triggers included. This state lists the triggers that
 /// were on when it was saved, so that their rise after a restore is not taken for a press.
 constexpr std::string_view kPressedTriggersKey = "pressedTriggers";

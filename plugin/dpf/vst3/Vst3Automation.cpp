@@ -1,13 +1,13 @@
 #include "dpf/vst3/Vst3Automation.h"
 
 #include <algorithm>
-#include <utility>
+#include <tuple>
 
 namespace nilas {
 namespace {
 
-std::pair<std::int32_t, bool> getSortKey(const AutomationPoint& point) {
-  return {point.frame, getParameterInfo(point.id).kind == ParameterKind::trigger};
+std::tuple<std::int32_t, bool, ParameterId> getSortKey(const AutomationPoint& point) {
+  return {point.frame, getParameterInfo(point.id).kind == ParameterKind::trigger, point.id};
 }
 
 }  // namespace

@@ -88,7 +88,7 @@ v3_result Vst3Plugin::process(const v3_process_data& data) {
   Vst3Automation automation(data.input_params);
   while (const std::optional<AutomationPoint> point = automation.readNextPoint()) {
     splitter.processUntil(point->frame);
-    effect.setParameter(point->id, denormalizeValue(point->id, point->normalizedValue));
+    splitter.setParameter(point->id, denormalizeValue(point->id, point->normalizedValue));
     setControllerValue(static_cast<v3_param_id>(point->id), point->normalizedValue);
   }
   splitter.processRemainder();
