@@ -1,6 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { DEFAULT_PARAMS } from '../../../src/constants/parameters';
@@ -75,6 +82,51 @@ test('an unreadable file is an error, not an empty list', async () => {
   const { storage } = await openServices();
 
   await expect(storage.read(KEY)).rejects.toThrow('Is a directory');
+});
+
+describe.each([
+  ['truncated inside a character', (bytes) => bytes.subarray(0, bytes.indexOf('氷') + 1)],
+  ['with an invalid byte', (bytes) => bytes.with(bytes.lastIndexOf('params'), 0xff)],
+])('a preset file %s', (_name, corrupt) => {
+  let corruptBytes;
+
+  async function savePreset(name) {
+    const { presets } = await createStores(await openServices());
+    presets.getState().createPreset(name, DEFAULT_PARAMS);
+    await presets.getState().flushPresets();
+  }
+
+  async function listPresetNames() {
+    const { presets } = await createStores(await openServices());
+    return presets.getState().userPresets.map(({ name }) => name);
+  }
+
+  beforeEach(async () => {
+    await savePreset('Air');
+    await savePreset('氷');
+    corruptBytes = Buffer.from(corrupt(readFileSync(getPresetPath())));
+    writeFileSync(getPresetPath(), corruptBytes);
+  });
+
+  test('still lists its intact presets', async () => {
+    expect(await listPresetNames()).toEqual(['Air']);
+  });
+
+  test('takes a new preset', async () => {
+    await savePreset('Bell');
+
+    expect(await listPresetNames()).toEqual(['Air', 'Bell']);
+  });
+
+  test('is copied once, byte for byte, before it is overwritten', async () => {
+    await savePreset('Bell');
+    await savePreset('Choir');
+    const backups = readdirSync(getStorageDirectory())
+      .filter((fileName) => fileName.startsWith('presets-v1-damaged-'))
+      .map((fileName) => readFileSync(join(getStorageDirectory(), fileName)));
+
+    expect(backups).toEqual([corruptBytes]);
+  });
 });
 
 test('a preset file that is a symbolic link is written through', async () => {

@@ -90,10 +90,12 @@ describe('storage', () => {
     expect(session.commands).not.toContain('swapStorage');
   });
 
-  test('a file that is not UTF-8 is never overwritten', async () => {
+  test('a file that is not UTF-8 is not overwritten if its backup fails', async () => {
     session.handlers.readStorage = () => [encodeField(Uint8Array.of(0x5b, 0xff, 0x5d))];
+    const swapStorage = jest.fn().mockReturnValue([0]);
+    session.handlers.swapStorage = swapStorage;
 
     expect(await appendText()).toBeDefined();
-    expect(session.commands).not.toContain('swapStorage');
+    expect(swapStorage.mock.calls.map(([name]) => decodeText(name))).not.toContain('presets-v1');
   });
 });

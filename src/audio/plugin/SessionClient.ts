@@ -16,12 +16,12 @@ interface Requests {
   setPresetId: [presetId: string];
   readSpectrum: [];
   readStorage: [name: string];
-  swapStorage: [name: string, expected: Uint8Array, contents: string];
+  swapStorage: [name: string, expected: Uint8Array, contents: string | Uint8Array];
   saveFile: [fileName: string, contents: string];
   setKeyboardFocus: [hasFocus: 0 | 1];
 }
 
-type ReportName = 'parameters' | 'presetId' | 'status';
+type ReportName = 'parameters' | 'presetId' | 'status' | 'stateError';
 
 interface PendingRequest {
   resolve(fields: string[]): void;
@@ -54,7 +54,7 @@ export class SessionClient {
 
   subscribe(name: ReportName | 'ok' | 'error', listener: (fields: string[]) => void): Unsubscribe {
     return this.transport.onMessage((message) => {
-      if (message.startsWith(`${name} `)) listener(message.split(' ').slice(1));
+      if (message === name || message.startsWith(`${name} `)) listener(message.split(' ').slice(1));
     });
   }
 

@@ -11,9 +11,18 @@ function getStorageName(key: string): string {
   return key.replace(/[^A-Za-z0-9]/g, '-');
 }
 
-/** Throws on invalid UTF-8, since writing replacement characters back would lose the original. */
+/** Invalid bytes become replacement characters, so that they do not hide the intact records. */
 function decodeContents(bytes: Uint8Array): string | null {
-  return bytes.length === 0 ? null : new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  return bytes.length === 0 ? null : new TextDecoder().decode(bytes);
+}
+
+function isValidUtf8(bytes: Uint8Array): boolean {
+  try {
+    new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /** One file for each key, in a directory that all plugin instances share. */
@@ -21,6 +30,20 @@ export function createFileStorage(session: SessionClient): KeyValueStorage {
   async function readBytes(key: string): Promise<Uint8Array> {
     const [contents] = await session.request('readStorage', getStorageName(key));
     return decodeBytes(contents);
+  }
+
+  async function swapFile(
+    name: string,
+    expected: Uint8Array,
+    contents: string | Uint8Array,
+  ): Promise<boolean> {
+    const [swapped] = await session.request('swapStorage', name, expected, contents);
+    return swapped === '1';
+  }
+
+  /** Decoding loses invalid bytes, so they are copied first. Resolves to false if the copy failed. */
+  async function backUpIfInvalid(name: string, bytes: Uint8Array): Promise<boolean> {
+    return isValidUtf8(bytes) || swapFile(`${name}-damaged-${Date.now()}`, new Uint8Array(), bytes);
   }
 
   return {
@@ -31,8 +54,8 @@ export function createFileStorage(session: SessionClient): KeyValueStorage {
       for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
         const expected = await readBytes(key);
         const contents = transform(decodeContents(expected));
-        const [swapped] = await session.request('swapStorage', name, expected, contents);
-        if (swapped === '1') return;
+        const canOverwrite = await backUpIfInvalid(name, expected);
+        if (canOverwrite && (await swapFile(name, expected, contents))) return;
         await delay(Math.random() * MAX_RETRY_DELAY_MS);
       }
       throw new Error(`Storage key "${key}" was still locked after ${MAX_ATTEMPT_COUNT} attempts`);
