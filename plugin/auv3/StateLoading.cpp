@@ -8,7 +8,10 @@ namespace nilas {
 
 bool loadEncodedState(HostedEffect& effect, std::string_view bytes) {
   std::optional<HostState> state = decodeHostState(bytes);
-  if (!state) return false;
+  if (!state) {
+    effect.reportStateError();
+    return false;
+  }
   state->parameters.set(ParameterId::bypass, effect.getParameter(ParameterId::bypass));
   effect.restoreState(*state);
   return true;

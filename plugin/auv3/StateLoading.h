@@ -9,7 +9,7 @@
 namespace nilas {
 
 /// Loads the output of `encodeHostState`, except Bypass, which an Audio Unit host stores itself.
-/// Returns false and changes nothing if `bytes` is corrupt.
+/// Reports an error, returns false and changes no parameter if `bytes` is corrupt.
 bool loadEncodedState(HostedEffect& effect, std::string_view bytes);
 
 /// A factory preset's number is its index in kFactoryPresets. Returns false and changes nothing for

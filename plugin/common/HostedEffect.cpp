@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <cmath>
+#include <cstdio>
 #include <utility>
 
 #include "common/ParameterRange.h"
@@ -73,6 +74,13 @@ std::string HostedEffect::getPresetId() const {
 void HostedEffect::setPresetId(std::string presetId) {
   const std::scoped_lock lock(presetIdMutex_);
   presetId_ = std::move(presetId);
+  hasStateError_.store(false);
+}
+
+void HostedEffect::reportStateError() {
+  std::fputs("Nilas: the state from the host is truncated or corrupt, and was not loaded.\n",
+             stderr);
+  hasStateError_.store(true);
 }
 
 void HostedEffect::activate(double sampleRate) {

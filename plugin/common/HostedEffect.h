@@ -38,7 +38,11 @@ class HostedEffect {
   HostState saveState() const;
   void restoreState(const HostState& state);
   std::string getPresetId() const;
+  /// Also withdraws a state error that no editor has shown, since the preset supersedes it.
   void setPresetId(std::string presetId);
+  /// Logs that the host's state was refused and keeps that for the editor, because many hosts
+  /// ignore a failed load.
+  void reportStateError();
 
   /// Restarts the effect. A new `sampleRate` keeps the hold's pitch and allocates, so processing
   /// must have stopped. An unchanged rate is safe on any thread: Ardour reactivates on its audio
@@ -57,6 +61,8 @@ class HostedEffect {
   const EffectStatus& readStatus() { return status_.readLatest(); }
   /// Returns the latest spectrum and requests the next, so it is computed only while it is polled.
   const DisplaySpectrum& readSpectrum();
+  /// Returns true once after `reportStateError`.
+  bool takeStateError() { return hasStateError_.exchange(false); }
 
  private:
   struct TriggerEdge {
@@ -86,6 +92,7 @@ class HostedEffect {
   TripleBuffer<EffectStatus> status_;
   TripleBuffer<DisplaySpectrum> spectrum_;
   std::atomic<bool> isSpectrumRequested_{false};
+  std::atomic<bool> hasStateError_{false};
   mutable std::mutex presetIdMutex_;
   std::string presetId_;
 

@@ -28,8 +28,12 @@ bool readState(HostedEffect& effect, const StreamTransfer& read) {
   std::string bytes(kMaxHostStateBytes, '\0');
   bytes.resize(transferAll(bytes, read));
   const std::optional<HostState> state = decodeHostState(bytes);
-  if (state) effect.restoreState(*state);
-  return state.has_value();
+  if (!state) {
+    effect.reportStateError();
+    return false;
+  }
+  effect.restoreState(*state);
+  return true;
 }
 
 }  // namespace nilas

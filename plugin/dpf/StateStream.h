@@ -14,7 +14,7 @@ using StreamTransfer = std::function<std::int64_t(char* bytes, std::size_t byteC
 
 bool writeState(const HostedEffect& effect, const StreamTransfer& write);
 
-/// Returns false and changes nothing if the stream is truncated or corrupt.
+/// Reports an error, returns false and changes no parameter if the stream is truncated or corrupt.
 bool readState(HostedEffect& effect, const StreamTransfer& read);
 
 }  // namespace nilas

@@ -53,6 +53,8 @@ export interface PluginHost {
   endGesture(id: ParameterId): void;
   /** The host changed something that the getters above return. */
   readonly onChanged: Subscribe;
+  /** The host's state was truncated or corrupt. A new listener also learns of an earlier error. */
+  readonly onStateError: Subscribe;
 }
 
 interface CommonServices {

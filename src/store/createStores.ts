@@ -1,4 +1,5 @@
 import { STORAGE_MESSAGES } from '../constants/strings/messages';
+import { PLUGIN_MESSAGES } from '../constants/strings/plugin';
 import type { Services, StandaloneServices } from '../services/Services';
 import { createExportStore, type ExportStore } from './export/exportStore';
 import { createHoldStore, type HoldStore } from './holdStore';
@@ -67,6 +68,9 @@ export async function createStores(services: Services): Promise<Stores> {
   await Promise.all([settings.getState().loadSettings(), presets.getState().refreshPresets()]);
   if (presets.getState().readFailed) {
     notices.getState().showError(STORAGE_MESSAGES.presetsReadFailed);
+  }
+  if (services.kind === 'plugin') {
+    services.host.onStateError(() => notices.getState().showError(PLUGIN_MESSAGES.stateError));
   }
 
   const presetFiles = createPresetFileStore(services.presetFiles, { presets, notices });

@@ -28,6 +28,11 @@ export class PluginHost {
     throw new Error(`The host ended during "${words[0]}":\n${this.errorOutput}`);
   }
 
+  /** What has arrived on standard error so far. */
+  getErrorOutput(): string {
+    return this.errorOutput;
+  }
+
   /** Rejects if the host fails, as it does after a sanitizer's report. */
   async close(): Promise<void> {
     this.child.stdin.end();

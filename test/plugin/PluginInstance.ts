@@ -37,7 +37,7 @@ export class PluginInstance {
   private sampleRate = 0;
 
   private constructor(
-    private readonly host: PluginHost,
+    readonly host: PluginHost,
     private readonly index: number,
   ) {}
 

@@ -8,11 +8,16 @@ import {
   NATIVE_BUILD,
   type PluginBuild,
 } from '../../scripts/buildPlugin/pluginBuild';
+import { BUILDS } from '../native/effectBuilds';
 
 /** `engine` is the bare engine, which the test host links in. */
 export type PluginFormat = 'clap' | 'vst3' | 'lv2' | 'engine';
 
 export type HostCommands = Readonly<Record<PluginFormat, readonly string[]>>;
+
+export function createSanitizedBuild(name: 'asan' | 'rtsan' | 'tsan'): PluginBuild {
+  return { name: `plugin-${name}`, hasEditor: false, definitions: BUILDS[name] };
+}
 
 /** Builds a program of test/plugin/CMakeLists.txt and returns its path. */
 export function buildTestProgram(name: string, build: PluginBuild = NATIVE_BUILD): string {

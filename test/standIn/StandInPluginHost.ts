@@ -12,6 +12,8 @@ export class StandInPluginHost implements PluginHost {
 
   private readonly changed = new Emitter();
   readonly onChanged = this.changed.subscribe;
+  readonly stateError = new Emitter();
+  readonly onStateError = this.stateError.subscribe;
 
   constructor(private readonly engine: StandInEffectEngine) {}
 

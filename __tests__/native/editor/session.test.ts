@@ -37,6 +37,25 @@ test('automation is reported once', async () => {
   expect(await session.automate('size', 0.9)).toEqual([]);
 });
 
+test('a state error reaches the open editor', async () => {
+  const listener = jest.fn();
+  services.host.onStateError(listener);
+  await session.reportStateError();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a state error behind a closed editor is reported at the next opening only', async () => {
+  await session.losePage();
+  await session.reportStateError();
+  const listeners = [jest.fn(), jest.fn()];
+  for (const listener of listeners) {
+    (await connectServices(session.openPage())).host.onStateError(listener);
+  }
+
+  expect(listeners.map(({ mock }) => mock.calls.length)).toEqual([1, 0]);
+});
+
 test('a reopened editor reads every factory preset back exactly', async () => {
   for (const { id, params } of FACTORY_PRESETS) {
     services.engine.setParams(params);

@@ -57,6 +57,24 @@ test('a value is clamped to its range', async () => {
   expect(session.edits).toContain('mix set 1');
 });
 
+test('a base64 field is decoded as Node decodes it, or refused if it is malformed', async () => {
+  const wellFormedPattern = /^([A-Za-z\d+/]{4})*([A-Za-z\d+/]{2}==|[A-Za-z\d+/]{3}=)?$/;
+  const suffix = fc.string({ unit: fc.constantFrom(...'Az9+/===-_\0é'), maxLength: 4 });
+  let fileCount = 0;
+  const property = fc.asyncProperty(fc.base64String(), suffix, async (start, end) => {
+    const field = start + end;
+    const name = encodeField(`file-${fileCount++}`);
+    const [reply] = await session.send(`2 swapStorage ${name}  ${field}`);
+    const expected = wellFormedPattern.test(field) ? Buffer.from(field, 'base64') : undefined;
+
+    expect(reply).toMatch(expected ? /^ok / : /^error /);
+    expect(await session.send(`3 readStorage ${name}`)).toEqual([
+      `ok 3 ${encodeField(expected ?? '')}`,
+    ]);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
 test('20,000 mutated requests each get one reply and leave the gestures balanced', async () => {
   const field = fc.oneof(
     fc.integer({ min: -2, max: PARAMETERS.length + 1 }),

@@ -79,6 +79,12 @@ TEST_CASE_FIXTURE(HostFixture, "a factory preset leaves the host-only rows as th
   CHECK(effect->getParameter(ParameterId::clearOnStart) == 1.0f);
 }
 
+TEST_CASE_FIXTURE(HostFixture, "a valid state withdraws an earlier state error") {
+  effect->reportStateError();
+  effect->restoreState(effect->saveState());
+  CHECK_FALSE(effect->takeStateError());
+}
+
 TEST_CASE_FIXTURE(HostFixture, "a host thread and an editor thread may run beside the audio") {
   {
     const std::jthread host([this](const std::stop_token& stop) {

@@ -136,6 +136,15 @@ describe.each(['clap', 'vst3', 'lv2'] as const)('%s', (format) => {
     expect(findFinalTones(await plugin.render(generateSilence(1)), [440])).toEqual([440]);
   });
 
+  test('a hold keeps its pitch from 48 to 96 kHz', async () => {
+    const plugin = await createPlugin();
+    await freezeTone(plugin);
+    await plugin.reactivate({ sampleRate: 96000 });
+    const output = await plugin.render(generateSilence(1, 96000));
+    expect(measureFinalErrorCents(output, 440, 96000)).toBeLessThan(0.1);
+    expect(measureFinalLevelDb(output)).toBeCloseTo(TONE_DB, 0);
+  });
+
   test('reactivation discards the delayed input of a frozen plugin', async () => {
     const plugin = await createPlugin();
     await plugin.render(MUSIC, { events: [setValues(0, { mix: 0 }), tapTrigger(1, 'freeze')] });
@@ -200,22 +209,13 @@ describe.each(['clap', 'vst3', 'lv2'] as const)('%s', (format) => {
   });
 });
 
-// An LV2 plugin has fixed ports and a fixed sample rate, and no way to report a tail.
+// An LV2 plugin has fixed ports and no way to report a tail.
 describe.each(['clap', 'vst3'] as const)('%s', (format) => {
   const createPlugin = setUpPluginHost(format);
   const events = [tapTrigger(1, 'freeze')];
 
   test('reports an infinite tail', async () => {
     expect(await (await createPlugin()).getTail()).toBe(0xffffffff);
-  });
-
-  test('a hold keeps its pitch from 48 to 96 kHz', async () => {
-    const plugin = await createPlugin();
-    await freezeTone(plugin);
-    await plugin.reactivate({ sampleRate: 96000 });
-    const output = await plugin.render(generateSilence(1, 96000));
-    expect(measureFinalErrorCents(output, 440, 96000)).toBeLessThan(0.1);
-    expect(measureFinalLevelDb(output)).toBeCloseTo(TONE_DB, 0);
   });
 
   test('a mono input feeds both channels', async () => {

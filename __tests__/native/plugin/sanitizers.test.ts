@@ -1,16 +1,15 @@
 import { captureOutput } from '../../../scripts/process/runCommand';
-import { BUILDS } from '../../../test/native/effectBuilds';
 import { sampleHostValues } from '../../../test/plugin/arbitraryValues';
-import { buildHostCommands, buildTestProgram } from '../../../test/plugin/pluginBuilds';
+import {
+  buildHostCommands,
+  buildTestProgram,
+  createSanitizedBuild,
+} from '../../../test/plugin/pluginBuilds';
 import { sendMidi, setValues, tapTrigger } from '../../../test/plugin/pluginEvents';
 import { setUpPluginHost } from '../../../test/plugin/setUpPluginHost';
 import { generateMusic, measurePeak } from '../../../test/signal';
 
 const TRIGGER_CYCLE = ['freeze', 'freeze', 'clear', 'undo'] as const;
-
-function createSanitizedBuild(name) {
-  return { name: `plugin-${name}`, hasEditor: false, definitions: BUILDS[name] };
-}
 
 describe.each(['rtsan', 'asan'])('%s', (name) => {
   let commands;

@@ -4,29 +4,22 @@ import { join, resolve } from 'node:path';
 import { captureOutput } from '../../../scripts/process/runCommand';
 import { getParameterIndex } from '../../../src/audio/parameterEncoding';
 import { sampleHostValues } from '../../../test/plugin/arbitraryValues';
+import { waitFor } from '../../../test/plugin/editor/waitFor';
+import { encodeState } from '../../../test/plugin/encodeState';
 import { findFinalTones, WET_ONLY } from '../../../test/plugin/holdSignals';
 import { buildHostCommands } from '../../../test/plugin/pluginBuilds';
 import { setValues, tapTrigger } from '../../../test/plugin/pluginEvents';
 import { PluginHost } from '../../../test/plugin/PluginHost';
 import { PluginInstance } from '../../../test/plugin/PluginInstance';
 import { setUpPluginHost } from '../../../test/plugin/setUpPluginHost';
-import { generateSilence, generateTone } from '../../../test/signal';
-
-/** The layout that saved projects have, written independently of the plugin's encoder. */
-function encodeState(values, presetId) {
-  const body = Buffer.concat([
-    Buffer.from('NLS1'),
-    Buffer.from(Uint16Array.of(values.length, presetId.length).buffer),
-    Buffer.of(1),
-    Buffer.from(Float32Array.from(values).buffer),
-    Buffer.from(presetId),
-  ]);
-  const checksum = body.reduce((hash, byte) => Math.imul(hash ^ byte, 16777619), 2166136261);
-  return [...body, ...Buffer.from(Uint32Array.of(checksum).buffer)];
-}
+import { generateSilence, generateTone, measurePeak } from '../../../test/signal';
 
 function applyValues(plugin, values) {
   return plugin.render(new Float32Array(1), { events: [setValues(0, values)] });
+}
+
+function waitForErrorLog({ host }) {
+  return waitFor(() => expect(host.getErrorOutput()).toMatch(/^Nilas: .* truncated or corrupt/));
 }
 
 describe.each(['clap', 'vst3'] as const)('%s', (format) => {
@@ -69,6 +62,12 @@ describe.each(['clap', 'vst3'] as const)('%s', (format) => {
         .map((masks) => state.map((byte, index) => byte ^ (masks.get(index) ?? 0)));
     }));
 
+  test('a refused state is logged', async () => {
+    const plugin = await createPlugin();
+    await plugin.loadState((await plugin.saveState()).slice(0, 20));
+    await waitForErrorLog(plugin);
+  });
+
   test('the state holds the values and the preset id, and no spectrum', async () => {
     const plugin = await createPlugin();
     await plugin.render(generateTone(440, 1), { events: [WET_ONLY, tapTrigger(0.5, 'freeze')] });
@@ -108,6 +107,34 @@ describe.each(['clap', 'vst3'] as const)('%s', (format) => {
     const index = getParameterIndex(id);
     await plugin.loadState(encodeState((await plugin.getValues()).with(index, stored), ''));
     expect((await plugin.getValues())[index]).toBe(expected);
+  });
+});
+
+// The test host's LV2 state is text: the port values, then `key type "value"` for each property.
+describe('lv2', () => {
+  const createPlugin = setUpPluginHost('lv2');
+
+  async function editState(plugin, pattern, replacement) {
+    return Buffer.from(String(Buffer.from(await plugin.saveState())).replace(pattern, replacement));
+  }
+
+  test('a property of another type is refused, logged and changes nothing', async () => {
+    const plugin = await createPlugin();
+    const stateBefore = await plugin.saveState();
+    const corruptState = await editState(plugin, /\d+ "factory\/default"/, '9999 "17"');
+    expect(await plugin.loadState(corruptState)).toBe(false);
+    expect(await plugin.saveState()).toEqual(stateBefore);
+    await waitForErrorLog(plugin);
+  });
+
+  test('Freeze that was saved on does not fire after the properties are lost', async () => {
+    const source = await createPlugin();
+    await source.render(generateSilence(0.1), {
+      events: [WET_ONLY, setValues(0, { freeze: true })],
+    });
+    const plugin = await createPlugin();
+    await plugin.loadState(await editState(source, /\d+ \d+ ".*/, ''));
+    expect(measurePeak(await plugin.render(generateTone(440, 1)))).toBe(0);
   });
 });
 

@@ -18,6 +18,12 @@ test('the editor says that the hold is not saved', async () => {
   expect(screen.getByText(/not saved with your project/)).toBeOnTheScreen();
 });
 
+test('the editor says that corrupt host state was not loaded', async () => {
+  const { host } = await renderApp(createPluginServices());
+  act(() => host.stateError.emit());
+  expect(screen.getByText(/damaged and weren't loaded/)).toBeOnTheScreen();
+});
+
 test('Clear on Start reaches the host', async () => {
   const { host } = await renderApp(createPluginServices());
   await pressControl('switch', 'Clear on Start');

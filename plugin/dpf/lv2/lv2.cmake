@@ -45,3 +45,29 @@ patch_dpf(FILE ${wrapper}
   WITH [[WANT_TIMEPOS
     for (LV2_Atom_Sequence* sequence : {fPortTransportIn, fPortEventsIn})
       if (sequence != nullptr) LV2_ATOM_SEQUENCE_FOREACH(sequence, event)]])
+
+# DPF keeps the old sample rate until the next activation, which a host need not perform.
+patch_dpf(FILE ${wrapper} REPLACE "fPlugin.setSampleRate(sampleRate);"
+  WITH "fPlugin.setSampleRate(sampleRate, true);")
+
+# DPF reads past the end of an unterminated string, and reports success for a value of another type.
+patch_dpf(FILE ${wrapper} REPLACE "#include <map>" WITH [[#include <map>
+#include "dpf/NilasPlugin.h"]])
+patch_dpf(FILE ${wrapper} METHOD "LV2_State_Status lv2_restore(const" WITH [=[
+  bool isValid = true;
+  for (uint32_t index = 0; index < fPlugin.getStateCount(); ++index) {
+    size_t size = 0;
+    uint32_t type = 0;
+    uint32_t flags = 0;
+    const void* value = retrieve(handle, fUrids[index], &size, &type, &flags);
+    if (value == nullptr) continue;
+    if (type == fURIDs.atomString) {
+      const std::string text(static_cast<const char*>(value), size);
+      setState(fPlugin.getStateKey(index), text.c_str());
+    } else {
+      isValid = false;
+    }
+  }
+  if (isValid) return LV2_STATE_SUCCESS;
+  static_cast<NilasPlugin*>(fPlugin.getInstancePointer())->getHostedEffect().reportStateError();
+  return LV2_STATE_ERR_BAD_TYPE;]=])

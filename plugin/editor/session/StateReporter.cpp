@@ -22,6 +22,7 @@ void StateReporter::reportChanges() {
   sendIfChanged(MessageWriter("presetId").addBytes(effect_.getPresetId()).getText(),
                 lastPresetIdMessage_);
   sendIfChanged(formatStatus(effect_.readStatus()), lastStatusMessage_);
+  if (effect_.takeStateError()) view_.sendMessage("stateError");
 }
 
 void StateReporter::reportParameter(ParameterId id, float value) {

@@ -9,6 +9,7 @@ export function createPluginHost(session: SessionClient, parameters: HostParamet
   const clearOnStart = parameters.getParameter('clearOnStart');
   let presetId: string | null = null;
   let pendingWriteCount = 0;
+  let hasStateError = false;
 
   parameters.onChanged(() => changed.emit());
   session.subscribe('presetId', ([field]) => {
@@ -17,6 +18,7 @@ export function createPluginHost(session: SessionClient, parameters: HostParamet
     presetId = decodeText(field) || null;
     changed.emit();
   });
+  session.subscribe('stateError', () => (hasStateError = true));
 
   return {
     getParams: () => parameters.getParams(),
@@ -32,5 +34,9 @@ export function createPluginHost(session: SessionClient, parameters: HostParamet
     beginGesture: (id) => parameters.getParameter(id).beginDrag(),
     endGesture: (id) => parameters.getParameter(id).endDrag(),
     onChanged: changed.subscribe,
+    onStateError(listener) {
+      if (hasStateError) listener();
+      return session.subscribe('stateError', () => listener());
+    },
   };
 }

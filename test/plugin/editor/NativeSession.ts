@@ -25,6 +25,7 @@ export class NativeSession {
   /** Runs one second of a 500 Hz tone through the effect. */
   processTone = (amplitude = 0.25) => this.runCommand('process', amplitude);
   finishSave = (errorText: string) => this.runCommand('finishSave', encodeField(errorText));
+  reportStateError = () => this.runCommand('reportStateError');
   losePage = () => this.runCommand('losePage');
 
   /** Returns the transport of a new page, and disconnects the previous one. */

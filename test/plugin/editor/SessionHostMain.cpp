@@ -32,6 +32,8 @@ class SessionHost final : public EditorHost, public WebView {
       processSecond(arguments.readNumber());
     } else if (command == "finishSave") {
       saveCallback_(arguments.readBytes());
+    } else if (command == "reportStateError") {
+      effect_.reportStateError();
     } else if (command == "losePage") {
       session_.handlePageLoss();
     }

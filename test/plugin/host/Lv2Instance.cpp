@@ -9,6 +9,7 @@
 #include "lv2/buf-size.h"
 #include "lv2/midi.h"
 #include "lv2/options.h"
+#include "lv2/parameters.h"
 #include "lv2/time.h"
 #include "lv2/worker.h"
 
@@ -22,7 +23,13 @@ constexpr std::uint32_t kOutputEventsPort = 5;
 constexpr std::uint32_t kLatencyPort = 6;
 constexpr std::uint32_t kFirstControlPort = 7;
 
-using StateValues = std::map<LV2_URID, std::string>;
+struct StateValue {
+  LV2_URID type = 0;
+  /// Has no terminator, so that AddressSanitizer detects a read past its size.
+  std::vector<char> bytes;
+};
+
+using StateValues = std::map<LV2_URID, StateValue>;
 
 LV2_URID mapUri(LV2_URID_Map_Handle /*handle*/, const char* uri) {
   static std::mutex mutex;
@@ -40,17 +47,19 @@ LV2_URID_Map uriMap{nullptr, mapUri};
 LV2_Worker_Schedule workerSchedule{nullptr, refuseWork};
 
 LV2_State_Status storeValue(LV2_State_Handle handle, std::uint32_t key, const void* value,
-                            std::size_t /*size*/, std::uint32_t /*type*/, std::uint32_t /*flags*/) {
-  *static_cast<std::ostringstream*>(handle) << key << std::quoted(static_cast<const char*>(value));
+                            std::size_t /*size*/, std::uint32_t type, std::uint32_t /*flags*/) {
+  *static_cast<std::ostringstream*>(handle)
+      << key << ' ' << type << ' ' << std::quoted(static_cast<const char*>(value)) << ' ';
   return LV2_STATE_SUCCESS;
 }
 
 const void* retrieveValue(LV2_State_Handle handle, std::uint32_t key, std::size_t* size,
                           std::uint32_t* type, std::uint32_t* /*flags*/) {
-  const std::string& value = (*static_cast<StateValues*>(handle))[key];
-  *size = value.size() + 1;
-  *type = mapUri(nullptr, LV2_ATOM__String);
-  return value.c_str();
+  const StateValue& value = (*static_cast<StateValues*>(handle))[key];
+  *size = value.bytes.size();
+  *type = value.type;
+  if (value.type == 0) return nullptr;
+  return value.bytes.empty() ? "" : value.bytes.data();
 }
 
 }  // namespace
@@ -69,6 +78,7 @@ void Lv2Instance::activate(const ProcessSetup& setup) {
   if (handle_ == nullptr) instantiate(setup.sampleRate);
   // Ardour reactivates a plugin on its audio thread.
   callRealtime([this] { descriptor_->activate(handle_); });
+  setSampleRateOption(static_cast<float>(setup.sampleRate));
 }
 
 void Lv2Instance::deactivate() {
@@ -97,7 +107,11 @@ bool Lv2Instance::loadState(const std::string& bytes) {
   std::istringstream text(bytes);
   for (float& value : controlPorts_) text >> value;
   StateValues values;
-  for (LV2_URID key = 0; text >> key;) text >> std::quoted(values[key]);
+  for (LV2_URID key = 0; text >> key;) {
+    std::string value;
+    text >> values[key].type >> std::quoted(value);
+    values[key].bytes.assign(value.begin(), value.end());
+  }
   return getStateInterface().restore(handle_, retrieveValue, &values, 0, nullptr) ==
          LV2_STATE_SUCCESS;
 }
@@ -118,6 +132,19 @@ void Lv2Instance::instantiate(double sampleRate) {
   for (int id = 0; id < kParameterCount; ++id) {
     descriptor_->connect_port(handle_, kFirstControlPort + id, &controlPorts_[id]);
   }
+}
+
+void Lv2Instance::setSampleRateOption(float sampleRate) {
+  std::array<LV2_Options_Option, 2> options{};
+  options[0] = {LV2_OPTIONS_INSTANCE,
+                0,
+                mapUri(nullptr, LV2_PARAMETERS__sampleRate),
+                sizeof(sampleRate),
+                forge_.Float,
+                &sampleRate};
+  const auto* optionsInterface = static_cast<const LV2_Options_Interface*>(
+      descriptor_->extension_data(LV2_OPTIONS__interface));
+  require(optionsInterface->set(handle_, options.data()) == LV2_OPTIONS_SUCCESS, "options.set");
 }
 
 void Lv2Instance::setPort(std::uint32_t id, float value) {

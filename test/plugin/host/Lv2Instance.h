@@ -13,11 +13,12 @@ namespace nilas::test {
 
 class Lv2Instance final : public PluginInstance {
  public:
-  /// `path` names the binary inside the bundle. LV2 fixes the sample rate at instantiation, which
+  /// `path` names the binary inside the bundle. LV2 needs a sample rate at instantiation, which
   /// therefore waits for the first activation.
   explicit Lv2Instance(const std::string& path);
   ~Lv2Instance() override;
 
+  /// A new sample rate reaches the plugin as an option, while it is active.
   void activate(const ProcessSetup& setup) override;
   void deactivate() override;
   /// Splits the block at parameter events, since a port has one value for each run.
@@ -34,6 +35,7 @@ class Lv2Instance final : public PluginInstance {
   };
 
   void instantiate(double sampleRate);
+  void setSampleRateOption(float sampleRate);
   void setPort(std::uint32_t id, float value);
   void run(const HostBlock& block, int startFrame, int endFrame);
   void writeInputEvents(const HostBlock& block, int startFrame, int endFrame);

@@ -1,0 +1,3 @@
+export const PLUGIN_MESSAGES = {
+  stateError: "This project's or preset's Nilas settings are damaged and weren't loaded.",
+} as const;
