@@ -28,6 +28,16 @@ test("shows the file's name, duration and sample rate", async () => {
   }
 });
 
+test.each([
+  [{ gapTimesSec: [72.5], isTruncated: false }, /damaged at 1:12\./],
+  [{ gapTimesSec: [5, 9, 61], isTruncated: false }, /in 3 places, from 0:05 to 1:01\./],
+  [{ gapTimesSec: [], isTruncated: true }, /stops early, at 1:30\./],
+  [{ gapTimesSec: [5], isTruncated: true }, /damaged at 0:05.*stops early/],
+])('the damage %j is described', async (damage, expected) => {
+  await pickFile({ status: 'ok', song: { ...SAMPLE_SONG, durationSec: 90, damage } });
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test('confirming returns to the Main Panel with Song selected', async () => {
   await pickFile();
   await pressControl('button', 'Use this song');
@@ -69,6 +79,8 @@ test('a dropped file opens the screen', async () => {
 
 test.each([
   [{ status: 'unreadable' }, "This file can't be opened as audio."],
+  [{ status: 'unreadable', cause: 'empty' }, /as audio. It's empty/],
+  [{ status: 'unreadable', cause: 'damaged' }, /as audio. It's damaged or incomplete/],
   [{ status: 'unsupported', formatName: 'CAF' }, /can't play CAF files/],
   [{ status: 'tooLong' }, /limit of 4 hours/],
   [{ status: 'missing' }, /can't be found/],

@@ -67,6 +67,59 @@ describe('import', () => {
   });
 });
 
+describe('a damaged song', () => {
+  const damage = { gapTimesSec: [], isTruncated: true };
+  const checkedSong = { ...SAMPLE_SONG, durationSec: 30, damage };
+
+  async function pickDamagedSong() {
+    const app = await launchStores();
+    let resolveCheck;
+    jest
+      .spyOn(app.engine, 'checkSong')
+      .mockReturnValueOnce(new Promise((resolve) => (resolveCheck = resolve)));
+    await app.songImport.getState().pickFile();
+    function finishCheck() {
+      resolveCheck(checkedSong);
+      return flushPromises();
+    }
+    return { ...app, finishCheck };
+  }
+
+  test('is reported in a notice if its check ends after the confirmation', async () => {
+    const app = await pickDamagedSong();
+    await app.songImport.getState().confirmImport();
+    await app.finishCheck();
+    expect(getNoticeMessage(app)).toMatch('stops early, at 0:30');
+  });
+
+  test('is not reported again if the preview has shown its damage', async () => {
+    const app = await pickDamagedSong();
+    await app.finishCheck();
+    await app.songImport.getState().confirmImport();
+    await flushPromises();
+    expect(app.song.getState().song).toBe(checkedSong);
+    expect(app.notices.getState().notice).toBeNull();
+  });
+
+  test('gets a waveform of its true duration', async () => {
+    const app = await pickDamagedSong();
+    const waveform = new Float32Array(1);
+    jest.spyOn(app.engine, 'getWaveform').mockResolvedValue(waveform);
+    await app.finishCheck();
+    expect(app.engine.getWaveform).toHaveBeenCalledWith(checkedSong, expect.any(Number));
+    expect(app.songImport.getState().candidate?.waveform).toBe(waveform);
+  });
+
+  test('does not replace a song that was selected during its check', async () => {
+    const app = await pickDamagedSong();
+    await app.songImport.getState().confirmImport();
+    const otherSong = { ...SAMPLE_SONG, uri: 'other' };
+    await app.song.getState().selectSong(otherSong);
+    await app.finishCheck();
+    expect(app.song.getState().song).toBe(otherSong);
+  });
+});
+
 describe('restart', () => {
   test('the last song is selected, and stopped', async () => {
     const { song, playback } = await relaunchStores(await launchWithSong());

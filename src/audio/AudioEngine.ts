@@ -4,6 +4,14 @@ import type { EffectEngine } from './EffectEngine';
 export const SOURCES = ['demo', 'mic', 'song'] as const;
 export type Source = (typeof SOURCES)[number];
 
+/** What is wrong with a song that still plays. */
+export interface SongDamage {
+  /** Where audio is missing, in ascending order. */
+  readonly gapTimesSec: readonly number[];
+  /** The song's end is missing. */
+  readonly isTruncated: boolean;
+}
+
 export interface ImportedSong {
   /** Stays valid across restarts. */
   readonly uri: string;
@@ -11,12 +19,16 @@ export interface ImportedSong {
   readonly durationSec: number;
   readonly sampleRate: number;
   readonly channels: number;
+  /** Set by `checkSong`. */
+  readonly damage?: SongDamage;
 }
 
 export type ImportResult =
   | { readonly status: 'ok'; readonly song: ImportedSong }
   | { readonly status: 'unsupported'; readonly formatName: string }
-  | { readonly status: 'unreadable' | 'tooLong' | 'missing' | 'noSpace' | 'cancelled' };
+  /** Without a `cause`, the file is not audio. */
+  | { readonly status: 'unreadable'; readonly cause?: 'empty' | 'damaged' }
+  | { readonly status: 'tooLong' | 'missing' | 'noSpace' | 'cancelled' };
 
 /** After any result but `ok`, the source is Demo. */
 export type SourceResult = 'ok' | 'denied' | 'noInput' | 'missing' | 'unreadable';
@@ -118,7 +130,12 @@ export interface AudioEngine extends EffectEngine {
   /** Describes a song imported earlier, or a file dropped on the window. */
   openSong(uri: string): Promise<ImportResult>;
   /** `barCount` peak levels across the song. Playback does not wait for it. */
-  getWaveform(uri: string, barCount: number): Promise<Float32Array>;
+  getWaveform(song: ImportedSong, barCount: number): Promise<Float32Array>;
+  /**
+   * Reads the whole file, and resolves with the song's damage and true duration, or with `song`
+   * itself if it is intact. Playback does not wait for it.
+   */
+  checkSong(song: ImportedSong): Promise<ImportedSong>;
   setLoop(loop: boolean): void;
   seek(timeSec: number): void;
   /** The latest snapshot. Cheap enough to poll on every animation frame. */

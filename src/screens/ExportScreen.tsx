@@ -6,6 +6,7 @@ import { ExportFooter } from '../components/export/ExportFooter';
 import { FileCard } from '../components/export/FileCard';
 import { LastExportCard } from '../components/export/LastExportCard';
 import { RecordingsCard } from '../components/export/RecordingsCard';
+import { SongDamageBanner } from '../components/import/SongDamageBanner';
 import { Screen } from '../components/Screen';
 import { EXPORT_STRINGS as STRINGS } from '../constants/strings/export';
 import { useExport, useExportPreview, useNotices, useSong, useSuspendedPanelKeys } from '../store';
@@ -37,6 +38,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
   const request = buildExportJobRequest(preview, options, song);
   return (
     <Screen footer={<ExportFooter request={request} onExport={handleExport} />}>
+      {preview.source === 'song' && song && <SongDamageBanner song={song} />}
       <LastExportCard />
       <ContentCard preview={preview} />
       <FileCard source={preview.source} />

@@ -6,12 +6,11 @@ import { IMPORT_MESSAGES } from '../constants/strings/messages';
 import type { StandaloneServices } from '../services/Services';
 import { describeError } from '../utils/describeError';
 import type { PlaybackStore } from './playbackStore';
+import type { SongAnalysis } from './SongAnalyzer';
 import type { SongStore } from './songStore';
 
 /** A file that has been opened, and becomes the source once the user confirms it. */
-export interface ImportCandidate {
-  readonly song: ImportedSong;
-  readonly waveform: Float32Array | null;
+export interface ImportCandidate extends SongAnalysis {
   readonly startSec: number;
 }
 
@@ -38,13 +37,14 @@ export function createImportStore(
   let latestRequest: Promise<ImportResult> | null = null;
 
   return createStore<ImportState>((set, get) => {
-    async function showCandidate(song: ImportedSong): Promise<void> {
+    function showCandidate(song: ImportedSong): Promise<void> {
       set({ candidate: { song, waveform: null, startSec: 0 } });
-      const waveform = await songStore.getState().loadWaveform(song);
-      const { candidate } = get();
-      if (candidate?.song === song) {
-        set({ candidate: { ...candidate, waveform } });
-      }
+      return songStore.getState().analyzeSong(song, (update) => {
+        const { candidate } = get();
+        if (candidate?.song.uri === song.uri) {
+          set({ candidate: { ...candidate, ...update } });
+        }
+      });
     }
 
     function handleResult(result: ImportResult): void {
@@ -52,6 +52,8 @@ export function createImportStore(
         void showCandidate(result.song);
       } else if (result.status === 'unsupported') {
         set({ errorMessage: IMPORT_MESSAGES.unsupported(result.formatName) });
+      } else if (result.status === 'unreadable') {
+        set({ errorMessage: IMPORT_MESSAGES[result.cause ?? 'unreadable'] });
       } else if (result.status === 'tooLong') {
         set({ errorMessage: IMPORT_MESSAGES.tooLong(MAX_SONG_HOURS) });
       } else if (result.status !== 'cancelled') {

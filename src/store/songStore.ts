@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AudioEngine, ImportedSong, Marker } from '../audio/AudioEngine';
 import { SOURCE_MESSAGES } from '../constants/strings/messages';
+import { describeSongDamage } from './describeSongDamage';
 import type { NoticeStore } from './noticeStore';
 import type { PlaybackStore } from './playbackStore';
 import type { SettingsStore } from './settings/settingsStore';
-
-const WAVEFORM_BAR_COUNT = 400;
+import { SongAnalyzer } from './SongAnalyzer';
 
 export interface SongState {
   readonly song: ImportedSong | null;
@@ -17,8 +17,7 @@ export interface SongState {
   restoreSong(): Promise<void>;
   /** Makes `song` the source. */
   selectSong(song: ImportedSong): Promise<void>;
-  /** Resolves with `null` if the song cannot be decoded, which playback reports by itself. */
-  loadWaveform(song: ImportedSong): Promise<Float32Array | null>;
+  readonly analyzeSong: SongAnalyzer['analyzeSong'];
   setLoop(loop: boolean): void;
   seek(timeSec: number): void;
   setMarkers(markers: readonly Marker[]): void;
@@ -37,15 +36,22 @@ export function createSongStore(
   { settings, notices, playback }: Dependencies,
 ): SongStore {
   const { updateSettings } = settings.getState();
-  const waveformCache = new WeakMap<ImportedSong, Promise<Float32Array | null>>();
+  const analyzer = new SongAnalyzer(engine);
 
   const store = createStore<SongState>((set, get) => {
-    async function showSong(song: ImportedSong): Promise<void> {
+    /** `onDamage` is called if the song turns out to be damaged while it is still shown. */
+    function showSong(song: ImportedSong, onDamage?: (message: string) => void): Promise<void> {
       set({ song, waveform: null });
-      const waveform = await get().loadWaveform(song);
-      if (get().song === song) {
-        set({ waveform });
-      }
+      return analyzer.analyzeSong(song, (update) => {
+        if (get().song?.uri !== song.uri) {
+          return;
+        }
+        set(update);
+        const damageMessage = update.song && describeSongDamage(update.song);
+        if (damageMessage) {
+          onDamage?.(damageMessage);
+        }
+      });
     }
 
     return {
@@ -77,18 +83,12 @@ export function createSongStore(
       },
 
       selectSong(song) {
-        void showSong(song);
+        void showSong(song, notices.getState().showError);
         updateSettings({ lastSongUri: song.uri });
         return playback.getState().selectSource('song');
       },
 
-      loadWaveform(song) {
-        const waveform =
-          waveformCache.get(song) ??
-          engine.getWaveform(song.uri, WAVEFORM_BAR_COUNT).catch(() => null);
-        waveformCache.set(song, waveform);
-        return waveform;
-      },
+      analyzeSong: (song, onUpdate) => analyzer.analyzeSong(song, onUpdate),
 
       setLoop(loop) {
         updateSettings({ loop });

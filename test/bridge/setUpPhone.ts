@@ -1,9 +1,11 @@
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
 
 import type { ExportJob } from '../../src/audio/AudioEngine';
 import { DEFAULT_PARAMS } from '../../src/constants/parameters';
 import { DEMO_EXPORT_JOB } from '../contract/demoExportJob';
+import { decodeWithFfmpeg } from '../ffmpeg';
 import { measurePitchHz, measureRmsDb } from '../signal';
 import { createSineExpression, synthesizeFile } from './audioFiles';
 import { buildBridge, type BridgeBuild } from './buildBridge';
@@ -93,4 +95,11 @@ export async function expectAudibleTone(frequencyHz: number) {
 
 export function createExportJob(overrides: Partial<ExportJob> = {}): ExportJob {
   return { ...DEMO_EXPORT_JOB, lengthSec: 2, tailSec: 0, ...overrides };
+}
+
+/** With DRY_PARAMS, the loaded song as the engine decodes it. */
+export async function exportDrySong(lengthSec: number) {
+  const job = await phone.engine.exportOffline(createExportJob({ source: 'song', lengthSec }));
+  expect(job).toMatchObject({ state: 'done' });
+  return decodeWithFfmpeg(fileURLToPath(job.outputUri!));
 }

@@ -29,9 +29,13 @@ export const SOURCE_CASES: ContractCases = {
   },
 
   async 'measures the waveform of a song'(subject) {
-    const { uri } = await selectSong(subject);
-    const peaks = await subject.engine.getWaveform(uri, 50);
+    const peaks = await subject.engine.getWaveform(await selectSong(subject), 50);
     assertEqual(peaks.filter((peak) => peak > 0 && peak <= 1).length, 50);
+  },
+
+  async 'finds no damage in an intact song'(subject) {
+    const song = await selectSong(subject);
+    assertEqual(await subject.engine.checkSong(song), song);
   },
 
   async 'stops and rewinds at the end of a song with Loop off'(subject) {

@@ -1,4 +1,4 @@
-/** Builds AIFF and CAF files chunk by chunk, so that a test can vary any part of them. */
+/** Builds AIFF, CAF and WAV files chunk by chunk, so that a test can vary any part of them. */
 
 function encodeUint(value: number, byteCount: 2 | 4): Buffer {
   const bytes = Buffer.alloc(byteCount);
@@ -46,6 +46,30 @@ export function createCafFile(
     Buffer.from('data'),
     Buffer.alloc(8, 0xff),
     encodeUint(0, 4),
+    samples,
+  ]);
+}
+
+function encodeLittleEndian(...values: number[]): Buffer {
+  return Buffer.concat(values.map((value) => encodeUint(value, 4).reverse()));
+}
+
+/** Mono, 16 bits, at 48 kHz. `dataSize` is what the header declares. */
+export function createWavFile(
+  samples: Uint8Array,
+  { dataSize = samples.length, isRf64 = false } = {},
+): Buffer {
+  const unknownSize = 0xffffffff;
+  const ds64 = [Buffer.from('ds64'), encodeLittleEndian(28, 0, 0, dataSize, 0, 0, 0, 0)];
+  return Buffer.concat([
+    Buffer.from(isRf64 ? 'RF64' : 'RIFF'),
+    encodeLittleEndian(isRf64 ? unknownSize : Math.min(36 + dataSize, unknownSize)),
+    Buffer.from('WAVE'),
+    ...(isRf64 ? ds64 : []),
+    Buffer.from('fmt '),
+    Buffer.from('100000000100010080bb00000077010002001000', 'hex'),
+    Buffer.from('data'),
+    encodeLittleEndian(isRf64 ? unknownSize : dataSize),
     samples,
   ]);
 }

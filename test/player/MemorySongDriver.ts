@@ -60,7 +60,13 @@ export class MemorySongDriver implements SongDriver {
     this.refusedChunk = null;
   }
 
-  async readWaveform(uri: string, barCount: number) {
+  async scan(uri: string) {
+    const { interleaved, channelCount, sampleRate } = this.files.get(uri)!;
+    const durationSec = interleaved.length / channelCount / sampleRate;
+    return { durationSec, gaps: [], isTruncated: false };
+  }
+
+  async readWaveform({ uri }: ImportedSong, barCount: number) {
     const { interleaved, channelCount } = this.files.get(uri)!;
     const frameCount = interleaved.length / channelCount;
     const waveform = new WasmWaveformPeaks(this.wasm, barCount, frameCount, channelCount);

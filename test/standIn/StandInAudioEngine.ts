@@ -157,7 +157,11 @@ export class StandInAudioEngine extends StandInEffectEngine implements AudioEngi
     return song ? { status: 'ok', song } : { status: 'missing' };
   }
 
-  async getWaveform(_uri: string, barCount: number): Promise<Float32Array> {
+  async checkSong(song: ImportedSong): Promise<ImportedSong> {
+    return song;
+  }
+
+  async getWaveform(_song: ImportedSong, barCount: number): Promise<Float32Array> {
     return Float32Array.from(
       { length: barCount },
       (_, index) => 0.1 + 0.7 * Math.abs(Math.sin(index / 37) * Math.cos(index / 5)),

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import { readdirSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { createSineExpression, probeFile, synthesizeFile } from '../../../test/bridge/audioFiles';
 import {
@@ -9,12 +8,14 @@ import {
   createToneFile,
   DRY_PARAMS,
   expectAudibleTone,
+  exportDrySong,
   getScratchPath,
   phone,
   setUpPhone,
 } from '../../../test/bridge/setUpPhone';
 import { listFileNames } from '../../../test/bridge/VirtualPhone';
 import { decodeWithFfmpeg } from '../../../test/ffmpeg';
+import { mutateBytes } from '../../../test/formats/alteredFiles';
 import {
   getIntervalCents,
   measurePitchHz,
@@ -37,13 +38,6 @@ const ENCODINGS: [fileName: string, outputArgs: string[]][] = [
 
 setUpPhone();
 beforeEach(() => phone.engine.setParams(DRY_PARAMS));
-
-/** The loaded song as the engine decodes it. */
-async function exportDrySong(lengthSec: number) {
-  const job = await phone.engine.exportOffline(createExportJob({ source: 'song', lengthSec }));
-  expect(job).toMatchObject({ state: 'done' });
-  return decodeWithFfmpeg(fileURLToPath(job.outputUri!));
-}
 
 function findOnsetSec(samples: Float32Array) {
   return samples.findIndex((sample) => Math.abs(sample) > 0.1) / SAMPLE_RATE;
@@ -98,18 +92,17 @@ describe.each(ENCODINGS)('%s', (fileName, outputArgs) => {
 
   test('survives corruption and truncation', async () => {
     const original = readFileSync(createFile(createSineExpression(440), 0.3));
-    const offset = fc.oneof(fc.nat(120), fc.nat(original.length - 1));
-    const mutations = fc.array(fc.tuple(offset, fc.nat(255)), { minLength: 1, maxLength: 8 });
-    const byteCount = fc.oneof(fc.constant(original.length), fc.nat(original.length));
 
-    const property = fc.asyncProperty(mutations, byteCount, async (changes, length) => {
-      const bytes = Buffer.from(original);
-      changes.forEach(([index, value]) => (bytes[index] = value));
-      writeFileSync(getScratchPath('corrupt'), bytes.subarray(0, length));
+    const property = fc.asyncProperty(mutateBytes(original), async (bytes) => {
+      writeFileSync(getScratchPath('corrupt'), bytes);
 
       const result = await phone.pickSong(getScratchPath('corrupt'));
       expect(['ok', 'unreadable', 'unsupported', 'tooLong']).toContain(result.status);
       if (result.status !== 'ok') return;
+      await Promise.allSettled([
+        phone.engine.checkSong(result.song),
+        phone.engine.getWaveform(result.song, 8),
+      ]);
       await phone.engine.setSource('song', result.song.uri);
       await phone.engine.seek(result.song.durationSec * 0.9);
       const job = await phone.engine.exportOffline(createExportJob({ source: 'song' }));
@@ -156,19 +149,17 @@ test('a variable-rate MP3 without a header has its true duration', async () => {
   expect((await phone.loadSong(path)).durationSec).toBeCloseTo(10, 1);
 });
 
-test.each(['streamed.wav', 'streamed.flac'])(
-  '%s, whose header has no length, has its true duration',
-  async (fileName) => {
-    const expression = createSineExpression(440);
-    const path = synthesizeFile(getScratchPath(fileName), expression, 2, ['-seekable', '0']);
-
-    expect((await phone.loadSong(path)).durationSec).toBeCloseTo(2, 2);
-  },
-);
-
-test('a truncated WAV has the duration that it can play', async () => {
-  const path = createToneFile('truncated.wav', 440, 4);
-  truncateSync(path, Math.round(statSync(path).size / 2));
+test.each([
+  ['streamed.wav', []],
+  ['streamed-rf64.wav', ['-rf64', 'always']],
+  ['streamed.flac', []],
+])('%s, whose header has no length, has its true duration', async (fileName, outputArgs) => {
+  const expression = createSineExpression(440);
+  const path = synthesizeFile(getScratchPath(fileName), expression, 2, [
+    ...outputArgs,
+    '-seekable',
+    '0',
+  ]);
 
   expect((await phone.loadSong(path)).durationSec).toBeCloseTo(2, 2);
 });

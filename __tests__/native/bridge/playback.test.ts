@@ -123,7 +123,7 @@ describe('a JavaScript reload', () => {
     await phone.captureOutput(0.5);
     void phone.engine.exportOffline(createExportJob({ format: 'm4a256', lengthSec: 600 }));
     await waitUntil(async () => (await phone.app.events.onProgress).length > 1);
-    void phone.engine.getWaveform(song.uri, 100);
+    void phone.engine.getWaveform(song, 100);
   }
 
   test('stops the sound and the export, and keeps the recording', async () => {

@@ -87,7 +87,7 @@ test.each([
   const path = synthesizeFile(getScratchPath(fileName), expression, durationSec, ['-ar', '8000']);
   const song = await phone.loadSong(path);
 
-  const peaks = await phone.engine.getWaveform(song.uri, 4);
+  const peaks = await phone.engine.getWaveform(song, 4);
 
   expect(peaks[0]).toBe(0);
   expect([peaks[2], peaks[3]]).toEqual([expect.closeTo(0.25, 1), expect.closeTo(0.25, 1)]);

@@ -1,20 +1,30 @@
+import type { FlacMetadata } from './frames/flacMetadata';
 import type { PcmLayout } from './PcmLayout';
 import { isPlausibleStream } from './streamLimits';
 
+/** The formats that are a sequence of self-synchronising frames. */
+export type FramedIdentity =
+  | { readonly container: 'mp3' | 'adts' | 'ogg' }
+  | { readonly container: 'flac'; readonly flac: FlacMetadata };
+
+type PcmContainer = 'aiff' | 'caf' | 'unfinishedWav';
+
 export type FileIdentity =
-  | { readonly container: 'wav' | 'flac' | 'mp3' | 'adts' | 'mp4' | 'ogg' | 'matroska' }
-  | { readonly container: 'aiff' | 'caf'; readonly pcm: PcmLayout }
+  | FramedIdentity
+  | { readonly container: 'wav' | 'mp4' | 'matroska' }
+  | { readonly container: PcmContainer; readonly pcm: PcmLayout }
   /** Audio that no shell decodes. `formatName` is shown to the user. */
   | { readonly container: 'unsupported'; readonly formatName: string }
-  | { readonly container: 'unknown' };
+  /** `damaged` has the signature of an audio format, but a corrupt or truncated header. */
+  | { readonly container: 'empty' | 'damaged' | 'unknown' };
 
-export const UNKNOWN_FILE: FileIdentity = { container: 'unknown' };
+export const DAMAGED_FILE: FileIdentity = { container: 'damaged' };
 
 const BYTES_PER_SAMPLE = { signed: [1, 2, 3, 4], unsigned: [1], float: [4, 8] };
 
 /** Validates a parsed header. `dataEnd` must not exceed the file's length. */
 export function createPcmIdentity(
-  container: 'aiff' | 'caf',
+  container: PcmContainer,
   header: Omit<PcmLayout, 'frameCount'>,
   dataEnd: number,
 ): FileIdentity {
@@ -24,5 +34,5 @@ export function createPcmIdentity(
     BYTES_PER_SAMPLE[encoding].includes(bytesPerSample) &&
     isPlausibleStream(sampleRate, channelCount) &&
     frameCount > 0;
-  return isValid ? { container, pcm: { ...header, frameCount } } : UNKNOWN_FILE;
+  return isValid ? { container, pcm: { ...header, frameCount } } : DAMAGED_FILE;
 }

@@ -1,9 +1,9 @@
 import { getTag, readView, type ByteSource } from './ByteSource';
-import { createPcmIdentity, UNKNOWN_FILE, type FileIdentity } from './FileIdentity';
-import { findChunk, type ChunkHeader } from './findChunk';
+import { AIFF_HEADER_SIZE, parseAiffChunkHeader } from './chunkHeaders';
+import { createPcmIdentity, DAMAGED_FILE, type FileIdentity } from './FileIdentity';
+import { findChunk } from './findChunk';
 import type { PcmSampleFormat } from './PcmLayout';
 
-const FORM_HEADER_SIZE = 12;
 const COMMON_CHUNK_SIZE = 22;
 const SOUND_HEADER_SIZE = 8;
 
@@ -21,14 +21,6 @@ const PCM_TYPES = new Map<string, Partial<PcmSampleFormat>>([
   ['fl64', { encoding: 'float', bytesPerSample: 8 }],
 ]);
 
-function parseChunkHeader(view: DataView): ChunkHeader {
-  const tag = getTag(view, 0);
-  const size = view.getUint32(4);
-  // A writer that was interrupted, or could not seek, leaves the sound chunk's size at 0.
-  const bodySize = tag === 'SSND' && size === 0 ? Infinity : size;
-  return { tag, headerSize: 8, bodySize, paddingSize: size % 2 };
-}
-
 /** A positive IEEE 754 80-bit float, from the upper 32 bits of its significand. */
 function getFloat80(view: DataView, offset: number): number {
   const exponent = view.getUint16(offset) - 16383;
@@ -36,10 +28,10 @@ function getFloat80(view: DataView, offset: number): number {
 }
 
 export async function identifyAiff(source: ByteSource, isAifc: boolean): Promise<FileIdentity> {
-  const form = { start: FORM_HEADER_SIZE, end: source.byteCount };
-  const commonChunk = await findChunk(source, form, 'COMM', parseChunkHeader);
-  const soundChunk = await findChunk(source, form, 'SSND', parseChunkHeader);
-  if (commonChunk === null || soundChunk === null) return UNKNOWN_FILE;
+  const form = { start: AIFF_HEADER_SIZE, end: source.byteCount };
+  const commonChunk = await findChunk(source, form, 'COMM', parseAiffChunkHeader);
+  const soundChunk = await findChunk(source, form, 'SSND', parseAiffChunkHeader);
+  if (commonChunk === null || soundChunk === null) return DAMAGED_FILE;
 
   const common = await readView(source, commonChunk.start, COMMON_CHUNK_SIZE);
   const pcmType = PCM_TYPES.get(isAifc ? getTag(common, 18).toLowerCase() : 'none');

@@ -1,23 +1,18 @@
-import { getInt64, getTag, readView, type ByteSource } from './ByteSource';
-import { createPcmIdentity, UNKNOWN_FILE, type FileIdentity } from './FileIdentity';
-import { findChunk, type ChunkHeader } from './findChunk';
+import { getTag, readView, type ByteSource } from './ByteSource';
+import { CAF_HEADER_SIZE, parseCafChunkHeader } from './chunkHeaders';
+import { createPcmIdentity, DAMAGED_FILE, type FileIdentity } from './FileIdentity';
+import { findChunk } from './findChunk';
 
-const FILE_HEADER_SIZE = 8;
 const DESCRIPTION_SIZE = 32;
 const EDIT_COUNT_SIZE = 4;
 const FLOAT_FLAG = 1;
 const LITTLE_ENDIAN_FLAG = 2;
 
-function parseChunkHeader(view: DataView): ChunkHeader {
-  const size = getInt64(view, 4);
-  return { tag: getTag(view, 0), headerSize: 12, bodySize: size === -1 ? Infinity : size };
-}
-
 export async function identifyCaf(source: ByteSource): Promise<FileIdentity> {
-  const chunks = { start: FILE_HEADER_SIZE, end: source.byteCount };
-  const descriptionChunk = await findChunk(source, chunks, 'desc', parseChunkHeader);
-  const dataChunk = await findChunk(source, chunks, 'data', parseChunkHeader);
-  if (descriptionChunk === null || dataChunk === null) return UNKNOWN_FILE;
+  const chunks = { start: CAF_HEADER_SIZE, end: source.byteCount };
+  const descriptionChunk = await findChunk(source, chunks, 'desc', parseCafChunkHeader);
+  const dataChunk = await findChunk(source, chunks, 'data', parseCafChunkHeader);
+  if (descriptionChunk === null || dataChunk === null) return DAMAGED_FILE;
 
   const description = await readView(source, descriptionChunk.start, DESCRIPTION_SIZE);
   if (getTag(description, 8) !== 'lpcm') {

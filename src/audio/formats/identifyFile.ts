@@ -1,11 +1,13 @@
 import { getTag, readView, type ByteSource } from './ByteSource';
-import { UNKNOWN_FILE, type FileIdentity } from './FileIdentity';
+import { DAMAGED_FILE, type FileIdentity } from './FileIdentity';
+import { findFirstMp3Frame, MP3_SEARCH_SIZE } from './frames/findFirstMp3Frame';
+import { readFlacMetadata } from './frames/flacMetadata';
 import { identifyAiff } from './identifyAiff';
 import { identifyCaf } from './identifyCaf';
+import { identifyWav } from './identifyWav';
 import { skipId3Tags } from './skipId3Tags';
 
-/** Covers the zero padding that some taggers leave before the first MP3 frame. */
-const SIGNATURE_WINDOW_SIZE = 4096;
+const UNKNOWN_FILE: FileIdentity = { container: 'unknown' };
 
 function nameUnsupported(formatName: string): FileIdentity {
   return { container: 'unsupported', formatName };
@@ -14,11 +16,10 @@ function nameUnsupported(formatName: string): FileIdentity {
 /* eslint-disable no-control-regex -- file signatures are binary */
 /** Each pattern matches the start of the file, read as one character for each byte. */
 const SIGNATURES: readonly (readonly [RegExp, FileIdentity])[] = [
-  [/^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/, { container: 'wav' }],
-  [/^fLaC/, { container: 'flac' }],
   [/^OggS[^]{24}Speex/, nameUnsupported('Speex')],
   [/^OggS[^]{25}FLAC/, nameUnsupported('Ogg FLAC')],
   [/^OggS/, { container: 'ogg' }],
+  [/^[^]{4}ftyp(hei.|avif|mif1)/, UNKNOWN_FILE],
   [/^[^]{4}ftyp/, { container: 'mp4' }],
   [/^\x1a\x45\xdf\xa3/, { container: 'matroska' }],
   [/^\0*\xff[\xe2\xe3\xf2\xf3\xfa\xfb]/, { container: 'mp3' }],
@@ -37,21 +38,34 @@ const SIGNATURES: readonly (readonly [RegExp, FileIdentity])[] = [
   [/^MThd/, nameUnsupported('MIDI')],
 ];
 
+async function identifyFlac(source: ByteSource): Promise<FileIdentity> {
+  const flac = await readFlacMetadata(source);
+  return flac === null ? DAMAGED_FILE : { container: 'flac', flac };
+}
+
 async function identifyContent(source: ByteSource): Promise<FileIdentity> {
-  const view = await readView(source, await skipId3Tags(source), SIGNATURE_WINDOW_SIZE);
-  const signature = getTag(view, 0, SIGNATURE_WINDOW_SIZE);
+  const contentOffset = await skipId3Tags(source);
+  const view = await readView(source, contentOffset, MP3_SEARCH_SIZE);
+  const signature = getTag(view, 0, MP3_SEARCH_SIZE);
+  if (/^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/.test(signature)) return identifyWav(source);
   if (/^FORM[^]{4}AIF[FC]/.test(signature)) return identifyAiff(source, getTag(view, 8) === 'AIFC');
-  if (signature.startsWith('caff')) return identifyCaf(source);
-  return SIGNATURES.find(([pattern]) => pattern.test(signature))?.[1] ?? UNKNOWN_FILE;
+  if (signature.startsWith('caff\0')) return identifyCaf(source);
+  if (signature.startsWith('fLaC')) return identifyFlac(source);
+  const identity = SIGNATURES.find(([pattern]) => pattern.test(signature))?.[1];
+  if (identity !== undefined) return identity;
+  if (findFirstMp3Frame(view) !== null) return { container: 'mp3' };
+  // Only audio files have ID3 tags.
+  return contentOffset > 0 ? DAMAGED_FILE : UNKNOWN_FILE;
 }
 
 /** Recognises a file by its content, never its name. Rejects only if `source.read` does. */
 export async function identifyFile(source: ByteSource): Promise<FileIdentity> {
+  if (source.byteCount === 0) return { container: 'empty' };
   try {
     return await identifyContent(source);
   } catch (error) {
     // A DataView throws this where the file ends inside a header.
-    if (error instanceof RangeError) return UNKNOWN_FILE;
+    if (error instanceof RangeError) return DAMAGED_FILE;
     throw error;
   }
 }

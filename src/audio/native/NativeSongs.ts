@@ -4,11 +4,11 @@ import { PHONE_STRINGS } from '../../constants/strings/phone';
 import { describeError } from '../../utils/describeError';
 import { Emitter } from '../../utils/Emitter';
 import type { ImportedSong, ImportResult } from '../AudioEngine';
-import type { SongDriver, SongStreamRequest } from '../player/PlayerDriver';
+import type { SongDriver, SongScan, SongStreamRequest } from '../player/PlayerDriver';
 import { probeSong } from '../player/songImport';
 import { copyDocument, pickDocument, removeCopies } from './documentPicker';
 import { getBaseName, getParentPath } from './fileUris';
-import { describeSong, resolveSongFile } from './songFiles';
+import { describeSong, resolveSongFile, scanSong } from './songFiles';
 import { createSongUri, parseSongUri } from './songUris';
 import NativeNilasFiles from './specs/NativeNilasFiles';
 import NativeNilasPlatform from './specs/NativeNilasPlatform';
@@ -64,9 +64,13 @@ export class NativeSongs implements SongDriver {
       .catch((error: unknown) => this.reportStreamFailure(generation, describeError(error)));
   }
 
-  async readWaveform(uri: string, barCount: number): Promise<Float32Array> {
+  async readWaveform({ uri, durationSec }: ImportedSong, barCount: number): Promise<Float32Array> {
     const file = await resolveSongFile(uri);
-    return Float32Array.from(await NativeNilasPlayer.readWaveform(file, barCount));
+    return Float32Array.from(await NativeNilasPlayer.readWaveform(file, durationSec, barCount));
+  }
+
+  scan(uri: string): Promise<SongScan> {
+    return scanSong(uri);
   }
 
   private async importDocument(documentUri: string, name: string): Promise<ImportResult> {

@@ -13,6 +13,7 @@ import type {
   Recording,
 } from '../AudioEngine';
 import type { Spectrum } from '../EffectEngine';
+import type { DecodedExtent } from '../formats/DecodedExtent';
 import type { Command } from './protocol';
 
 /** The audio output and the C++ Player that runs in it. */
@@ -49,6 +50,11 @@ export interface SongStreamRequest {
   readonly startSec: number;
 }
 
+export interface SongScan extends DecodedExtent {
+  /** The result of `isTruncated`. */
+  readonly isTruncated: boolean;
+}
+
 export interface SongDriver {
   /** Opens the system file picker. Resolves with a URI for `probe`, or `null` if dismissed. */
   pickFile(): Promise<string | null>;
@@ -62,7 +68,9 @@ export interface SongDriver {
    * and continues: the Player decides whether the song loops.
    */
   startStream(request: SongStreamRequest): void;
-  readWaveform(uri: string, barCount: number): Promise<Float32Array>;
+  readWaveform(song: ImportedSong, barCount: number): Promise<Float32Array>;
+  /** Finds every gap that playback and export pass over, and fill with silence. */
+  scan(uri: string): Promise<SongScan>;
   /** The latest stream could not be opened or decoded. The event is the cause. */
   readonly onStreamFailed: Subscribe<string>;
 }

@@ -7,6 +7,7 @@ import {
   type AudioEngine,
   type EngineError,
   type ExportJob,
+  type ImportedSong,
   type ImportResult,
   type InputDevice,
   type InputSelection,
@@ -26,6 +27,7 @@ import { MarkerTrack } from './MarkerTrack';
 import type { PlayerDriver } from './PlayerDriver';
 import { STATUS_LENGTH } from './protocol';
 import { Recorder } from './Recorder';
+import { applySongScan } from './songDamage';
 import { importSong } from './songImport';
 import { SongStream } from './SongStream';
 import { decodeNewGestures, decodeStatus } from './status';
@@ -143,8 +145,12 @@ export class PlayerEngine implements AudioEngine {
     return importSong(this.driver.songs, uri);
   }
 
-  getWaveform(uri: string, barCount: number): Promise<Float32Array> {
-    return this.driver.songs.readWaveform(uri, barCount);
+  getWaveform(song: ImportedSong, barCount: number): Promise<Float32Array> {
+    return this.driver.songs.readWaveform(song, barCount);
+  }
+
+  async checkSong(song: ImportedSong): Promise<ImportedSong> {
+    return applySongScan(song, await this.driver.songs.scan(song.uri));
   }
 
   setLoop(loop: boolean): void {

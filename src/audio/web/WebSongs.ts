@@ -3,7 +3,7 @@ import { transfer } from 'comlink';
 import { describeError } from '../../utils/describeError';
 import { Emitter } from '../../utils/Emitter';
 import type { ImportedSong, ImportResult } from '../AudioEngine';
-import type { SongDriver, SongStreamRequest } from '../player/PlayerDriver';
+import type { SongDriver, SongScan, SongStreamRequest } from '../player/PlayerDriver';
 import { pickFile } from './files/pickFile';
 import type { SongFiles } from './files/SongFiles';
 import { JobWorker, runInNewWorker } from './JobWorker';
@@ -56,9 +56,14 @@ export class WebSongs implements SongDriver {
     });
   }
 
-  async readWaveform(uri: string, barCount: number): Promise<Float32Array> {
+  async readWaveform({ uri, durationSec }: ImportedSong, barCount: number): Promise<Float32Array> {
     const file = await this.files.getFile(uri);
-    return runInNewWorker(this.module, (jobs) => jobs.readWaveform(file, barCount));
+    return runInNewWorker(this.module, (jobs) => jobs.readWaveform(file, durationSec, barCount));
+  }
+
+  async scan(uri: string): Promise<SongScan> {
+    const file = await this.files.getFile(uri);
+    return runInNewWorker(this.module, (jobs) => jobs.scanSong(file));
   }
 
   private async runStream(request: SongStreamRequest): Promise<void> {

@@ -12,6 +12,7 @@ import { FactRow } from '../FactRow';
 import { SwitchRow } from '../SwitchRow';
 import { Text } from '../Text';
 import { SeekableWaveform } from '../Waveform';
+import { SongDamageBanner } from './SongDamageBanner';
 
 interface SongCardProps {
   readonly song: ImportedSong;
@@ -29,6 +30,7 @@ export function SongCard({ song, waveform, getPositionSec, onSeek }: SongCardPro
       <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
         {song.name}
       </Text>
+      <SongDamageBanner song={song} />
       <View style={styles.waveformFrame}>
         <SeekableWaveform
           peaks={waveform}

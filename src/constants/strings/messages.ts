@@ -38,14 +38,27 @@ export const PRESET_FILE_MESSAGES = {
     (skippedCount > 0 ? ` Skipped ${skippedCount} that you already have.` : ''),
 } as const;
 
+const UNREADABLE_FILE = "This file can't be opened as audio.";
+
 export const IMPORT_MESSAGES = {
-  unreadable: "This file can't be opened as audio.",
+  unreadable: UNREADABLE_FILE,
+  empty: `${UNREADABLE_FILE} It's empty.`,
+  damaged: `${UNREADABLE_FILE} It's damaged or incomplete. Try another copy.`,
   unsupported: (formatName: string): string =>
     `Nilas can't play ${formatName} files on this device. Convert it to WAV or FLAC.`,
   tooLong: (maxHours: number): string => `This file is longer than the limit of ${maxHours} hours.`,
   missing: "This file can't be found. It may have been moved or deleted.",
   noSpace: "There isn't enough space to import this file.",
   failed: (cause: string): string => `The file couldn't be imported: ${cause}`,
+} as const;
+
+export const DAMAGE_MESSAGES = {
+  gaps: (times: readonly string[]): string =>
+    times.length === 1
+      ? `This song is damaged at ${times[0]}. That part is missing when you play or export it.`
+      : `This song is damaged in ${times.length} places, from ${times[0]} to ${times[times.length - 1]}. Those parts are missing when you play or export it.`,
+  truncated: (endTime: string): string =>
+    `This file is incomplete, so the song stops early, at ${endTime}.`,
 } as const;
 
 export const SOURCE_MESSAGES = {

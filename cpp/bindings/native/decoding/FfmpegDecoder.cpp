@@ -1,8 +1,9 @@
 #include <algorithm>
+#include <string_view>
 #include <utility>
 
-#include "bindings/native/Ffmpeg.h"
 #include "bindings/native/decoding/DecoderBackends.h"
+#include "bindings/native/decoding/FfmpegCodec.h"
 
 namespace nilas {
 namespace {
@@ -10,92 +11,106 @@ namespace {
 using ffmpeg::checkResult;
 using ffmpeg::takeOwnership;
 
-constexpr std::array kPhoneCodecs{AV_CODEC_ID_AAC, AV_CODEC_ID_ALAC, AV_CODEC_ID_FLAC,
-                                  AV_CODEC_ID_MP3};
 /// Decoded and dropped before a seek's target, to fill AAC's overlap and MP3's bit reservoir.
 constexpr std::int64_t kPrerollFrameCount = 12000;
+/// Concatenated MP3 files have tags between their frames.
+constexpr std::array<std::string_view, 4> kTagSignatures{"ID3", "TAG", "APETAGEX", "LYRICSBEGIN"};
+
+ffmpeg::Pointer<AVFormatContext> openContainer(const std::string& path, const char* demuxerName) {
+  AVFormatContext* context = nullptr;
+  checkResult(
+      avformat_open_input(&context, path.c_str(), av_find_input_format(demuxerName), nullptr),
+      "open the song");
+  auto container = takeOwnership(context);
+  checkResult(avformat_find_stream_info(context, nullptr), "read the song's streams");
+  return container;
+}
+
+AVStream* findAudioStream(AVFormatContext& container) {
+  const std::span streams(container.streams, container.nb_streams);
+  const auto isVideo = [](const AVStream* stream) {
+    return stream->codecpar->codec_type == AVMEDIA_TYPE_VIDEO;
+  };
+  if (!streams.empty() && std::all_of(streams.begin(), streams.end(), isVideo)) {
+    throw NoAudioStreamError("The file holds only video");
+  }
+  return streams[checkResult(
+      av_find_best_stream(&container, AVMEDIA_TYPE_AUDIO, -1, -1, nullptr, 0),
+      "find an audio stream")];
+}
+
+/// FFmpeg's MP3 parser puts whatever precedes a frame into that frame's packet.
+bool startsWithMp3Frame(const AVPacket& packet) {
+  return packet.size >= 2 && packet.data[0] == 0xFF && (packet.data[1] & 0xE6U) == 0xE2;
+}
+
+bool startsWithTag(const AVPacket& packet) {
+  const std::string_view bytes(reinterpret_cast<const char*>(packet.data), packet.size);
+  return std::any_of(kTagSignatures.begin(), kTagSignatures.end(),
+                     [bytes](std::string_view signature) { return bytes.starts_with(signature); });
+}
 
 /// Calls FFmpeg directly: react-native-audio-api's wrapper seeks only to a packet, up to 93 ms off.
-class FfmpegDecoder final : public SongDecoder {
+class FfmpegDecoder final : public BlockDecoder {
  public:
   FfmpegDecoder(std::string path, const char* demuxerName)
-      : path_(std::move(path)), demuxerName_(demuxerName) {
-    openStream();
-    openCodec();
-  }
+      : path_(std::move(path)),
+        demuxerName_(demuxerName),
+        container_(openContainer(path_, demuxerName)),
+        stream_(findAudioStream(*container_)),
+        codec_(*stream_->codecpar, stream_->time_base),
+        frameTimeBase_{1, stream_->codecpar->sample_rate},
+        startTimestamp_(stream_->start_time == AV_NOPTS_VALUE ? 0 : stream_->start_time) {}
 
-  SongFormat getFormat() const override {
-    return {static_cast<double>(frameTimeBase_.den), channelCount_};
-  }
+  SongFormat getFormat() const override { return codec_.getFormat(); }
 
   std::int64_t countFrames() override {
-    // FFmpeg guesses the length of an MP3 without a Xing header from the first frames' bit rate.
-    const bool hasExactDuration = stream_->duration > 0 && container_->duration_estimation_method !=
-                                                               AVFMT_DURATION_FROM_BITRATE;
-    const std::int64_t duration = hasExactDuration
+    const std::int64_t duration = hasReliableDuration()
                                       ? stream_->duration
                                       : FfmpegDecoder(path_, demuxerName_).sumPacketDurations();
     return av_rescale_q(duration, stream_->time_base, frameTimeBase_);
   }
 
-  void skipToFrame(std::int64_t frameIndex) override {
-    firstFrameIndex_ = frameIndex;
+  void seekToFrame(std::int64_t frameIndex) override {
     if (frameIndex <= kPrerollFrameCount) return;
     const std::int64_t timestamp =
         startTimestamp_ +
         av_rescale_q(frameIndex - kPrerollFrameCount, frameTimeBase_, stream_->time_base);
-    checkResult(av_seek_frame(container_.get(), stream_->index, timestamp, AVSEEK_FLAG_BACKWARD),
-                "seek in the song");
-    avcodec_flush_buffers(codec_.get());
+    if (isMp3File()) {
+      // av_seek_frame reads through the file too, but would count junk as audio.
+      while (readPacket() && packet_->pts < timestamp) continue;
+    } else {
+      checkResult(av_seek_frame(container_.get(), stream_->index, timestamp, AVSEEK_FLAG_BACKWARD),
+                  "seek in the song");
+    }
+    codec_.flush();
   }
 
-  std::span<const float> readBlock() override {
-    while (decodeFrame()) {
-      const std::int64_t frameIndex = av_rescale_q(
-          decoded_->best_effort_timestamp - startTimestamp_, stream_->time_base, frameTimeBase_);
-      const std::size_t skippedSampleCount =
-          std::clamp<std::int64_t>(firstFrameIndex_ - frameIndex, 0, decoded_->nb_samples) *
-          channelCount_;
-      const std::span<const float> samples = convertFrame();
-      if (skippedSampleCount < samples.size()) return samples.subspan(skippedSampleCount);
+  DecodedBlock decodeBlock() override {
+    const AVFrame* frame = codec_.receiveFrame();
+    for (; frame == nullptr; frame = codec_.receiveFrame()) {
+      if (!readPacket()) return {};
+      if (!codec_.sendPacket(*packet_)) hasSkippedDamage_ = true;
     }
-    return {};
+    const std::int64_t frameIndex = av_rescale_q(frame->best_effort_timestamp - startTimestamp_,
+                                                 stream_->time_base, frameTimeBase_);
+    return {frameIndex, codec_.convertFrame(), std::exchange(hasSkippedDamage_, false)};
   }
 
  private:
-  void openStream() {
-    AVFormatContext* container = nullptr;
-    checkResult(
-        avformat_open_input(&container, path_.c_str(), av_find_input_format(demuxerName_), nullptr),
-        "open the song");
-    container_ = takeOwnership(container);
-    checkResult(avformat_find_stream_info(container, nullptr), "read the song's streams");
-    stream_ = container->streams[checkResult(
-        av_find_best_stream(container, AVMEDIA_TYPE_AUDIO, -1, -1, nullptr, 0),
-        "find an audio stream")];
-    if (stream_->start_time != AV_NOPTS_VALUE) startTimestamp_ = stream_->start_time;
-  }
+  bool isMp3File() const { return std::string_view(demuxerName_) == "mp3"; }
 
-  void openCodec() {
-    const AVCodecID codecId = stream_->codecpar->codec_id;
-    if (std::find(kPhoneCodecs.begin(), kPhoneCodecs.end(), codecId) == kPhoneCodecs.end()) {
-      throw UnsupportedCodecError(avcodec_get_name(codecId));
-    }
-    const AVCodec* decoder = avcodec_find_decoder(codecId);
-    codec_ = takeOwnership(avcodec_alloc_context3(decoder));
-    checkResult(avcodec_parameters_to_context(codec_.get(), stream_->codecpar),
-                "configure the decoder");
-    // With this, trimming the encoder's delay from a frame also advances its timestamp.
-    codec_->pkt_timebase = stream_->time_base;
-    checkResult(avcodec_open2(codec_.get(), decoder, nullptr), "open the decoder");
-
-    frameTimeBase_ = {1, stream_->codecpar->sample_rate};
-    channelCount_ = stream_->codecpar->ch_layout.nb_channels;
-    if (channelCount_ < 1) throw std::runtime_error("No audio channel in " + path_);
+  bool hasReliableDuration() const {
+    // FFmpeg guesses the length of an MP3 without a Xing header from the first frames' bit rate.
+    const bool isGuess = container_->duration_estimation_method == AVFMT_DURATION_FROM_BITRATE;
+    const double durationSec = static_cast<double>(stream_->duration) * av_q2d(stream_->time_base);
+    const double byteCount = durationSec * static_cast<double>(stream_->codecpar->bit_rate) / 8;
+    const bool isTruncated = byteCount > static_cast<double>(avio_size(container_->pb));
+    return durationSec > 0 && !isGuess && !isTruncated;
   }
 
   /// Returns false at the end of the readable data, so a truncated file plays as far as it goes.
-  bool readPacket() {
+  bool demuxPacket() {
     do {
       av_packet_unref(packet_.get());
       const int result = av_read_frame(container_.get(), packet_.get());
@@ -105,57 +120,42 @@ class FfmpegDecoder final : public SongDecoder {
     return true;
   }
 
+  /// Drops what is not a frame from an MP3, and the time that the demuxer has counted for it.
+  bool readPacket() {
+    for (bool isInTag = false; demuxPacket();) {
+      if (!isMp3File() || startsWithMp3Frame(*packet_)) {
+        packet_->pts -= droppedDuration_;
+        packet_->dts = packet_->pts;
+        return true;
+      }
+      droppedDuration_ += packet_->duration;
+      isInTag = isInTag || startsWithTag(*packet_);
+      if (!isInTag) hasSkippedDamage_ = true;
+    }
+    return false;
+  }
+
   std::int64_t sumPacketDurations() {
     std::int64_t duration = 0;
     while (readPacket()) duration += packet_->duration;
     return duration;
   }
 
-  /// Returns false at the end of the song. A damaged packet yields no frame and is passed over.
-  bool decodeFrame() {
-    while (avcodec_receive_frame(codec_.get(), decoded_.get()) != 0) {
-      if (!readPacket()) return false;
-      avcodec_send_packet(codec_.get(), packet_.get());
-    }
-    return true;
-  }
-
-  std::span<const float> convertFrame() {
-    av_frame_unref(converted_.get());
-    converted_->format = AV_SAMPLE_FMT_FLT;
-    converted_->sample_rate = frameTimeBase_.den;
-    av_channel_layout_default(&converted_->ch_layout, channelCount_);
-
-    int result = swr_convert_frame(converter_.get(), converted_.get(), decoded_.get());
-    if (result == AVERROR_INPUT_CHANGED) {
-      // Concatenated MP3 files change their channel count or rate in mid-stream.
-      swr_close(converter_.get());
-      result = swr_convert_frame(converter_.get(), converted_.get(), decoded_.get());
-    }
-    checkResult(result, "convert the song's samples");
-    return {reinterpret_cast<const float*>(converted_->data[0]),
-            static_cast<std::size_t>(converted_->nb_samples) * channelCount_};
-  }
-
   std::string path_;
   const char* demuxerName_;
   ffmpeg::Pointer<AVFormatContext> container_;
-  ffmpeg::Pointer<AVCodecContext> codec_;
-  ffmpeg::Pointer<SwrContext> converter_ = takeOwnership(swr_alloc());
+  AVStream* stream_;
+  FfmpegCodec codec_;
+  AVRational frameTimeBase_;
+  std::int64_t startTimestamp_;
+  std::int64_t droppedDuration_ = 0;
+  bool hasSkippedDamage_ = false;
   ffmpeg::Pointer<AVPacket> packet_ = takeOwnership(av_packet_alloc());
-  ffmpeg::Pointer<AVFrame> decoded_ = takeOwnership(av_frame_alloc());
-  ffmpeg::Pointer<AVFrame> converted_ = takeOwnership(av_frame_alloc());
-  AVStream* stream_ = nullptr;
-  AVRational frameTimeBase_{};
-  int channelCount_ = 0;
-  std::int64_t startTimestamp_ = 0;
-  /// Frames before this one are dropped.
-  std::int64_t firstFrameIndex_ = 0;
 };
 
 }  // namespace
 
-std::unique_ptr<SongDecoder> openFfmpegDecoder(const std::string& path, const char* demuxerName) {
+std::unique_ptr<BlockDecoder> openFfmpegDecoder(const std::string& path, const char* demuxerName) {
   return std::make_unique<FfmpegDecoder>(path, demuxerName);
 }
 

@@ -11,12 +11,13 @@
 namespace nilas {
 namespace {
 
-/// In a FLAC without a seek table, about one of miniaudio's seeks in ten rescans the file from its
-/// start. Decoding through shorter gaps than this limits a waveform to one pass over the file.
-constexpr std::int64_t kMaxFlacSkipSec = 40;
+/// Each corrupt Ogg packet fails one read. More failures in a row than this mean an I/O error.
+constexpr int kMaxFailedReadCount = 1000;
+/// 255 of the longest Vorbis packets.
+constexpr int kMaxPageFrameCount = 255 * 4096;
 
 /// Calls miniaudio directly: react-native-audio-api's wrapper crashes on an undecodable file.
-class MiniaudioDecoder final : public SongDecoder {
+class MiniaudioDecoder final : public BlockDecoder {
  public:
   explicit MiniaudioDecoder(SongFile file) : file_(std::move(file)) {
     // The Vorbis backend leaks when it refuses a file, so it is tried last and only on Ogg.
@@ -44,40 +45,68 @@ class MiniaudioDecoder final : public SongDecoder {
 
     std::int64_t frameCount = 0;
     MiniaudioDecoder scanner(file_);
-    for (auto block = scanner.readBlock(); !block.empty(); block = scanner.readBlock()) {
-      frameCount += getBlockFrameCount(block);
+    for (auto block = scanner.decodeBlock(); !block.samples.empty();
+         block = scanner.decodeBlock()) {
+      frameCount = getEndFrameIndex(block);
     }
     return frameCount;
   }
 
-  void skipToFrame(std::int64_t frameIndex) override {
-    const std::int64_t skippedFrameCount = frameIndex - std::exchange(frameIndex_, frameIndex);
-    if (skippedFrameCount == 0) return;
-    const bool skipsByDecoding = file_.container == "flac" &&
-                                 skippedFrameCount < kMaxFlacSkipSec * decoder_.outputSampleRate;
-    const ma_result result =
-        skipsByDecoding ? ma_decoder_read_pcm_frames(&decoder_, nullptr, skippedFrameCount, nullptr)
-                        : ma_decoder_seek_to_pcm_frame(&decoder_, frameIndex);
-    // Either call fails past the last frame.
-    ended_ = result != MA_SUCCESS;
+  void seekToFrame(std::int64_t frameIndex) override {
+    frameIndex_ = frameIndex;
+    // This fails past the last frame.
+    ended_ = ma_decoder_seek_to_pcm_frame(&decoder_, frameIndex) != MA_SUCCESS;
   }
 
-  std::span<const float> readBlock() override {
+  DecodedBlock decodeBlock() override {
     if (ended_) return {};
-    samples_.resize(std::size_t{kBlockFrameCount} * decoder_.outputChannels);
-    ma_uint64 frameCount = 0;
-    const ma_result result =
-        ma_decoder_read_pcm_frames(&decoder_, samples_.data(), kBlockFrameCount, &frameCount);
-    if (frameCount == 0 && result != MA_AT_END) checkResult(result, "decode");
-    frameIndex_ += static_cast<std::int64_t>(frameCount);
-    return std::span(samples_).first(frameCount * decoder_.outputChannels);
+    samples_.clear();
+    bool followsFailure = hasReadFailed_;
+    for (int readCount = 0; appendFrames() && samples_.empty(); ++readCount) {
+      if (readCount == kMaxFailedReadCount) checkResult(MA_ERROR, "decode");
+      followsFailure = true;
+    }
+    // Vorbis learns its position only at the end of the first page after the lost ones.
+    while (followsFailure && getBlockPosition() <= frameIndex_ &&
+           getBlockFrameCount() < kMaxPageFrameCount) {
+      if (!appendFrames() || hasReadFailed_) break;
+    }
+
+    const bool followsDamage = followsFailure && getBlockPosition() > frameIndex_;
+    const DecodedBlock block{followsDamage ? getBlockPosition() : frameIndex_, samples_,
+                             followsDamage};
+    frameIndex_ = getEndFrameIndex(block);
+    return block;
   }
 
  private:
+  /// Returns false at the end of the file. A read that fails appends the frames before the damage.
+  bool appendFrames() {
+    const std::size_t sampleCount = samples_.size();
+    samples_.resize(sampleCount + std::size_t{kBlockFrameCount} * decoder_.outputChannels);
+    ma_uint64 frameCount = 0;
+    const ma_result result = ma_decoder_read_pcm_frames(&decoder_, &samples_[sampleCount],
+                                                        kBlockFrameCount, &frameCount);
+    samples_.resize(sampleCount + frameCount * decoder_.outputChannels);
+    hasReadFailed_ = result != MA_SUCCESS && result != MA_AT_END;
+    return result != MA_AT_END;
+  }
+
+  std::int64_t getBlockFrameCount() const {
+    return std::ssize(samples_) / getFormat().channelCount;
+  }
+
   bool containsFrame(std::int64_t frameIndex) const {
     MiniaudioDecoder scanner(file_);
-    scanner.skipToFrame(frameIndex);
-    return !scanner.readBlock().empty();
+    scanner.seekToFrame(frameIndex);
+    return !scanner.decodeBlock().samples.empty();
+  }
+
+  /// Asks the backend, since the decoder's own cursor only counts the frames that it has returned.
+  std::int64_t getBlockPosition() const {
+    ma_uint64 frameIndex = 0;
+    ma_data_source_get_cursor_in_pcm_frames(decoder_.pBackend, &frameIndex);
+    return static_cast<std::int64_t>(frameIndex) - getBlockFrameCount();
   }
 
   std::int64_t getHeaderFrameCount() {
@@ -96,12 +125,13 @@ class MiniaudioDecoder final : public SongDecoder {
   ma_decoder decoder_{};
   std::int64_t frameIndex_ = 0;
   bool ended_ = false;
+  bool hasReadFailed_ = false;
   std::vector<float> samples_;
 };
 
 }  // namespace
 
-std::unique_ptr<SongDecoder> openMiniaudioDecoder(const SongFile& file) {
+std::unique_ptr<BlockDecoder> openMiniaudioDecoder(const SongFile& file) {
   return std::make_unique<MiniaudioDecoder>(file);
 }
 

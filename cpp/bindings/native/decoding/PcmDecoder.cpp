@@ -1,5 +1,6 @@
 #include <algorithm>
 #include <bit>
+#include <utility>
 #include <vector>
 
 #include "bindings/native/decoding/DecoderBackends.h"
@@ -11,7 +12,7 @@ namespace {
 constexpr int kMaxPcmChannelCount = 256;
 constexpr int kMaxBytesPerSample = 8;
 
-class PcmDecoder final : public SongDecoder {
+class PcmDecoder final : public BlockDecoder {
  public:
   PcmDecoder(const std::string& path, const PcmLayout& layout)
       : file_(path, File::Access::read),
@@ -20,22 +21,21 @@ class PcmDecoder final : public SongDecoder {
 
   SongFormat getFormat() const override { return layout_.format; }
   std::int64_t countFrames() override { return layout_.frameCount; }
-  void skipToFrame(std::int64_t frameIndex) override { frameIndex_ = frameIndex; }
+  void seekToFrame(std::int64_t frameIndex) override { frameIndex_ = frameIndex; }
 
-  std::span<const float> readBlock() override {
+  DecodedBlock decodeBlock() override {
     const std::int64_t remainingFrameCount = layout_.frameCount - frameIndex_;
     bytes_.resize(std::clamp<std::int64_t>(remainingFrameCount, 0, kBlockFrameCount) *
                   bytesPerFrame_);
     const std::size_t byteCount =
         file_.read(layout_.dataOffset + frameIndex_ * bytesPerFrame_, bytes_);
     const std::int64_t frameCount = static_cast<std::int64_t>(byteCount) / bytesPerFrame_;
-    frameIndex_ += frameCount;
 
     samples_.resize(frameCount * layout_.format.channelCount);
     for (std::size_t index = 0; index < samples_.size(); ++index) {
       samples_[index] = convertSample(loadSampleBits(&bytes_[index * layout_.bytesPerSample]));
     }
-    return samples_;
+    return {std::exchange(frameIndex_, frameIndex_ + frameCount), samples_};
   }
 
  private:
@@ -71,7 +71,7 @@ class PcmDecoder final : public SongDecoder {
 
 }  // namespace
 
-std::unique_ptr<SongDecoder> openPcmDecoder(const std::string& path, const PcmLayout& layout) {
+std::unique_ptr<BlockDecoder> openPcmDecoder(const std::string& path, const PcmLayout& layout) {
   const int channelCount = layout.format.channelCount;
   if (channelCount < 1 || channelCount > kMaxPcmChannelCount || layout.bytesPerSample < 1 ||
       layout.bytesPerSample > kMaxBytesPerSample) {

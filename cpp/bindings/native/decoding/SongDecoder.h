@@ -1,42 +1,38 @@
 #pragma once
 
-#include <cstdint>
-#include <memory>
-#include <span>
-#include <stdexcept>
+#include <vector>
 
-#include "bindings/native/decoding/SongFile.h"
+#include "bindings/native/decoding/BlockDecoder.h"
 
 namespace nilas {
 
-/// The container is readable, but the phones have no decoder for the codec that `what()` names.
-class UnsupportedCodecError : public std::runtime_error {
- public:
-  using std::runtime_error::runtime_error;
-};
-
-/// Reads a song forwards, in constant memory. To go back, open a new decoder. Every method throws
-/// std::runtime_error if the file cannot be read.
+/// Reads a song forwards, in constant memory, with silence in each damaged span. To go back, create
+/// a new one. It throws what BlockDecoder throws.
 class SongDecoder {
  public:
-  /// The block length of the decoders that can choose it.
-  static constexpr int kBlockFrameCount = 4096;
+  explicit SongDecoder(const SongFile& file) : decoder_(openBlockDecoder(file)) {}
 
-  virtual ~SongDecoder() = default;
-
-  virtual SongFormat getFormat() const = 0;
-  /// Scans the file if its header has no reliable length.
-  virtual std::int64_t countFrames() = 0;
+  SongFormat getFormat() const { return decoder_->getFormat(); }
   /// `frameIndex` is not before the next frame that `readBlock` would return.
-  virtual void skipToFrame(std::int64_t frameIndex) = 0;
+  void skipToFrame(std::int64_t frameIndex);
   /// Interleaved samples, valid until the next call. Empty at the end of the song.
-  virtual std::span<const float> readBlock() = 0;
+  std::span<const float> readBlock();
 
   int getBlockFrameCount(std::span<const float> block) const {
     return static_cast<int>(block.size()) / getFormat().channelCount;
   }
-};
 
-std::unique_ptr<SongDecoder> openSongDecoder(const SongFile& file);
+ private:
+  void decodePendingBlock();
+
+  std::unique_ptr<BlockDecoder> decoder_;
+  /// The next frame to return.
+  std::int64_t frameIndex_ = 0;
+  /// Positions count only after a seek or damage. In converted files the others jitter.
+  bool isAligned_ = false;
+  /// Decoded, but not yet returned. It does not begin before `frameIndex_`.
+  DecodedBlock pending_;
+  std::vector<float> silence_;
+};
 
 }  // namespace nilas

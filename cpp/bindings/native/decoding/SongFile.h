@@ -3,6 +3,7 @@
 #include <cstdint>
 #include <optional>
 #include <string>
+#include <vector>
 
 #include "player/song/SongFormat.h"
 
@@ -20,6 +21,16 @@ struct PcmLayout {
   bool littleEndian = false;
 };
 
+/// src/audio/formats/frames/flacMetadata.ts.
+struct FlacLayout {
+  SongFormat format;
+  /// The signature and the STREAMINFO block.
+  std::vector<std::uint8_t> header;
+  std::int64_t dataOffset = 0;
+  int maxBlockSize = 0;
+  int maxFrameSize = 0;
+};
+
 /// A file as src/audio/formats identified it from its content.
 struct SongFile {
   /// Absolute.
@@ -27,6 +38,7 @@ struct SongFile {
   std::string container;
   /// Present for AIFF and CAF.
   std::optional<PcmLayout> pcm;
+  std::optional<FlacLayout> flac;
 };
 
 }  // namespace nilas

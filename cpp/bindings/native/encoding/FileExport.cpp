@@ -75,7 +75,7 @@ std::vector<float> renderBatch(SongDecoder* decoder, ExportRenderer& renderer) {
 
 bool renderFileExport(const FileExport& request, const CancellationFlag& cancelled,
                       const std::function<void(double)>& onProgress) {
-  const auto decoder = request.song ? openSongDecoder(*request.song) : nullptr;
+  const auto decoder = request.song ? std::make_unique<SongDecoder>(*request.song) : nullptr;
   const auto renderer = std::make_unique<ExportRenderer>(
       request.plan, *request.hold, decoder ? decoder->getFormat() : SongFormat{});
   const PartialFile file(request.path);

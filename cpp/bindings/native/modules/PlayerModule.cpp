@@ -3,8 +3,8 @@
 #include <cstring>
 #include <utility>
 
+#include "bindings/native/decoding/BlockDecoder.h"
 #include "bindings/native/decoding/SongAnalysis.h"
-#include "bindings/native/decoding/SongDecoder.h"
 #include "bindings/native/encoding/FileExport.h"
 
 namespace nilas {
@@ -18,15 +18,27 @@ PcmEncoding parsePcmEncoding(const std::string& name) {
   return name == "unsigned" ? PcmEncoding::unsignedInteger : PcmEncoding::signedInteger;
 }
 
+PcmLayout convertPcmLayout(const spec::PcmLayout& pcm) {
+  return {.format = {pcm.sampleRate, pcm.channelCount},
+          .frameCount = static_cast<std::int64_t>(pcm.frameCount),
+          .dataOffset = static_cast<std::int64_t>(pcm.dataOffset),
+          .bytesPerSample = pcm.bytesPerSample,
+          .encoding = parsePcmEncoding(pcm.encoding),
+          .littleEndian = pcm.littleEndian};
+}
+
+FlacLayout convertFlacLayout(const spec::FlacLayout& flac) {
+  return {.format = {flac.sampleRate, flac.channelCount},
+          .header = {flac.header.begin(), flac.header.end()},
+          .dataOffset = static_cast<std::int64_t>(flac.dataOffset),
+          .maxBlockSize = flac.maxBlockSize,
+          .maxFrameSize = flac.maxFrameSize};
+}
+
 SongFile convertSongFile(const spec::SongFile& file) {
-  if (!file.pcm) return {file.path, file.container, std::nullopt};
   return {file.path, file.container,
-          PcmLayout{.format = {file.pcm->sampleRate, file.pcm->channelCount},
-                    .frameCount = static_cast<std::int64_t>(file.pcm->frameCount),
-                    .dataOffset = static_cast<std::int64_t>(file.pcm->dataOffset),
-                    .bytesPerSample = file.pcm->bytesPerSample,
-                    .encoding = parsePcmEncoding(file.pcm->encoding),
-                    .littleEndian = file.pcm->littleEndian}};
+          file.pcm ? std::optional(convertPcmLayout(*file.pcm)) : std::nullopt,
+          file.flac ? std::optional(convertFlacLayout(*file.flac)) : std::nullopt};
 }
 
 template <typename Snapshot>
@@ -96,9 +108,21 @@ react::AsyncPromise<spec::SongProbe> PlayerModule::probeSong(jsi::Runtime& runti
     try {
       const auto [format, durationSec] = describeSong(song);
       return spec::SongProbe{durationSec, format.sampleRate, format.channelCount, std::nullopt};
-    } catch (const UnsupportedCodecError& error) {
-      return spec::SongProbe{.unsupportedCodec = error.what()};
+    } catch (const UnsupportedFormatError& error) {
+      return spec::SongProbe{.unsupportedFormat = error.what()};
+    } catch (const NoAudioStreamError&) {
+      return spec::SongProbe{};
     }
+  });
+}
+
+react::AsyncPromise<spec::DecodedExtent> PlayerModule::scanSong(jsi::Runtime& runtime,
+                                                                const spec::SongFile& file) {
+  return tasks_.runTask<spec::DecodedExtent>(runtime, [this, song = convertSongFile(file)] {
+    const auto [durationSec, gaps] = scanSongFile(song, tasks_.getShutdownFlag());
+    spec::DecodedExtent extent{durationSec, {}};
+    for (const SongGap& gap : gaps) extent.gaps.push_back({gap.startSec, gap.endSec});
+    return extent;
   });
 }
 
@@ -110,9 +134,10 @@ void PlayerModule::streamSong(jsi::Runtime& /*runtime*/, const spec::SongFile& f
 
 react::AsyncPromise<std::vector<float>> PlayerModule::readWaveform(jsi::Runtime& runtime,
                                                                    const spec::SongFile& file,
+                                                                   double durationSec,
                                                                    int barCount) {
-  return tasks_.runTask<std::vector<float>>(runtime, [this, file, barCount] {
-    return measureWaveform(convertSongFile(file), barCount, tasks_.getShutdownFlag());
+  return tasks_.runTask<std::vector<float>>(runtime, [this, file, durationSec, barCount] {
+    return measureWaveform(convertSongFile(file), durationSec, barCount, tasks_.getShutdownFlag());
   });
 }
 

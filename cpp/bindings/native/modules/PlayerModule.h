@@ -35,10 +35,13 @@ class PlayerModule final : public react::NativeNilasPlayerCxxSpec<PlayerModule> 
   void readSpectrum(jsi::Runtime& runtime, jsi::Object buffer);
 
   react::AsyncPromise<spec::SongProbe> probeSong(jsi::Runtime& runtime, const spec::SongFile& file);
+  react::AsyncPromise<spec::DecodedExtent> scanSong(jsi::Runtime& runtime,
+                                                    const spec::SongFile& file);
   void streamSong(jsi::Runtime& runtime, const spec::SongFile& file, double generation,
                   double startSec);
   react::AsyncPromise<std::vector<float>> readWaveform(jsi::Runtime& runtime,
-                                                       const spec::SongFile& file, int barCount);
+                                                       const spec::SongFile& file,
+                                                       double durationSec, int barCount);
 
   react::AsyncPromise<std::string> renderExport(jsi::Runtime& runtime,
                                                 const spec::FileExport& request);

@@ -46,19 +46,19 @@ std::optional<StreamRequest> SongStreamer::waitForRequest() {
 }
 
 void SongStreamer::streamSong(const StreamRequest& request) {
-  auto decoder = openSongDecoder(request.file);
-  const SongFormat format = decoder->getFormat();
-  decoder->skipToFrame(std::llround(request.startSec * format.sampleRate));
+  SongDecoder decoder(request.file);
+  const SongFormat format = decoder.getFormat();
+  decoder.skipToFrame(std::llround(request.startSec * format.sampleRate));
   SongFeed feed(format, sampleRate_, request.generation, request.startSec);
 
   SongChunk chunk;
   do {
     while (!feed.readChunk(chunk)) {
-      const std::span<const float> block = decoder->readBlock();
+      const std::span<const float> block = decoder.readBlock();
       if (!block.empty()) {
-        feed.write(block.data(), decoder->getBlockFrameCount(block));
+        feed.write(block.data(), decoder.getBlockFrameCount(block));
       } else if (feed.markEnd()) {
-        decoder = openSongDecoder(request.file);
+        decoder = SongDecoder(request.file);
       } else {
         throw std::runtime_error("No audio samples in " + request.file.path);
       }

@@ -1,5 +1,6 @@
-import { getInt64, getTag, readView, type ByteSource } from '../ByteSource';
-import { findChunk, type ByteRange, type ChunkHeader } from '../findChunk';
+import { getTag, readView, type ByteSource } from '../ByteSource';
+import { parseMp4BoxHeader } from '../chunkHeaders';
+import { findChunk, type ByteRange } from '../findChunk';
 
 /** The `ALACSpecificConfig` of an Apple Lossless track. */
 export interface AlacConfig {
@@ -19,13 +20,6 @@ const CONFIG_BOX_HEADER = '\0\0\0\x24alac\0\0\0\0';
 const BIT_DEPTHS = [16, 20, 24, 32];
 const MAX_FRAMES_PER_PACKET = 65536;
 const MAX_CHANNEL_COUNT = 8;
-
-function parseBoxHeader(view: DataView): ChunkHeader {
-  const tag = getTag(view, 4);
-  const size = view.getUint32(0);
-  if (size === 1) return { tag, headerSize: 16, bodySize: getInt64(view, 8) - 16 };
-  return { tag, headerSize: 8, bodySize: size === 0 ? Infinity : size - 8 };
-}
 
 function parseConfig(view: DataView, offset: number): AlacConfig {
   const config = {
@@ -50,7 +44,7 @@ function parseConfig(view: DataView, offset: number): AlacConfig {
 async function readTrackConfig(source: ByteSource, track: ByteRange): Promise<AlacConfig | null> {
   let box: ByteRange | null = track;
   for (const tag of SAMPLE_DESCRIPTION_PATH) {
-    box = await findChunk(source, box, tag, parseBoxHeader);
+    box = await findChunk(source, box, tag, parseMp4BoxHeader);
     if (box === null) return null;
   }
   // MP4 and QuickTime's three sample entry versions each nest the box at a different offset.
@@ -61,9 +55,10 @@ async function readTrackConfig(source: ByteSource, track: ByteRange): Promise<Al
 
 /** Reads the first Apple Lossless track of an MP4 file. Rejects with a RangeError if it is corrupt. */
 export async function readAlacConfig(source: ByteSource): Promise<AlacConfig> {
-  let boxes = await findChunk(source, { start: 0, end: source.byteCount }, 'moov', parseBoxHeader);
+  const file = { start: 0, end: source.byteCount };
+  let boxes: ByteRange | null = await findChunk(source, file, 'moov', parseMp4BoxHeader);
   while (boxes !== null) {
-    const track: ByteRange | null = await findChunk(source, boxes, 'trak', parseBoxHeader);
+    const track: ByteRange | null = await findChunk(source, boxes, 'trak', parseMp4BoxHeader);
     if (track === null) break;
     const config = await readTrackConfig(source, track);
     if (config !== null) return config;

@@ -4,7 +4,7 @@ import type { AlacConfig } from './AlacConfig';
 import { BitReader } from './BitReader';
 import { readChannelElement } from './readChannelElement';
 
-const ELEMENT_TYPES = { single: 0, pair: 1, lowFrequency: 3, data: 4, fill: 6 };
+const ELEMENT_TYPES = { single: 0, pair: 1, lowFrequency: 3, data: 4, fill: 6, end: 7 };
 
 /** For each channel count from 1, the index in WAV order of each channel as ALAC stores them. */
 const WAV_CHANNEL_INDICES = [
@@ -35,8 +35,7 @@ function skipFillElement(bits: BitReader): void {
 
 function readChannels(bits: BitReader, config: AlacConfig): Int32Array[] {
   const channels: Int32Array[] = [];
-  while (channels.length < config.channelCount) {
-    const type = bits.readUnsigned(3);
+  for (let type = bits.readUnsigned(3); type !== ELEMENT_TYPES.end; type = bits.readUnsigned(3)) {
     switch (type) {
       case ELEMENT_TYPES.single:
       case ELEMENT_TYPES.lowFrequency:
@@ -54,6 +53,10 @@ function readChannels(bits: BitReader, config: AlacConfig): Int32Array[] {
       default:
         throw new RangeError(`Unexpected element type ${type} after ${channels.length} channels`);
     }
+    if (channels.length > config.channelCount) break;
+  }
+  if (channels.length !== config.channelCount) {
+    throw new RangeError(`Expected ${config.channelCount} channels, found ${channels.length}`);
   }
   return channels;
 }

@@ -10,19 +10,40 @@ export type PcmLayout = {
   littleEndian: boolean;
 };
 
+export type FlacLayout = {
+  sampleRate: number;
+  channelCount: CodegenTypes.Int32;
+  header: ReadonlyArray<CodegenTypes.Int32>;
+  dataOffset: number;
+  maxBlockSize: CodegenTypes.Int32;
+  maxFrameSize: CodegenTypes.Int32;
+};
+
 /** A file as `identifyFile` describes it. Every path in this module is absolute. */
 export type SongFile = {
   path: string;
   container: string;
   pcm?: PcmLayout;
+  flac?: FlacLayout;
 };
 
 export type SongProbe = {
   durationSec: number;
   sampleRate: number;
+  /** 0 if the file has no audio stream. */
   channels: CodegenTypes.Int32;
-  /** If present, it names a codec without a decoder, and the other fields are 0. */
-  unsupportedCodec?: string;
+  /** If present, it names a codec or a format without a decoder, and the other fields are 0. */
+  unsupportedFormat?: string;
+};
+
+export type SongGap = {
+  startSec: number;
+  endSec: number;
+};
+
+export type DecodedExtent = {
+  durationSec: number;
+  gaps: ReadonlyArray<SongGap>;
 };
 
 export type StreamFailure = {
@@ -57,8 +78,13 @@ export interface Spec extends TurboModule {
 
   /** Rejects if the file cannot be decoded. */
   probeSong(file: SongFile): Promise<SongProbe>;
+  scanSong(file: SongFile): Promise<DecodedExtent>;
   streamSong(file: SongFile, generation: number, startSec: number): void;
-  readWaveform(file: SongFile, barCount: CodegenTypes.Int32): Promise<Array<number>>;
+  readWaveform(
+    file: SongFile,
+    durationSec: number,
+    barCount: CodegenTypes.Int32,
+  ): Promise<Array<number>>;
 
   /** Runs one export at a time. Rejects with the cause of any failure but a write. */
   renderExport(request: FileExport): Promise<'done' | 'cancelled' | 'writeFailed'>;

@@ -13,6 +13,7 @@ export function createPcmReader(source: ByteSource, layout: PcmLayout): SongRead
     sampleRate,
     channelCount,
     readDurationSec: async () => frameCount / sampleRate,
+    readExtent: async () => ({ durationSec: frameCount / sampleRate, gaps: [] }),
     async *readBlocks(startSec) {
       const startFrame = Math.round(startSec * sampleRate);
       for (let frame = startFrame; frame < frameCount; frame += blockFrameCount) {

@@ -1,13 +1,9 @@
 import {
-  ADTS,
   BlobSource,
-  EncodedPacketSink,
-  FLAC,
+  canDecodeAudio,
   Input,
   MATROSKA,
-  MP3,
   MP4,
-  OGG,
   QTFF,
   WAVE,
   WEBM,
@@ -15,47 +11,57 @@ import {
 } from 'mediabunny';
 
 import type { ByteSource } from '../../formats/ByteSource';
+import type { BlockDecoder } from './BlockDecoder';
+import { createWebCodecsDecoder } from './createWebCodecsDecoder';
+import { joinBlocks } from './joinBlocks';
 import { openAlacDecoder } from './openAlacDecoder';
-import { openWebCodecsDecoder } from './openWebCodecsDecoder';
-import { readTrackDurationSec } from './readTrackDurationSec';
-import { UnsupportedFormatError, type SongReader } from './SongReader';
-import type { TrackDecoder } from './TrackDecoder';
-import { trimBlocks } from './trimBlocks';
+import { scanBlocks } from './scanBlocks';
+import { readDecodedFormat, skipCorruptPackets } from './skipCorruptPackets';
+import { NoAudioTrackError, UnsupportedFormatError, type SongReader } from './SongReader';
+import { estimateTrackDurationSec, measureTrackDurationSec } from './trackDuration';
 
-const FORMATS = [MP4, QTFF, MATROSKA, WEBM, WAVE, OGG, FLAC, MP3, ADTS];
-/** The demuxer serves one request at a time, so playback waits for at most one step. */
-const INDEX_STEP_SEC = 5;
+const FORMATS = [MP4, QTFF, MATROSKA, WEBM, WAVE];
+/** MP4 and Matroska codecs that Mediabunny does not know. Any other unknown ID is corrupt. */
+const UNSUPPORTED_CODEC_ID_PATTERN = /^(samr|sawb|ima4|QDM2|ac-4|mlpa|mh[am]1|apac|drms|A_[\w/]+)$/;
 
-async function buildSeekIndex(track: InputAudioTrack): Promise<void> {
-  const format = await track.input.getFormat();
-  if (format !== FLAC && format !== MP3 && format !== ADTS) return;
-  const sink = new EncodedPacketSink(track);
-  for (let timeSec = INDEX_STEP_SEC; ; timeSec += INDEX_STEP_SEC) {
-    const packet = await sink.getPacket(timeSec, { metadataOnly: true });
-    if (packet === null || packet.timestamp < timeSec - INDEX_STEP_SEC) return;
-  }
-}
-
-async function openTrackDecoder(track: InputAudioTrack, source: ByteSource): Promise<TrackDecoder> {
-  const codecId = await track.getInternalCodecId();
+async function openTrackDecoder(track: InputAudioTrack, source: ByteSource): Promise<BlockDecoder> {
+  const codecId = String(await track.getInternalCodecId());
   if (codecId === 'alac') return openAlacDecoder(track, source);
-  if (await track.canDecode()) return openWebCodecsDecoder(track);
-  throw new UnsupportedFormatError(String((await track.getCodec()) ?? codecId).toUpperCase());
+  if (await track.canDecode()) return createWebCodecsDecoder(track);
+
+  const codec = await track.getCodec();
+  const isUnsupported = codec
+    ? !(await canDecodeAudio(codec))
+    : UNSUPPORTED_CODEC_ID_PATTERN.test(codecId);
+  if (isUnsupported) throw new UnsupportedFormatError((codec ?? codecId).toUpperCase());
+  throw new Error(`The configuration of codec ${codecId} is corrupt`);
 }
 
-/** Reads the containers that Mediabunny demuxes. `source` is the content of `file`. */
+async function findAudioTrack(input: Input): Promise<InputAudioTrack> {
+  const track = await input.getPrimaryAudioTrack();
+  if (track !== null) return track;
+  const hasOtherTracks = (await input.getTracks()).length > 0;
+  throw hasOtherTracks ? new NoAudioTrackError() : new Error('The file has no readable track');
+}
+
+/** Reads the containers that Mediabunny demuxes whole. `source` is the content of `file`. */
 export async function openContainerReader(file: Blob, source: ByteSource): Promise<SongReader> {
   const input = new Input({ source: new BlobSource(file), formats: FORMATS });
   try {
-    const track = await input.getPrimaryAudioTrack();
-    if (track === null) throw new Error('The file has no audio track');
-    const decoder = await openTrackDecoder(track, source);
+    const track = await findAudioTrack(input);
+    const decodeBlocks = await openTrackDecoder(track, source);
+    const format = await readDecodedFormat(decodeBlocks);
     return {
-      sampleRate: decoder.sampleRate,
-      channelCount: decoder.channelCount,
-      readDurationSec: () => readTrackDurationSec(track, source),
-      readBlocks: (startSec) => trimBlocks(decoder, startSec),
-      buildSeekIndex: () => buildSeekIndex(track),
+      ...format,
+      readDurationSec: () => estimateTrackDurationSec(track, file.size),
+      async readExtent() {
+        const durationSec = await measureTrackDurationSec(track);
+        // Any bytes are valid PCM.
+        const isPcm = (await input.getFormat()) === WAVE;
+        return isPcm ? { durationSec, gaps: [] } : scanBlocks(decodeBlocks, durationSec);
+      },
+      readBlocks: (startSec) =>
+        joinBlocks(skipCorruptPackets(decodeBlocks, startSec), format, startSec),
       dispose: () => input.dispose(),
     };
   } catch (error) {

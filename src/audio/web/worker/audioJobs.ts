@@ -3,7 +3,7 @@
 import { expose } from 'comlink';
 
 import type { ImportResult } from '../../AudioEngine';
-import type { ExportOutcome, SongStreamRequest } from '../../player/PlayerDriver';
+import type { ExportOutcome, SongScan, SongStreamRequest } from '../../player/PlayerDriver';
 import { openSongReader } from '../decoding/openSongReader';
 import { instantiatePlayerWasm, type PlayerWasm } from '../wasm/playerExports';
 import { RENDER_FORMAT } from '../wasm/WasmExportRenderer';
@@ -11,6 +11,7 @@ import { convertSong, renderExport } from './exportStages';
 import { probeSongFile } from './probeSongFile';
 import { readWaveform } from './readWaveform';
 import { serveAudio, type RemoteAudio } from './remoteAudio';
+import { scanSongFile } from './scanSongFile';
 import { SongStreamer } from './SongStreamer';
 import { writeExport, type ExportFile, type ReportProgress } from './writeExport';
 import { writeRecording } from './writeRecording';
@@ -32,8 +33,12 @@ export class AudioJobs {
     return this.streamer.streamSong(request, file, port);
   }
 
-  readWaveform(file: File, barCount: number): Promise<Float32Array> {
-    return readWaveform(this.wasm, file, barCount);
+  scanSong(file: File): Promise<SongScan> {
+    return scanSongFile(file);
+  }
+
+  readWaveform(file: File, durationSec: number, barCount: number): Promise<Float32Array> {
+    return readWaveform(this.wasm, file, durationSec, barCount);
   }
 
   async decodeSong(file: File): Promise<RemoteAudio> {

@@ -1,6 +1,9 @@
 import type { ImportResult } from '../../AudioEngine';
+import { identifyFile } from '../../formats/identifyFile';
+import { getRefusal, UNREADABLE } from '../../player/songDamage';
+import { createByteSource } from '../decoding/createByteSource';
 import { openSongReader } from '../decoding/openSongReader';
-import { UnsupportedFormatError } from '../decoding/SongReader';
+import { NoAudioTrackError, UnsupportedFormatError } from '../decoding/SongReader';
 
 export async function probeSongFile(uri: string, file: File): Promise<ImportResult> {
   try {
@@ -9,8 +12,10 @@ export async function probeSongFile(uri: string, file: File): Promise<ImportResu
     const { sampleRate, channelCount: channels } = reader;
     return { status: 'ok', song: { uri, name: file.name, durationSec, sampleRate, channels } };
   } catch (error) {
-    return error instanceof UnsupportedFormatError
-      ? { status: 'unsupported', formatName: error.formatName }
-      : { status: 'unreadable' };
+    if (error instanceof UnsupportedFormatError) {
+      return { status: 'unsupported', formatName: error.formatName };
+    }
+    if (error instanceof NoAudioTrackError) return UNREADABLE;
+    return getRefusal(await identifyFile(createByteSource(file)));
   }
 }

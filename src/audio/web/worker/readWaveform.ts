@@ -24,10 +24,10 @@ async function writeRange(
 export async function readWaveform(
   wasm: PlayerWasm,
   file: File,
+  durationSec: number,
   barCount: number,
 ): Promise<Float32Array> {
   const reader = await openSongReader(file);
-  const durationSec = await reader.readDurationSec();
   const frameCount = Math.round(durationSec * reader.sampleRate);
   const peaks = new WasmWaveformPeaks(wasm, barCount, frameCount, reader.channelCount);
   if (durationSec <= MAX_DECODED_SEC) {

@@ -1,0 +1,93 @@
+import { getTag, readView, type ByteSource } from './ByteSource';
+import {
+  AIFF_HEADER_SIZE,
+  CAF_HEADER_SIZE,
+  parseAiffChunkHeader,
+  parseCafChunkHeader,
+  parseMp4BoxHeader,
+} from './chunkHeaders';
+import type { DecodedExtent } from './DecodedExtent';
+import { findChunk, type Chunk, type ChunkHeaderParser } from './findChunk';
+import type { FlacMetadata } from './frames/flacMetadata';
+import { readMp3LengthHeader } from './frames/mp3LengthHeader';
+import { MAX_OGG_PAGE_SIZE, parseOggPage, type OggPage } from './frames/oggPage';
+import { identifyFile } from './identifyFile';
+import { findWavData } from './wavChunks';
+
+/** Decoders differ in how much of the encoder's delay and padding they drop. */
+const MP3_TOLERANCE_SEC = 0.3;
+const FLAC_TOLERANCE_SEC = 0.001;
+/** Part of a page header, or the zeros with which an interrupted download was preallocated. */
+const CUT_OGG_PATTERN = /^(O|Og|Ogg|OggS|\0{4})$/;
+
+/** A writer that cannot seek declares a size near the limit of a signed or an unsigned integer. */
+function isPlaceholderSize(size: number): boolean {
+  const isNear = (limit: number): boolean => Math.abs(size - limit) <= 2 ** 25;
+  return size === Infinity || isNear(2 ** 31) || isNear(2 ** 32);
+}
+
+function isChunkTruncated(chunk: Chunk | null): boolean {
+  if (chunk === null || isPlaceholderSize(chunk.declaredSize)) return false;
+  // Some writers count a padding byte that they do not write.
+  return chunk.declaredSize > chunk.end - chunk.start + 1;
+}
+
+function findTopLevelChunk(
+  source: ByteSource,
+  start: number,
+  tag: string,
+  parseHeader: ChunkHeaderParser,
+): Promise<Chunk | null> {
+  return findChunk(source, { start, end: source.byteCount }, tag, parseHeader);
+}
+
+function isFlacTruncated(metadata: FlacMetadata, extent: DecodedExtent): boolean {
+  return metadata.sampleCount / metadata.sampleRate > extent.durationSec + FLAC_TOLERANCE_SEC;
+}
+
+async function isMp3Truncated(source: ByteSource, extent: DecodedExtent): Promise<boolean> {
+  const header = await readMp3LengthHeader(source);
+  if (header === null || header.durationSec <= extent.durationSec + MP3_TOLERANCE_SEC) return false;
+  // Gaps shorten an MP3 too.
+  return extent.gaps.length === 0 || header.dataEnd > source.byteCount;
+}
+
+/** Ogg declares no length, and some recorders never mark their last page. */
+async function isOggTruncated(source: ByteSource): Promise<boolean> {
+  const tailOffset = Math.max(source.byteCount - MAX_OGG_PAGE_SIZE, 0);
+  const tail = await readView(source, tailOffset, MAX_OGG_PAGE_SIZE);
+  let page: OggPage | null = null;
+  let offset = tail.byteLength;
+  while (page === null && offset > 0) page = parseOggPage(tail, --offset);
+
+  const pageEnd = offset + (page?.byteCount ?? 0);
+  if (pageEnd > tail.byteLength) return true;
+  return !page?.endsStream && CUT_OGG_PATTERN.test(getTag(tail, pageEnd));
+}
+
+/** Whether a playable file declares more audio than `extent`, which is what its decoder found. */
+export async function isTruncated(source: ByteSource, extent: DecodedExtent): Promise<boolean> {
+  const identity = await identifyFile(source);
+  switch (identity.container) {
+    case 'wav':
+      return isChunkTruncated(await findWavData(source));
+    case 'aiff':
+      return isChunkTruncated(
+        await findTopLevelChunk(source, AIFF_HEADER_SIZE, 'SSND', parseAiffChunkHeader),
+      );
+    case 'caf':
+      return isChunkTruncated(
+        await findTopLevelChunk(source, CAF_HEADER_SIZE, 'data', parseCafChunkHeader),
+      );
+    case 'mp4':
+      return isChunkTruncated(await findTopLevelChunk(source, 0, 'mdat', parseMp4BoxHeader));
+    case 'flac':
+      return isFlacTruncated(identity.flac, extent);
+    case 'mp3':
+      return isMp3Truncated(source, extent);
+    case 'ogg':
+      return isOggTruncated(source);
+    default:
+      return false;
+  }
+}
