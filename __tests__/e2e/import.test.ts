@@ -133,6 +133,7 @@ test('a song with no space for its copy plays, and is reported gone after a rest
   const page = await openApp();
   await limitFreeSpace(page, 200_000);
   await importSong(page, createToneFile(440, 10));
+  await waitForText(page, "Couldn't save a copy of this song.");
   await expectSongToPlay(page, 440);
 
   await waitForText(await restartApp(page), "Your last song can't be found.");

@@ -108,7 +108,7 @@ export interface Recording {
 export type InterruptionReason = 'system' | 'outputLost' | 'inputLost';
 
 export interface EngineError {
-  readonly code: 'engineFailed' | 'songUnreadable' | 'recordingWriteFailed';
+  readonly code: 'engineFailed' | 'songUnreadable' | 'songNotStored' | 'recordingWriteFailed';
   readonly detail: string;
 }
 

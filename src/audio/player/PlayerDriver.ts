@@ -73,6 +73,8 @@ export interface SongDriver {
   scan(uri: string): Promise<SongScan>;
   /** The latest stream could not be opened or decoded. The event is the cause. */
   readonly onStreamFailed: Subscribe<string>;
+  /** Only for a driver that copies a song after `store` has resolved. The event is the cause. */
+  readonly onStoreFailed?: Subscribe<string>;
 }
 
 export interface ExportRequest {

@@ -73,6 +73,7 @@ export class PlayerEngine implements AudioEngine {
     driver.output.onStatus((values) => this.handleStatus(values));
     driver.output.onFailed((detail) => this.reportEngineFailure(detail));
     driver.songs.onStreamFailed((detail) => this.errors.emit({ code: 'songUnreadable', detail }));
+    driver.songs.onStoreFailed?.((detail) => this.errors.emit({ code: 'songNotStored', detail }));
   }
 
   setParams(params: ParameterSet): void {

@@ -1,7 +1,7 @@
 import { transfer } from 'comlink';
 
 import { describeError } from '../../utils/describeError';
-import { Emitter } from '../../utils/Emitter';
+import { Emitter, type Subscribe } from '../../utils/Emitter';
 import type { ImportedSong, ImportResult } from '../AudioEngine';
 import type { SongDriver, SongScan, SongStreamRequest } from '../player/PlayerDriver';
 import { pickFile } from './files/pickFile';
@@ -16,6 +16,7 @@ const PICKER_FILTER =
 export class WebSongs implements SongDriver {
   private readonly streamFailed = new Emitter<string>();
   readonly onStreamFailed = this.streamFailed.subscribe;
+  readonly onStoreFailed: Subscribe<string>;
 
   private readonly streamWorker: JobWorker;
   /** Selecting a song probes it again, which must not delay playback a second time. */
@@ -27,6 +28,7 @@ export class WebSongs implements SongDriver {
     private readonly output: WebOutput,
     private readonly files: SongFiles,
   ) {
+    this.onStoreFailed = files.onCopyFailed;
     this.streamWorker = new JobWorker(module);
   }
 

@@ -3,9 +3,9 @@ import { formatController, formatCount } from './formatting';
 
 export const STORAGE_MESSAGES = {
   presetsReadFailed: "Your saved presets couldn't be read. They haven't been changed.",
-  presetsWriteFailed: "Couldn't save your presets. Storage may be full.",
+  presetsWriteFailed: "Couldn't save your presets. Storage may be full or read-only.",
   settingsReadFailed: "Your settings couldn't be read. Nilas is using its defaults.",
-  settingsWriteFailed: "Couldn't save your settings. Storage may be full.",
+  settingsWriteFailed: "Couldn't save your settings. Storage may be full or read-only.",
   retry: 'Retry',
 } as const;
 
@@ -76,6 +76,8 @@ export const INTERRUPTION_MESSAGES = {
 export const ENGINE_ERROR_MESSAGES = {
   engineFailed: (cause: string): string => `The audio engine failed: ${cause}`,
   songUnreadable: (): string => "The rest of this song can't be read. The file may be damaged.",
+  songNotStored: (): string =>
+    "Couldn't save a copy of this song. Storage may be full. It plays until you close Nilas.",
   recordingWriteFailed: (): string => 'Recording stopped: not enough space. It was kept this far.',
 } as const;
 
