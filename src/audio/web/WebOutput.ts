@@ -82,6 +82,8 @@ export class WebOutput implements OutputDriver {
     return () => {
       source.disconnect();
       track.stop();
+      // Chromium keeps the node and its track for as long as the context runs.
+      track.onended = null;
     };
   }
 

@@ -18,6 +18,7 @@ export class SongFiles {
   /** The song plays on from its original, but will not survive a restart. The event is the cause. */
   readonly onCopyFailed = this.copyFailed.subscribe;
 
+  /** By URI, in the order of `addFile`. */
   private readonly originals = new Map<string, File>();
   private readonly enqueue = pLimit(1);
   private keptUri: string | null = null;
@@ -46,7 +47,17 @@ export class SongFiles {
   keepFile(uri: string): void {
     if (uri === this.keptUri) return;
     this.keptUri = uri;
+    this.removeOriginalsBefore(uri);
     void this.enqueue(() => this.replaceKeptFile(uri));
+  }
+
+  /** A later file may be on the Import screen, waiting to be confirmed. */
+  private removeOriginalsBefore(uri: string): void {
+    if (!this.originals.has(uri)) return;
+    for (const earlierUri of this.originals.keys()) {
+      if (earlierUri === uri) return;
+      this.originals.delete(earlierUri);
+    }
   }
 
   private async replaceKeptFile(uri: string): Promise<void> {
