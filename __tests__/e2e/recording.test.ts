@@ -17,6 +17,7 @@ import {
   blockMainThread,
   interruptAudio,
   limitFreeSpace,
+  listStoredFileSizes,
   waitForStoredFiles,
 } from '../../test/e2e/systemConditions';
 import { DESKTOP, openWindow, restartApp } from '../../test/e2e/windows';
@@ -80,6 +81,35 @@ test('a full disk keeps what was recorded', async () => {
   await pressButton(page, 'Record');
   await waitForText(page, 'Recording stopped: not enough space.');
   await expectKeptRecording(page, 3);
+});
+
+test('the empty file of a recording that was never written is deleted', async () => {
+  const page = await openApp();
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const directory = await root.getDirectoryHandle('recordings', { create: true });
+    await directory.getFileHandle(`${crypto.randomUUID()}-Take.wav`, { create: true });
+  });
+
+  await pressButton(page, 'Export');
+  await waitForText(page, 'No recordings yet.');
+  expect(await listStoredFileSizes(page, 'recordings')).toEqual([]);
+});
+
+test('a recording that is stopped before its first sample can be deleted', async () => {
+  const page = await openApp();
+  // The output never starts, so it renders nothing between the two presses.
+  await page.evaluate(() => {
+    AudioContext.prototype.resume = async () => {};
+  });
+  await pressButton(page, 'Record');
+  await downloadWithButton(page, 'Stop recording');
+
+  await pressButton(page, 'Export');
+  await pressButton(page, /^Delete .*\.wav$/);
+  await pressButton(page, 'Delete');
+  await waitForText(page, 'No recordings yet.');
+  expect(await listStoredFileSizes(page, 'recordings')).toEqual([]);
 });
 
 test('a closed app keeps what was recorded', async () => {

@@ -57,23 +57,32 @@ export class WebRecordings implements RecordingDriver {
     this.active = null;
     this.output.postRequest({ type: 'stopRecording' });
     await closed;
-    return this.describeRecording(uri);
+    return this.describeRecording(uri, await readStoredFile(uri));
   }
 
-  /** Leaves out files that a window is still writing, and those that never received a sample. */
+  /**
+   * Leaves out files that a window is still writing. Deletes those that a full disk or a closed app
+   * left empty, which the user could not see.
+   */
   async list(): Promise<readonly Recording[]> {
     const uris = await listUnlockedUris('recordings');
-    const recordings = await Promise.all(uris.map((uri) => this.describeRecording(uri)));
-    return recordings.filter(({ durationSec }) => durationSec > 0);
+    const recordings = await Promise.all(
+      uris.map(async (uri) => {
+        const file = await readStoredFile(uri);
+        if (file !== null) return this.describeRecording(uri, file);
+        await deleteStoredFile(uri);
+        return null;
+      }),
+    );
+    return recordings.filter((recording) => recording !== null);
   }
 
   delete(uri: string): Promise<void> {
     return deleteStoredFile(uri);
   }
 
-  private async describeRecording(uri: string): Promise<Recording> {
+  private async describeRecording(uri: string, file: File | null): Promise<Recording> {
     const name = parseStoredUri(uri).fileName;
-    const file = await readStoredFile(uri);
     if (file === null || file.size < WAV_HEADER_SIZE) return { uri, name, durationSec: 0 };
     const header = new Uint8Array(await file.slice(0, WAV_HEADER_SIZE).arrayBuffer());
     return {
