@@ -4,25 +4,25 @@ import type { Page } from 'playwright-core';
 
 import { playSource, selectMicrophone, waitForCheckedRadio } from '../../test/e2e/appActions';
 import { runCheckpoint } from './checkpoint';
-import { countDropouts } from './countDropouts';
+import { DropoutCounter } from './DropoutCounter';
+import { findLeaks } from './findLeaks';
 import { isFaultMessage, watchMessages } from './messages';
 import { readOutputTotals, startOutputMonitor } from './outputMonitor';
 import { PANEL_ACTIONS } from './panelActions';
+import { PRESET_ACTIONS } from './presetActions';
 import { Random } from './Random';
-import { findLeaks, readResourceUsage, type ResourceUsage } from './resourceUsage';
+import { readResourceUsage, type ResourceUsage } from './resourceUsage';
 import { SCREEN_ACTIONS } from './screenActions';
 
 const ROUND_COUNT = 4;
 const MAX_SEED = 2 ** 31 - 1;
 const SCREENSHOT_PATH = path.resolve('build', 'soak', 'failure.png');
-const WEIGHTED_ACTIONS = [...PANEL_ACTIONS, ...SCREEN_ACTIONS].flatMap(({ weight, run }) =>
-  Array.from({ length: weight }, () => run),
+const WEIGHTED_ACTIONS = [...PANEL_ACTIONS, ...PRESET_ACTIONS, ...SCREEN_ACTIONS].flatMap(
+  ({ weight, run }) => Array.from({ length: weight }, () => run),
 );
 
 interface StepTotals {
   runCount: number;
-  /** Runs during which the machine had no core to spare. */
-  saturatedCount: number;
   dropoutCount: number;
 }
 
@@ -33,11 +33,14 @@ export class SoakRun {
   private readonly totalsByStep: Record<string, StepTotals> = {};
   private readonly countsByMessage: Record<string, number> = {};
   private readonly stepNames: string[] = [];
+  private readonly dropoutCounter: DropoutCounter;
 
   constructor(
     private readonly page: Page,
     private readonly random: Random,
-  ) {}
+  ) {
+    this.dropoutCounter = new DropoutCounter(page);
+  }
 
   /** Prints the figures, and returns a description of each fault. */
   async runRounds(durationMs: number): Promise<string[]> {
@@ -96,16 +99,14 @@ export class SoakRun {
 
   private async runStep(name: string, run: () => Promise<void>): Promise<void> {
     this.stepNames.push(name);
-    const { count, wasMachineSaturated } = await countDropouts(this.page, run);
-    const totals = (this.totalsByStep[name] ??= {
-      runCount: 0,
-      saturatedCount: 0,
-      dropoutCount: 0,
-    });
+    await run();
+    const { count, idleCoreCount } = await this.dropoutCounter.readDropouts();
+    const totals = (this.totalsByStep[name] ??= { runCount: 0, dropoutCount: 0 });
     totals.runCount++;
     totals.dropoutCount += count;
-    if (wasMachineSaturated) totals.saturatedCount++;
-    else if (count > 0) this.reportFault(`${count} dropouts with a core to spare`);
+    if (count > 0) {
+      this.reportFault(`${count} dropouts, with ${idleCoreCount.toFixed(1)} cores idle`);
+    }
   }
 
   private reportFault(text: string): void {

@@ -31,7 +31,7 @@ const MAX_LEVEL_ERROR_DB = 12;
 const WORKER_SHUTDOWN_SEC = 3;
 
 async function resetPanel(page: Page): Promise<void> {
-  // A change of layout remounts the controls, which keep listeners once they have been hovered.
+  // A change of layout remounts most controls, which resets those that are disabled and ignore a hover.
   await setWindowSize(page, PHONE.viewport);
   await setWindowSize(page, DESKTOP.viewport);
   await openPresetBrowser(page);
@@ -47,20 +47,39 @@ async function resetPanel(page: Page): Promise<void> {
   await waitForLayerCount(page, 0);
 }
 
+/** Reads the list again after each deletion, since the screen refreshes it in the background. */
 async function deleteRecordings(page: Page): Promise<void> {
   await pressButton(page, 'Export');
-  const deleteButtons = getButton(page, /^Delete .+\.wav$/);
-  await deleteButtons
-    .or(page.getByText(/^No recordings yet/))
-    .first()
-    .waitFor();
-  for (const button of (await deleteButtons.all()).reverse()) {
+  const emptyText = page.getByText(/^No recordings yet/);
+  const firstButton = getButton(page, /^Delete .+\.wav$/).first();
+  await firstButton.or(emptyText).waitFor();
+  while (!(await emptyText.isVisible())) {
+    const button = getButton(page, String(await firstButton.getAttribute('aria-label')));
     await button.click();
     await pressButton(page, 'Delete');
     await page.getByRole('dialog').waitFor({ state: 'detached' });
     await button.waitFor({ state: 'detached' });
   }
   await pressButton(page, 'Back');
+}
+
+/**
+ * In react-native-web, a control that has been hovered keeps three more listeners and its last
+ * `pointerenter` event, whose `relatedTarget` may hold a closed screen. Playwright adds attribute
+ * nodes to each element that it acts on. Hovering every control makes both the same each time.
+ */
+async function hoverControls(page: Page): Promise<void> {
+  const controls = page.locator('[role=button], [role=radio], [role=switch], [role=slider]');
+  for (const control of await controls.all()) await control.hover({ force: true });
+}
+
+/** A worker ends some time after its job. */
+async function waitForStableWorkerCount(page: Page): Promise<void> {
+  let previousCount: number;
+  do {
+    previousCount = page.workers().length;
+    await recordOutput(page, WORKER_SHUTDOWN_SEC);
+  } while (page.workers().length !== previousCount);
 }
 
 async function assertFreezeHoldsTone(page: Page): Promise<void> {
@@ -78,11 +97,12 @@ async function assertFreezeHoldsTone(page: Page): Promise<void> {
 /** Rejects if the app no longer imports, freezes or exports. Leaves one song and one export stored. */
 export async function runCheckpoint(page: Page): Promise<void> {
   await resetPanel(page);
-  await deleteRecordings(page);
   await assertFreezeHoldsTone(page);
   await exportFile(page);
+  await deleteRecordings(page);
   await pressButton(page, 'Clear');
   await waitForLayerCount(page, 0);
   await dismissNotices(page);
-  await recordOutput(page, WORKER_SHUTDOWN_SEC);
+  await hoverControls(page);
+  await waitForStableWorkerCount(page);
 }

@@ -33,13 +33,17 @@ export function createPresetFile(random: Random): FilePayload {
   return createFile('presets.json', serializePresetFile([copy]));
 }
 
-/** Returns a copy that is truncated, or has up to 50 random bytes. */
+export function truncateFile({ name, buffer }: FilePayload, random: Random): FilePayload {
+  return createFile(name, buffer.subarray(0, random.getInteger(0, buffer.length - 1)));
+}
+
+/** Returns a copy with up to 50 random bytes. */
 export function corruptFile({ name, buffer }: FilePayload, random: Random): FilePayload {
-  const pickOffset = (): number => random.getInteger(0, buffer.length - 1);
-  if (random.getBoolean()) return createFile(name, buffer.subarray(0, pickOffset()));
   const copy = createFile(name, buffer);
-  for (let remainingCount = random.getInteger(1, 50); remainingCount > 0; remainingCount--) {
-    copy.buffer[pickOffset()] = random.getInteger(0, 255);
+  // A single byte often leaves the file's syntax intact, and so reaches the checks of its values.
+  const byteCount = random.getBoolean() ? 1 : random.getInteger(2, 50);
+  for (let index = 0; index < byteCount; index++) {
+    copy.buffer[random.getInteger(0, buffer.length - 1)] = random.getInteger(0, 255);
   }
   return copy;
 }

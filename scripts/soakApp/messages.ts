@@ -7,6 +7,8 @@ import { getButton } from '../../test/e2e/appActions';
 declare global {
   interface Window {
     reportMessage(text: string): void;
+    /** Set by `expectMessage`, and removed when a message that contains it appears. */
+    expectedMessage?: string;
   }
 }
 
@@ -35,11 +37,30 @@ export async function watchMessages(page: Page, onMessage: (text: string) => voi
         if (reportedBanners.has(banner)) continue;
         reportedBanners.add(banner);
         // Icons are private-use characters.
-        window.reportMessage(banner.textContent.replace(/\p{Private_Use}/gu, ''));
+        const text = banner.textContent.replace(/\p{Private_Use}/gu, '');
+        window.reportMessage(text);
+        if (window.expectedMessage && text.includes(window.expectedMessage)) {
+          delete window.expectedMessage;
+        }
       }
     }).observe(document.body, { childList: true, subtree: true });
   });
   await page.addLocatorHandler(getButton(page, 'Dismiss').first(), () => dismissNotices(page), {
     noWaitAfter: true,
   });
+}
+
+/** Rejects unless `run` makes `text` appear, however briefly. Needs `watchMessages`. */
+export async function expectMessage(
+  page: Page,
+  text: string,
+  run: () => Promise<void>,
+): Promise<void> {
+  await page.evaluate((expected) => (window.expectedMessage = expected), text);
+  await run();
+  try {
+    await page.waitForFunction(() => window.expectedMessage === undefined);
+  } catch (cause) {
+    throw new Error(`The app did not show "${text}"`, { cause });
+  }
 }

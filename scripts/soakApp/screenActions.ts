@@ -2,14 +2,10 @@ import type { Page } from 'playwright-core';
 
 import { getButton, pressButton, selectRadio, startExport } from '../../test/e2e/appActions';
 import type { FilePayload } from '../../test/e2e/audioFiles';
-import { openPresetBrowser, submitPresetName } from '../../test/e2e/presetActions';
+import { chooseFileWithoutLeak } from '../../test/e2e/chooseFileWithoutLeak';
 import type { Action } from './Action';
-import { chooseFileWithoutLeak } from './chooseFileWithoutLeak';
-import { corruptFile, createPresetFile, pickSongFile } from './inputFiles';
+import { corruptFile, pickSongFile, truncateFile } from './inputFiles';
 import type { Random } from './Random';
-
-/** Few enough that names clash. */
-const PRESET_NAMES = ['Air Bell', 'air bell', 'Drone <b>2</b>', 'Ледяной хор', '氷 ❄️'];
 
 /** Selects `file` as the song if the app opens it. */
 export async function tryImportSong(page: Page, file: FilePayload): Promise<void> {
@@ -25,28 +21,12 @@ function importGoodSong(page: Page, random: Random): Promise<void> {
   return tryImportSong(page, pickSongFile(random));
 }
 
+function importTruncatedSong(page: Page, random: Random): Promise<void> {
+  return tryImportSong(page, truncateFile(pickSongFile(random), random));
+}
+
 function importCorruptSong(page: Page, random: Random): Promise<void> {
   return tryImportSong(page, corruptFile(pickSongFile(random), random));
-}
-
-async function savePreset(page: Page, random: Random): Promise<void> {
-  await openPresetBrowser(page);
-  await pressButton(page, 'Save as…');
-  await submitPresetName(page, random.pickItem(PRESET_NAMES));
-  await page.getByRole('textbox', { name: 'Name' }).waitFor({ state: 'detached' });
-  if (await getButton(page, 'Overwrite').isVisible()) await pressButton(page, 'Overwrite');
-  await pressButton(page, 'Back');
-}
-
-async function importPresetFile(page: Page, random: Random): Promise<void> {
-  const file = createPresetFile(random);
-  await openPresetBrowser(page);
-  await chooseFileWithoutLeak(
-    page,
-    'Import presets',
-    random.getBoolean() ? file : corruptFile(file, random),
-  );
-  await pressButton(page, 'Back');
 }
 
 async function visitAbout(page: Page): Promise<void> {
@@ -91,9 +71,8 @@ async function cancelExport(page: Page, random: Random): Promise<void> {
 
 export const SCREEN_ACTIONS: readonly Action[] = [
   { weight: 3, run: importGoodSong },
-  { weight: 3, run: importCorruptSong },
-  { weight: 2, run: savePreset },
-  { weight: 2, run: importPresetFile },
+  { weight: 1, run: importTruncatedSong },
+  { weight: 2, run: importCorruptSong },
   { weight: 1, run: visitAbout },
   { weight: 2, run: exportSound },
   { weight: 2, run: cancelExport },
