@@ -37,6 +37,23 @@ test('it polls a constant value at most 10 times a second', () => {
   expect(readValue.mock.calls.length).toBeLessThanOrEqual(10);
 });
 
+test('two values share one animation frame callback', () => {
+  const requestFrame = jest.spyOn(globalThis, 'requestAnimationFrame');
+  const readValue = () => 1;
+  renderHook(() => [usePolledValue(readValue), usePolledValue(readValue)]);
+  expect(requestFrame).toHaveBeenCalledTimes(1);
+});
+
+test('it keeps polling after another value has unmounted', () => {
+  const readValue = jest.fn(() => 1);
+  const other = renderHook(() => usePolledValue(readValue));
+  const { result } = renderHook(() => usePolledValue(readValue));
+  other.unmount();
+  readValue.mockReturnValue(2);
+  advanceTimers(120);
+  expect(result.current).toBe(2);
+});
+
 test('it does not poll while the screen is covered', () => {
   const readValue = jest.fn(() => 1);
   const { rerender } = renderHook(() => usePolledValue(readValue));

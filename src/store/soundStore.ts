@@ -64,8 +64,8 @@ export function createSoundStore(
       }
     }
 
-    function applyParams(params: ParameterSet): void {
-      set({ params });
+    function applyParams(params: ParameterSet, lastTouch = get().lastTouch): void {
+      set({ params, lastTouch });
       services.engine.setParams(params);
     }
 
@@ -85,8 +85,7 @@ export function createSoundStore(
       lastTouch: null,
 
       setParam(id, value) {
-        set({ lastTouch: { id } });
-        applyParams({ ...get().params, [id]: value });
+        applyParams({ ...get().params, [id]: value }, { id });
         persistSound();
       },
 

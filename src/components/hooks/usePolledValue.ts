@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { cancelSharedFrame, requestSharedFrame } from './sharedFrame';
 import { useIsAppActive } from './useIsAppActive';
 
 /** Every second frame at 60 Hz, which leaves the time in between to gestures. */
@@ -22,11 +24,11 @@ export function usePolledValue<Value>(
   const focused = useIsFocused();
   // In an inactive iOS app, React Native runs each animation frame at once, so this loop would spin.
   const appActive = useIsAppActive();
-  const [value, setValue] = useState(() => readValue(0));
+  // React renders a store's change within the frame, and a change of state in a task after it.
+  const [store] = useState(() => createStore(() => readValue(0)));
 
   useEffect(() => {
     if (!focused || !appActive) return undefined;
-    let frameId: number;
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
     let previousValue = readValue(0);
     let pollTimeMs = performance.now();
@@ -34,7 +36,7 @@ export function usePolledValue<Value>(
     let polledIntervalIndex = -1;
 
     function requestPoll(): void {
-      frameId = requestAnimationFrame(handleFrame);
+      requestSharedFrame(handleFrame);
     }
 
     // Intervals count from the clock's origin, so that all displays redraw in the same frame.
@@ -52,19 +54,19 @@ export function usePolledValue<Value>(
       if (!shallow(nextValue, previousValue)) {
         previousValue = nextValue;
         changeTimeMs = nowMs;
-        setValue(nextValue);
+        store.setState(nextValue, true);
       }
       if (nowMs - changeTimeMs < IDLE_TIMEOUT_MS) requestPoll();
       else timeoutId = setTimeout(pollValue, IDLE_POLL_INTERVAL_MS);
     }
 
-    setValue(previousValue);
+    store.setState(previousValue, true);
     requestPoll();
     return () => {
-      cancelAnimationFrame(frameId);
+      cancelSharedFrame(handleFrame);
       clearTimeout(timeoutId);
     };
-  }, [appActive, focused, intervalMs, readValue]);
+  }, [appActive, focused, intervalMs, readValue, store]);
 
-  return value;
+  return useStore(store);
 }

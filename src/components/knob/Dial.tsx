@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { COLORS } from '../../constants/theme';
+import { FixedPaintBounds } from '../FixedPaintBounds';
 
 const SWEEP_RADIANS = 1.5 * Math.PI;
 const ARC_RADIUS = 45;
@@ -31,6 +32,7 @@ function buildArcPath(start: number, end: number): string {
 
 const TRACK_AND_CAP = (
   <G>
+    <FixedPaintBounds />
     <Path d={buildArcPath(0, 1)} stroke={COLORS.track} {...ARC_STYLE} />
     <Circle cy={3} r={34} fill={COLORS.background} />
     <Circle r={33} fill={COLORS.track} />

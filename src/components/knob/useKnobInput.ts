@@ -92,7 +92,8 @@ export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
       .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
       .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
       .onStart(() => resetParam(id));
-    return Gesture.Simultaneous(drag, doubleTap);
+    // In a browser each gesture measures the view on a move. After `drag`, that would force a layout.
+    return Gesture.Simultaneous(doubleTap, drag);
   }, [changeValue, hostGesture, id, parameter, resetParam, sensitivity]);
 
   const sliderProps = createSliderProps({

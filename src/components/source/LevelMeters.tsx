@@ -1,13 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 
 import type { Meters } from '../../audio/AudioEngine';
 import { SOURCE_STRINGS } from '../../constants/strings/mainPanel';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useStandaloneServices } from '../../store';
 import { clamp } from '../../utils/clamp';
+import { FixedPaintBounds } from '../FixedPaintBounds';
 import { usePolledValue } from '../hooks/usePolledValue';
-import { ISOLATED_LAYER_STYLE } from '../renderingHints';
 import { usePanelMetrics } from '../panel/panelMetrics';
 import { Text } from '../Text';
 
@@ -40,7 +41,10 @@ function MeterBar({ signal, vertical = false }: MeterBarProps): ReactElement {
     };
   }, [engine, signal]);
   const levelDb = usePolledValue(readLevel);
-  const fraction = 1 - levelDb / FLOOR_DB;
+  const percent = 100 * (1 - levelDb / FLOOR_DB);
+  const fillBounds = vertical
+    ? { y: 100 - percent, width: 100, height: percent }
+    : { width: percent, height: 100 };
 
   return (
     <View
@@ -52,15 +56,16 @@ function MeterBar({ signal, vertical = false }: MeterBarProps): ReactElement {
       aria-valuenow={Math.round(levelDb)}
       style={[styles.track, vertical ? styles.verticalTrack : styles.horizontalTrack]}
     >
-      <View
-        style={[
-          styles.fill,
-          {
-            backgroundColor: getLevelColor(levelDb),
-            transform: [vertical ? { scaleY: fraction } : { scaleX: fraction }],
-          },
-        ]}
-      />
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
+        <FixedPaintBounds />
+        <Rect {...fillBounds} fill={getLevelColor(levelDb)} />
+      </Svg>
     </View>
   );
 }
@@ -109,5 +114,4 @@ const styles = StyleSheet.create({
   track: { overflow: 'hidden', backgroundColor: COLORS.line, borderRadius: RADIUS.round },
   horizontalTrack: { flex: 1, height: THICKNESS },
   verticalTrack: { width: THICKNESS, height: TOUCH_TARGET - SPACING.sm },
-  fill: { ...ISOLATED_LAYER_STYLE, flex: 1, transformOrigin: 'left bottom' },
 });

@@ -5,6 +5,7 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { COLORS } from '../../constants/theme';
 import { useServices } from '../../store';
 import { useAccent, useDeepAccent } from '../AccentContext';
+import { FixedPaintBounds } from '../FixedPaintBounds';
 import type { Size } from '../hooks/useLayoutSize';
 import { usePolledValue } from '../hooks/usePolledValue';
 import { ALIASED_SHAPE_PROPS, ISOLATED_LAYER_STYLE } from '../renderingHints';
@@ -77,6 +78,7 @@ export const SpectrumPlot = memo(function SpectrumPlot({ size }: { readonly size
           <Stop offset={1} stopColor={deepAccent} stopOpacity={0.1} />
         </LinearGradient>
       </Defs>
+      <FixedPaintBounds />
       <Traces size={size} heldFill={`url(#${gradientId})`} />
     </Svg>
   );
