@@ -61,8 +61,9 @@ NILAS_EXPORT(songConverterFlush) std::size_t songConverterFlush(SongConverterHan
 
 NILAS_EXPORT(songConverterRead)
 void songConverterRead(SongConverterHandle* handle, StereoFrame* frames) {
-  std::ranges::copy(handle->output, frames);
-  handle->output.clear();
+  FrameQueue& output = handle->output;
+  std::copy_n(output.data(), output.size(), frames);
+  output.removeFrames(output.size());
 }
 
 NILAS_EXPORT(createWaveform)

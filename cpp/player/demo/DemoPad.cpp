@@ -85,17 +85,20 @@ void DemoPad::render(StereoChunk& output, int frameCount) {
   const auto firstChord =
       static_cast<std::int64_t>(std::max(timeSec - kCrossfadeSeconds, 0.0) / kChordSeconds);
   const auto lastChord = static_cast<std::int64_t>(endSec / kChordSeconds);
-  output = {};
+  std::array<Float4, kChunkSize> mix{};
   for (std::int64_t chordIndex = firstChord; chordIndex <= lastChord; ++chordIndex) {
     for (int noteIndex = 0; noteIndex < kNoteCount; ++noteIndex) {
-      addNote(chordIndex, noteIndex, output, frameCount);
+      addNote(chordIndex, noteIndex, std::span(mix).first(frameCount));
     }
+  }
+  for (int frame = 0; frame < kChunkSize; ++frame) {
+    output.left[frame] = mix[frame][0] + mix[frame][2];
+    output.right[frame] = mix[frame][1] + mix[frame][3];
   }
   frameIndex_ += frameCount;
 }
 
-void DemoPad::addNote(std::int64_t chordIndex, int noteIndex, StereoChunk& output,
-                      int frameCount) const {
+void DemoPad::addNote(std::int64_t chordIndex, int noteIndex, std::span<Float4> frames) const {
   // The phase is a 32-bit fraction of a cycle: a table index, then an interpolation fraction.
   constexpr int kFractionBitCount = 32 - kTableBitCount;
   constexpr std::uint32_t kFractionRange = 1U << kFractionBitCount;
@@ -104,16 +107,15 @@ void DemoPad::addNote(std::int64_t chordIndex, int noteIndex, StereoChunk& outpu
   std::uint32_t phase = phaseStep * static_cast<std::uint32_t>(frameIndex_);
 
   const double timeSec = static_cast<double>(frameIndex_) / sampleRate_;
+  const auto frameCount = static_cast<int>(frames.size());
   Float4 gains = getNoteGains(chordIndex, noteIndex, timeSec);
   const Float4 endGains = getNoteGains(chordIndex, noteIndex, timeSec + frameCount / sampleRate_);
   const Float4 gainStep = (endGains - gains) / static_cast<float>(frameCount);
 
-  for (int frame = 0; frame < frameCount; ++frame) {
+  for (Float4& frame : frames) {
     const Float4* points = &wavetable_[phase / kFractionRange];
     const float fraction = static_cast<float>(phase % kFractionRange) / kFractionRange;
-    const Float4 lanes = gains * (points[0] + fraction * (points[1] - points[0]));
-    output.left[frame] += lanes[0] + lanes[2];
-    output.right[frame] += lanes[1] + lanes[3];
+    frame += gains * (points[0] + fraction * (points[1] - points[0]));
     phase += phaseStep;
     gains += gainStep;
   }

@@ -2,6 +2,7 @@
 
 #include <array>
 #include <cstdint>
+#include <span>
 
 #include "effect/dsp/Simd.h"
 #include "effect/dsp/StereoChunk.h"
@@ -22,7 +23,8 @@ class DemoPad {
   static constexpr int kTableBitCount = 11;
   static constexpr int kTableSize = 1 << kTableBitCount;
 
-  void addNote(std::int64_t chordIndex, int noteIndex, StereoChunk& output, int frameCount) const;
+  /// Each of `frames` has the lanes of `wavetable_`.
+  void addNote(std::int64_t chordIndex, int noteIndex, std::span<simd::Float4> frames) const;
 
   /// One cycle and a guard point. The lanes are the body's left and right, then the overtones'.
   std::array<simd::Float4, kTableSize + 1> wavetable_{};

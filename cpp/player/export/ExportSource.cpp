@@ -52,7 +52,7 @@ void ExportSource::renderDemo(StereoChunk& output, int frameCount) {
 
 void ExportSource::renderSong(StereoChunk& output, int frameCount) {
   // Silence follows a song that is shorter than the plan says.
-  if (std::ssize(song_) < frameCount) song_.resize(frameCount);
+  if (std::ssize(song_) < frameCount) song_.appendFrames(frameCount - song_.size());
   popFrames(song_, output.left.data(), output.right.data(), frameCount);
 }
 

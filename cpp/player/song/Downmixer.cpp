@@ -52,14 +52,22 @@ Downmixer::Downmixer(int channelCount) : channelGains_(getLayout(channelCount)) 
 }
 
 void Downmixer::process(const float* interleaved, int frameCount, FrameQueue& output) const {
-  for (int frame = 0; frame < frameCount; ++frame) {
+  const std::span<StereoFrame> frames = output.appendFrames(frameCount);
+  // Stereo, the usual case, needs no gains, and its loop vectorizes.
+  if (channelGains_.size() == kChannelCount) {
+    for (StereoFrame& frame : frames) {
+      for (float& sample : frame) sample = silenceInvalidSample(*interleaved++);
+    }
+    return;
+  }
+  for (StereoFrame& frame : frames) {
     StereoFrame mix{};
     for (const StereoFrame& gains : channelGains_) {
       const float sample = silenceInvalidSample(*interleaved++);
       mix[0] += gains[0] * sample;
       mix[1] += gains[1] * sample;
     }
-    output.push_back(mix);
+    frame = mix;
   }
 }
 

@@ -29,9 +29,9 @@ void Resampler::process(FrameQueue& input, std::ptrdiff_t frameCount, FrameQueue
     if (converters_[0]) {
       convertBlock(input, blockSize, output);
     } else {
-      output.insert(output.end(), input.begin(), input.begin() + blockSize);
+      std::copy_n(input.data(), blockSize, output.appendFrames(blockSize).begin());
     }
-    input.erase(input.begin(), input.begin() + blockSize);
+    input.removeFrames(blockSize);
   }
 }
 
@@ -40,13 +40,11 @@ void Resampler::convertBlock(const FrameQueue& input, int frameCount, FrameQueue
   int convertedCount = 0;
   for (int channel = 0; channel < kChannelCount; ++channel) {
     double* block = blocks_[channel].data();
-    std::transform(input.begin(), input.begin() + frameCount, block,
-                   [channel](const StereoFrame& frame) { return frame[channel]; });
+    for (int frame = 0; frame < frameCount; ++frame) block[frame] = input[frame][channel];
     convertedCount = converters_[channel]->process(block, frameCount, converted[channel]);
   }
-  for (int frame = 0; frame < convertedCount; ++frame) {
-    output.push_back(
-        {static_cast<float>(converted[0][frame]), static_cast<float>(converted[1][frame])});
+  for (StereoFrame& frame : output.appendFrames(convertedCount)) {
+    frame = {static_cast<float>(*converted[0]++), static_cast<float>(*converted[1]++)};
   }
 }
 

@@ -20,7 +20,7 @@ void SongConverter::flush(FrameQueue& output) {
       std::llround(static_cast<double>(songFrameCount_) * rateRatio_);
   // Silence pushes the last frames out of the resampler.
   while (outputFrameCount_ < totalFrameCount) {
-    input_.resize(kChunkSize);
+    input_.appendFrames(kChunkSize);
     resampleInput(output);
   }
 }
