@@ -145,6 +145,16 @@ test('the song plays without a dropout during an export', async () => {
   expectSteadyLevel(output);
 });
 
+test('a WAV export of the demo loads under 50 kB of code', async () => {
+  const page = await openApp();
+  const scriptUrls: string[] = [];
+  page.on('worker', (worker) => scriptUrls.push(worker.url()));
+  await exportFile(page, { lengthSec: 10 });
+  const scripts = await Promise.all(scriptUrls.map(async (url) => (await fetch(url)).text()));
+  expect(scripts).toHaveLength(2);
+  expect(scripts.join('').length).toBeLessThan(50_000);
+});
+
 test('Cancel leaves no file', async () => {
   const page = await openApp();
   await startLongExport(page);

@@ -7,7 +7,7 @@ const FULL_SCALE = 2 ** 23;
 const encoder = new WasmWavEncoder(createPlayerWasm());
 
 function encodeAndParse(samples: number[], lostByteCount = 0) {
-  const data = encoder.encodeSamples(Float32Array.from(samples));
+  const data = encoder.encodeSamples(Float32Array.from(samples)).slice();
   const keptData = data.subarray(0, data.length - lostByteCount);
   const { header } = encoder.finalizeHeader(
     encoder.createHeader(44100),

@@ -37,7 +37,7 @@ export class MemoryExportDriver implements ExportDriver {
         if (packet) renderer.writeSong(packet);
         else renderer.endSong();
       }
-      blocks.push(renderer.renderBlock());
+      blocks.push(renderer.renderBlock().slice());
       onProgress(renderer.getProgress());
     }
     this.files.set(request.fileName, deinterleaveStereo(concatSignals(...blocks)));

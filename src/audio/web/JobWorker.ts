@@ -1,25 +1,28 @@
 import { wrap, type Remote } from 'comlink';
 
 import type { AudioJobs } from './worker/audioJobs';
+import type { ExportJobs } from './worker/exportJobs';
 
-type Job<Result> = (jobs: Remote<AudioJobs>) => Promise<Result>;
+type Job<Jobs, Result> = (jobs: Remote<Jobs>) => Promise<Result>;
+/** What Comlink makes of an exposed class. Its own types cannot infer this for a type parameter. */
+type RemoteClass<Jobs> = new (module: WebAssembly.Module) => Promise<Remote<Jobs>>;
 
-/** A worker with an instance of the wasm module of its own. */
-export class JobWorker {
-  private readonly worker = new Worker(new URL('./worker/audioJobs.ts', import.meta.url), {
-    type: 'module',
-  });
-  private readonly jobs: Promise<Remote<AudioJobs>>;
+/** A worker that exposes the class `Jobs`, with an instance of the wasm module of its own. */
+export class JobWorker<Jobs = AudioJobs> {
+  private readonly jobs: Promise<Remote<Jobs>>;
 
-  constructor(module: WebAssembly.Module) {
-    const RemoteAudioJobs = wrap<typeof AudioJobs>(this.worker);
+  constructor(
+    private readonly worker: Worker,
+    module: WebAssembly.Module,
+  ) {
+    const RemoteJobs = wrap(worker) as unknown as RemoteClass<Jobs>;
     this.jobs = new Promise((resolve, reject) => {
       this.worker.onerror = (event) => reject(new Error(event.message ?? 'A worker did not load'));
-      new RemoteAudioJobs(module).then(resolve, reject);
+      new RemoteJobs(module).then(resolve, reject);
     });
   }
 
-  async runJob<Result>(job: Job<Result>): Promise<Result> {
+  async runJob<Result>(job: Job<Jobs, Result>): Promise<Result> {
     return job(await this.jobs);
   }
 
@@ -30,12 +33,22 @@ export class JobWorker {
   }
 }
 
+export function startAudioWorker(module: WebAssembly.Module): JobWorker<AudioJobs> {
+  const worker = new Worker(new URL('./worker/audioJobs.ts', import.meta.url), { type: 'module' });
+  return new JobWorker(worker, module);
+}
+
+export function startExportWorker(module: WebAssembly.Module): JobWorker<ExportJobs> {
+  const worker = new Worker(new URL('./worker/exportJobs.ts', import.meta.url), { type: 'module' });
+  return new JobWorker(worker, module);
+}
+
 /** The job neither delays nor is delayed by another, and all its memory is freed afterwards. */
 export function runInNewWorker<Result>(
   module: WebAssembly.Module,
-  job: Job<Result>,
+  job: Job<AudioJobs, Result>,
 ): Promise<Result> {
-  const worker = new JobWorker(module);
+  const worker = startAudioWorker(module);
   return worker.runJob(job).finally(() => worker.terminate());
 }
 
@@ -47,12 +60,12 @@ const TERMINATION_DELAY_MS = 1000;
 
 /** Workers that share a job and end together. */
 export class JobWorkerGroup {
-  private readonly workers: JobWorker[] = [];
+  private readonly workers: Pick<JobWorker, 'terminate'>[] = [];
 
   constructor(private readonly module: WebAssembly.Module) {}
 
-  startWorker(): JobWorker {
-    const worker = new JobWorker(this.module);
+  addWorker<Jobs>(startWorker: (module: WebAssembly.Module) => JobWorker<Jobs>): JobWorker<Jobs> {
+    const worker = startWorker(this.module);
     this.workers.push(worker);
     return worker;
   }

@@ -5,7 +5,7 @@ import type { ExportDriver, ExportOutcome, ExportRequest } from '../player/Playe
 import { deleteUnlockedFiles, lockFile, type FileLock } from './files/fileLocks';
 import type { SongFiles } from './files/SongFiles';
 import { createStoredUri } from './files/storedFiles';
-import { JobWorkerGroup } from './JobWorker';
+import { JobWorkerGroup, startAudioWorker, startExportWorker } from './JobWorker';
 import type { WebOutput } from './WebOutput';
 import { transferAudio, type RemoteAudio } from './worker/remoteAudio';
 
@@ -57,8 +57,8 @@ export class WebExports implements ExportDriver {
     workers: JobWorkerGroup,
     onProgress: (progress: number) => void,
   ): Promise<ExportOutcome> {
-    const renderer = workers.startWorker();
-    const writer = workers.startWorker();
+    const renderer = workers.addWorker(startExportWorker);
+    const writer = workers.addWorker(startExportWorker);
     const [hold, song] = await Promise.all([
       this.output.readHold(holdKind),
       songUri === null ? null : this.streamSong(songUri, workers),
@@ -77,8 +77,8 @@ export class WebExports implements ExportDriver {
   }
 
   private async streamSong(songUri: string, workers: JobWorkerGroup): Promise<RemoteAudio> {
-    const decoder = workers.startWorker();
-    const converter = workers.startWorker();
+    const decoder = workers.addWorker(startAudioWorker);
+    const converter = workers.addWorker(startExportWorker);
     const file = await this.songFiles.getFile(songUri);
     const song = await decoder.runJob((jobs) => jobs.decodeSong(file));
     return converter.runJob((jobs) => jobs.convertSong(transferAudio(song)));

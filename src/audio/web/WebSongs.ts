@@ -6,7 +6,7 @@ import type { ImportedSong, ImportResult } from '../AudioEngine';
 import type { SongDriver, SongScan, SongStreamRequest } from '../player/PlayerDriver';
 import { pickFile } from './files/pickFile';
 import type { SongFiles } from './files/SongFiles';
-import { JobWorker, runInNewWorker } from './JobWorker';
+import { runInNewWorker, startAudioWorker, type JobWorker } from './JobWorker';
 import type { WebOutput } from './WebOutput';
 
 /** Systems differ in which extensions they count as audio. */
@@ -29,7 +29,7 @@ export class WebSongs implements SongDriver {
     private readonly files: SongFiles,
   ) {
     this.onStoreFailed = files.onCopyFailed;
-    this.streamWorker = new JobWorker(module);
+    this.streamWorker = startAudioWorker(module);
   }
 
   async pickFile(): Promise<string | null> {

@@ -15,11 +15,8 @@ import type { AudioWriter } from './AudioWriter';
 const CHANNEL_COUNT = 2;
 const CHUNK_BYTE_COUNT = 256 * 1024;
 
+/** Mediabunny must have an AAC encoder registered. */
 export async function openM4aWriter(file: FileWriter, sampleRate: number): Promise<AudioWriter> {
-  // The encoder embeds FFmpeg under the LGPL. A dynamic import keeps it a replaceable file.
-  const { registerAacEncoder } = await import('@mediabunny/aac-encoder');
-  registerAacEncoder();
-
   const stream = new WritableStream<StreamTargetChunk>({
     write: ({ data, position }) => file.write(data, position),
   });

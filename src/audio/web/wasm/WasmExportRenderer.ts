@@ -1,7 +1,7 @@
 import { EXPORT_SAMPLE_RATE } from '../../exportRules';
 import type { Pointer } from './instantiateWasm';
 import type { PlayerWasm } from './playerExports';
-import { readFloats, transferIn, writeMemory } from './playerMemory';
+import { transferIn, viewFloats, writeMemory } from './playerMemory';
 import type { SongFormat } from './WasmSongFeed';
 
 export const RENDER_FORMAT: SongFormat = { sampleRate: EXPORT_SAMPLE_RATE, channelCount: 2 };
@@ -46,13 +46,13 @@ export class WasmExportRenderer {
     this.wasm.exportEndSong(this.renderer);
   }
 
-  /** Interleaved stereo at EXPORT_SAMPLE_RATE. */
-  renderBlock(): Float32Array<ArrayBuffer> {
+  /** Interleaved stereo at EXPORT_SAMPLE_RATE, valid until the next call into the instance. */
+  renderBlock(): Float32Array {
     const { wasm } = this;
     const sampleCountPointer = wasm.reserveTransferBuffer(Int32Array.BYTES_PER_ELEMENT);
     const samples = wasm.exportRenderBlock(this.renderer, sampleCountPointer);
     const [sampleCount] = new Int32Array(wasm.memory.buffer, sampleCountPointer, 1);
-    return readFloats(wasm, samples, sampleCount);
+    return viewFloats(wasm, samples, sampleCount);
   }
 
   isFinished(): boolean {

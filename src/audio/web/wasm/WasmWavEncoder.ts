@@ -19,12 +19,13 @@ export class WasmWavEncoder {
     return readBytes(this.wasm, header, WAV_HEADER_SIZE);
   }
 
-  encodeSamples(interleaved: Float32Array): Uint8Array<ArrayBuffer> {
+  /** The result is valid until the next call into the instance. */
+  encodeSamples(interleaved: Float32Array): Uint8Array {
     const byteCount = interleaved.length * BYTES_PER_SAMPLE;
     const samples = transferIn(this.wasm, interleaved, byteCount);
     const bytes = samples + interleaved.byteLength;
     this.wasm.wavEncodeSamples(samples, interleaved.length, bytes);
-    return readBytes(this.wasm, bytes, byteCount);
+    return new Uint8Array(this.wasm.memory.buffer, bytes, byteCount);
   }
 
   /** `header` is the first WAV_HEADER_SIZE bytes of the file, which may have been cut short. */

@@ -23,10 +23,15 @@ export function readBytes(
   return new Uint8Array(wasm.memory.buffer, pointer, length).slice();
 }
 
+/** Without a copy, so the result is valid only until the next call into the instance. */
+export function viewFloats(wasm: PlayerWasm, pointer: Pointer, length: number): Float32Array {
+  return new Float32Array(wasm.memory.buffer, pointer, length);
+}
+
 export function readFloats(
   wasm: PlayerWasm,
   pointer: Pointer,
   length: number,
 ): Float32Array<ArrayBuffer> {
-  return new Float32Array(wasm.memory.buffer, pointer, length).slice();
+  return viewFloats(wasm, pointer, length).slice();
 }

@@ -1,19 +1,16 @@
-/** The entry of every worker: all that decodes, encodes or writes runs off the main thread. */
+/** The entry of the workers that decode songs and write recordings. */
 
 import { expose } from 'comlink';
 
 import type { ImportResult } from '../../AudioEngine';
-import type { ExportOutcome, SongScan, SongStreamRequest } from '../../player/PlayerDriver';
+import type { SongScan, SongStreamRequest } from '../../player/PlayerDriver';
 import { openSongReader } from '../decoding/openSongReader';
 import { instantiatePlayerWasm, type PlayerWasm } from '../wasm/playerExports';
-import { RENDER_FORMAT } from '../wasm/WasmExportRenderer';
-import { convertSong, renderExport } from './exportStages';
 import { probeSongFile } from './probeSongFile';
 import { readWaveform } from './readWaveform';
 import { serveAudio, type RemoteAudio } from './remoteAudio';
 import { scanSongFile } from './scanSongFile';
 import { SongStreamer } from './SongStreamer';
-import { writeExport, type ExportFile, type ReportProgress } from './writeExport';
 import { writeRecording } from './writeRecording';
 
 export class AudioJobs {
@@ -44,22 +41,6 @@ export class AudioJobs {
   async decodeSong(file: File): Promise<RemoteAudio> {
     const reader = await openSongReader(file);
     return serveAudio(reader, reader.readBlocks(0));
-  }
-
-  convertSong(song: RemoteAudio): RemoteAudio {
-    return serveAudio(RENDER_FORMAT, convertSong(this.wasm, song));
-  }
-
-  renderExport(plan: readonly number[], hold: Uint8Array, song: RemoteAudio | null): RemoteAudio {
-    return serveAudio(RENDER_FORMAT, renderExport(this.wasm, plan, hold, song));
-  }
-
-  writeExport(
-    file: ExportFile,
-    audio: RemoteAudio,
-    reportProgress: ReportProgress,
-  ): Promise<ExportOutcome> {
-    return writeExport(this.wasm, file, audio, reportProgress);
   }
 
   writeRecording(uri: string, port: MessagePort): Promise<void> {

@@ -2,7 +2,6 @@ import type { ExportFormat } from '../../AudioEngine';
 import type { ExportOutcome } from '../../player/PlayerDriver';
 import type { AudioWriter } from '../encoding/AudioWriter';
 import { createWavWriter } from '../encoding/createWavWriter';
-import { openM4aWriter } from '../encoding/openM4aWriter';
 import { FileWriter, WriteError } from '../files/FileWriter';
 import type { PlayerWasm } from '../wasm/playerExports';
 import { connectToAudio, type RemoteAudio } from './remoteAudio';
@@ -17,6 +16,16 @@ export interface ExportFile {
 export type ReportProgress = (progress: number) => Promise<boolean>;
 
 const PROGRESS_INTERVAL_MS = 100;
+
+async function loadM4aWriter(file: FileWriter, sampleRate: number): Promise<AudioWriter> {
+  const [{ openM4aWriter }, { registerAacEncoder }] = await Promise.all([
+    import('../encoding/openM4aWriter'),
+    // The encoder embeds FFmpeg under the LGPL. An import of its own keeps it a replaceable file.
+    import('@mediabunny/aac-encoder'),
+  ]);
+  registerAacEncoder();
+  return openM4aWriter(file, sampleRate);
+}
 
 /** Returns false if the export was cancelled. */
 async function writeBlocks(
@@ -61,7 +70,7 @@ export async function writeExport(
     const writer =
       format === 'wav24'
         ? createWavWriter(wasm, file, audio.sampleRate)
-        : await openM4aWriter(file, audio.sampleRate);
+        : await loadM4aWriter(file, audio.sampleRate);
     const isComplete = await writeBlocks(blocks, totalSampleCount, writer, reportProgress);
     return isComplete ? { status: 'done', uri } : { status: 'cancelled' };
   } catch (error) {
