@@ -10,6 +10,9 @@ const SHELL_IMPORTS = ['**/web/**', '**/native/**', '**/plugin/**'];
 /** The directories of src/. Each may import only from those after it. */
 const LAYERS = ['screens', 'components', 'store', 'services', 'audio', 'constants', 'utils'];
 
+/** These scripts use the helpers in test/, which in turn use the other scripts. */
+const MEASUREMENT_SCRIPTS = ['bench*', 'measure*', 'soak*'].map((name) => `**/scripts/${name}`);
+
 function forbidImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -44,5 +47,10 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
   forbidImports(['src/**', 'web/**'], TOOLING_IMPORTS),
+  forbidImports(['test/**'], MEASUREMENT_SCRIPTS),
+  {
+    ...forbidImports(['scripts/**'], ['**/test/**']),
+    ignores: MEASUREMENT_SCRIPTS.flatMap((pattern) => [pattern, `${pattern}/**`]),
+  },
   LAYERS.flatMap(restrictLayerImports),
 );
