@@ -98,10 +98,13 @@ test('the empty file of a recording that was never written is deleted', async ()
 
 test('a recording that is stopped before its first sample can be deleted', async () => {
   const page = await openApp();
-  // The output never starts, so it renders nothing between the two presses.
+  await playSource(page);
+  // The output does not resume, so it renders nothing between the two presses.
   await page.evaluate(() => {
     AudioContext.prototype.resume = async () => {};
   });
+  await interruptAudio(page);
+  await pressButton(page, 'Dismiss');
   await pressButton(page, 'Record');
   await downloadWithButton(page, 'Stop recording');
 
