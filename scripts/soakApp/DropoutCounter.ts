@@ -2,7 +2,10 @@ import os from 'node:os';
 
 import type { Page } from 'playwright-core';
 
-import { readUnderrunCount } from '../../test/e2e/outputTap';
+import { readUnderrunCount, recordOutput } from '../../test/e2e/outputTap';
+
+/** Chromium updates its count about once a second. */
+const MAX_REPORT_DELAY_SEC = 2;
 
 export interface Dropouts {
   readonly count: number;
@@ -26,7 +29,7 @@ export class DropoutCounter {
 
   constructor(private readonly page: Page) {}
 
-  /** Since the previous call. Chromium updates its count about once a second. */
+  /** Since the previous call. */
   async readDropouts(): Promise<Dropouts> {
     const { previous } = this;
     const current = createReading(await readUnderrunCount(this.page));
@@ -35,5 +38,11 @@ export class DropoutCounter {
       count: current.underrunCount - previous.underrunCount,
       idleCoreCount: (current.idleMs - previous.idleMs) / (current.timeMs - previous.timeMs),
     };
+  }
+
+  /** Leaves every dropout until now out of the next reading. */
+  async skipDropouts(): Promise<void> {
+    await recordOutput(this.page, MAX_REPORT_DELAY_SEC);
+    await this.readDropouts();
   }
 }

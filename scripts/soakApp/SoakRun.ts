@@ -93,6 +93,8 @@ export class SoakRun {
   private async recordCheckpoint(): Promise<void> {
     await this.runStep(runCheckpoint.name, () => runCheckpoint(this.page));
     const usage = await readResourceUsage(this.page);
+    // The reading forces a garbage collection on the audio thread, which is no dropout of the app's.
+    await this.dropoutCounter.skipDropouts();
     this.checkpoints.push(usage);
     console.log(`After step ${this.stepNames.length}: ${JSON.stringify(usage)}`);
   }

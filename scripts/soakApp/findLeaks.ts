@@ -11,8 +11,9 @@ const LIMITS: Readonly<Record<keyof ResourceUsage, Limit>> = {
   workerHeapMb: { baseline: 'middle', maxGrowth: 1 },
   workletHeapMb: { baseline: 'middle', maxGrowth: 0.1 },
   residentMb: { baseline: 'middle', maxGrowth: 50 },
-  nodeCount: { baseline: 'first', maxGrowth: 50 },
-  listenerCount: { baseline: 'first', maxGrowth: 5 },
+  // An inline cache of V8's may hold one layout event, and through it one unmounted screen.
+  nodeCount: { baseline: 'first', maxGrowth: 600 },
+  listenerCount: { baseline: 'first', maxGrowth: 50 },
   workerCount: { baseline: 'first', maxGrowth: 0 },
   lockCount: { baseline: 'first', maxGrowth: 0 },
   songFileCount: { baseline: 'first', maxGrowth: 0 },
