@@ -155,6 +155,18 @@ test('a WAV export of the demo loads under 50 kB of code', async () => {
   expect(scripts.join('').length).toBeLessThan(50_000);
 });
 
+test("a song's export finishes after another song has replaced it", async () => {
+  const page = await openApp();
+  const song = createToneFile(440, 120);
+  await importSong(page, song);
+  await waitForStoredFiles(page, 'songs', (sizes) => sizes.join() === `${song.buffer.length}`);
+  await startExport(page, { format: M4A });
+  const downloading = page.waitForEvent('download', { timeout: 0 });
+  await pressButton(page, 'Back');
+  await importSong(page, createToneFile(220, 1));
+  expect((await downloading).suggestedFilename()).toContain('440 Hz');
+});
+
 test('Cancel leaves no file', async () => {
   const page = await openApp();
   await startLongExport(page);

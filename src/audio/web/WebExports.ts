@@ -30,6 +30,8 @@ export class WebExports implements ExportDriver {
     this.isCancelled = false;
     const uri = createStoredUri('exports', request.fileName);
     const lock = await lockFile(uri);
+    // Choosing another song would otherwise delete this one during the render.
+    const songLock = request.songUri === null ? null : await lockFile(request.songUri);
     const workers = new JobWorkerGroup(this.module);
     try {
       const outcome = await this.renderFile(uri, request, workers, onProgress);
@@ -41,6 +43,7 @@ export class WebExports implements ExportDriver {
       return outcome;
     } finally {
       workers.terminate();
+      await songLock?.release();
       if (lock !== this.finishedLock) await lock.release();
       await deleteUnlockedFiles('exports');
     }
