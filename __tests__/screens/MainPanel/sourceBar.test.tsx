@@ -26,6 +26,13 @@ describe('transport', () => {
     expect(screen.getByLabelText('Input level')).toHaveAccessibilityValue({ now: -60 });
   });
 
+  test('an input at −12 dBFS fills 80 % of its meter', async () => {
+    await renderApp(createStandaloneServices());
+    await pressControl('button', 'Play');
+    advanceTimers(200);
+    expect(screen.getByTestId('input-meter-fill')).toHaveProp('d', 'M0 0h80.0V100H0Z');
+  });
+
   test('after an interruption, the pad points to Play', async () => {
     const { engine } = await renderApp(createStandaloneServices());
     await pressControl('button', 'Play');

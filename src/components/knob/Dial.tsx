@@ -1,21 +1,26 @@
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { convertValueToPosition } from '../../constants/parameterCurves';
+import { PARAMETER_BY_ID, type NumberParameterId } from '../../constants/parameters';
 import { COLORS } from '../../constants/theme';
 import { FixedPaintBounds } from '../FixedPaintBounds';
+import { getArcOrigin } from './knobValues';
+import { useKnobValue } from './useKnobValue';
 
 const SWEEP_RADIANS = 1.5 * Math.PI;
 const ARC_RADIUS = 45;
 const ARC_STYLE = { fill: 'none', strokeWidth: 6, strokeLinecap: 'round' } as const;
 
-interface DialProps {
-  readonly size: number;
-  /** From 0 to 1, like `origin`. */
-  readonly position: number;
-  readonly origin: number;
+interface IndicatorProps {
+  readonly id: NumberParameterId;
   readonly arcColor: string;
   readonly pointerColor: string;
+}
+
+interface DialProps extends IndicatorProps {
+  readonly size: number;
 }
 
 function formatPoint(position: number, radius: number): string {
@@ -40,22 +45,31 @@ const TRACK_AND_CAP = (
   </G>
 );
 
-export const Dial = memo(function Dial(props: DialProps) {
-  const { size, position, origin, arcColor, pointerColor } = props;
+function Indicator({ id, arcColor, pointerColor }: IndicatorProps): ReactElement {
+  const parameter = PARAMETER_BY_ID[id];
+  const position = convertValueToPosition(parameter, useKnobValue(id));
+  return (
+    <>
+      <Path d={buildArcPath(getArcOrigin(parameter), position)} stroke={arcColor} {...ARC_STYLE} />
+      <Path
+        d={`M${formatPoint(position, 13)}L${formatPoint(position, 26)}`}
+        stroke={pointerColor}
+        strokeWidth={4.5}
+        strokeLinecap="round"
+      />
+    </>
+  );
+}
+
+export function Dial({ size, ...indicatorProps }: DialProps): ReactElement {
   const dimensions = { width: size, height: size * 0.9 };
   return (
     <View style={dimensions}>
       {/* Out of the flow, because a browser lays out the whole panel when a flex item's drawing changes. */}
       <Svg {...dimensions} viewBox="-50 -50 100 90" style={StyleSheet.absoluteFill}>
         {TRACK_AND_CAP}
-        <Path d={buildArcPath(origin, position)} stroke={arcColor} {...ARC_STYLE} />
-        <Path
-          d={`M${formatPoint(position, 13)}L${formatPoint(position, 26)}`}
-          stroke={pointerColor}
-          strokeWidth={4.5}
-          strokeLinecap="round"
-        />
+        <Indicator {...indicatorProps} />
       </Svg>
     </View>
   );
-});
+}

@@ -1,34 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PARAMETER_BY_ID, type NumberParameterId } from '../../constants/parameters';
+import { PARAMETER_BY_ID } from '../../constants/parameters';
 import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useSound } from '../../store';
 import { useAccent } from '../AccentContext';
 import { ISOLATED_LAYER_STYLE } from '../renderingHints';
 import { Text } from '../Text';
-import { formatValue } from './formatValue';
-import { getEffectiveValue } from './knobValues';
+import { FormattedValue } from './FormattedValue';
 import { ValueText } from './ValueText';
 
 const VALUE_WIDTH = 86;
 
-function ReadoutValue({ id }: { readonly id: NumberParameterId }): ReactElement {
-  const accent = useAccent();
-  const value = useSound((state) => getEffectiveValue(state.params, id));
-  return (
-    <ValueText
-      text={formatValue(PARAMETER_BY_ID[id], value)}
-      variant="title"
-      color={accent}
-      width={VALUE_WIDTH}
-      textAlign="right"
-    />
-  );
-}
-
 /** The exact value of each knob that is being dragged, centred in its parent, clear of any finger. */
 export function DragReadout(): ReactElement {
+  const accent = useAccent();
   const activeIds = useSound((state) => state.activeGestures);
   const parameters = activeIds
     .map((id) => PARAMETER_BY_ID[id])
@@ -38,7 +24,9 @@ export function DragReadout(): ReactElement {
       {parameters.map(({ id, label }) => (
         <View key={id} testID="drag-readout" style={styles.readout}>
           <Text variant="label">{label}</Text>
-          <ReadoutValue id={id} />
+          <ValueText variant="title" color={accent} width={VALUE_WIDTH} textAlign="right">
+            <FormattedValue id={id} />
+          </ValueText>
         </View>
       ))}
     </View>

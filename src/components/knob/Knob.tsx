@@ -1,7 +1,6 @@
-import { memo } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { convertValueToPosition } from '../../constants/parameterCurves';
 import { PARAMETER_BY_ID, type NumberParameterId } from '../../constants/parameters';
 import { CONTROL_STRINGS } from '../../constants/strings/mainPanel';
 import { addAlpha, COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
@@ -10,8 +9,8 @@ import { useAccent } from '../AccentContext';
 import { GestureSurface } from '../GestureSurface';
 import { Text } from '../Text';
 import { Dial } from './Dial';
-import { formatValue } from './formatValue';
-import { getArcOrigin, getEffectiveValue } from './knobValues';
+import { FormattedValue } from './FormattedValue';
+import { getEffectiveValue } from './knobValues';
 import { useKnobInput } from './useKnobInput';
 import { ValueText } from './ValueText';
 
@@ -30,28 +29,41 @@ interface KnobProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
+interface KnobControlProps extends Pick<KnobProps, 'id' | 'style'> {
+  readonly children: ReactNode;
+}
+
+/** Takes the input and tells screen readers the value. `children` do not render along with it. */
+function KnobControl({ id, style, children }: KnobControlProps): ReactElement {
+  const { gesture, viewProps } = useKnobInput(id);
+  return (
+    <View {...viewProps} style={style}>
+      {children}
+      <GestureSurface gesture={gesture} />
+    </View>
+  );
+}
+
 /** The knob of one row of the parameter table. During MIDI learn it shows its controller. */
 export const Knob = memo(function Knob({ id, size, inline, dimmed, style }: KnobProps) {
   const parameter = PARAMETER_BY_ID[id];
   const accent = useAccent();
-  const value = useSound((state) => getEffectiveValue(state.params, id));
-  const storedValue = useSound((state) => state.params[id]);
+  const pushed = useSound(({ params }) => getEffectiveValue(params, id) !== params[id]);
   const dragging = useSound((state) => state.activeGestures.includes(id));
   const learning = useMidi((state) => state.learning);
   const isLearnTarget = useMidi((state) => state.learnTarget === id);
   const controller = useSettings((state) => state.midiBindings[id]);
-  const { gesture, viewProps } = useKnobInput(id, value);
 
   function getValueColor(): string {
     if (learning) return controller === undefined ? COLORS.secondary : accent;
-    if (value !== storedValue) return COLORS.warning;
+    if (pushed) return COLORS.warning;
     return dragging ? accent : COLORS.secondary;
   }
 
   const labelColor = dimmed ? COLORS.secondary : COLORS.text;
   return (
-    <View
-      {...viewProps}
+    <KnobControl
+      id={id}
       style={[
         styles.knob,
         inline && styles.inlineKnob,
@@ -63,9 +75,8 @@ export const Knob = memo(function Knob({ id, size, inline, dimmed, style }: Knob
       ]}
     >
       <Dial
+        id={id}
         size={size}
-        position={convertValueToPosition(parameter, value)}
-        origin={getArcOrigin(parameter)}
         arcColor={dimmed ? COLORS.inactive : accent}
         pointerColor={dragging ? accent : labelColor}
       />
@@ -74,19 +85,15 @@ export const Knob = memo(function Knob({ id, size, inline, dimmed, style }: Knob
           {parameter.label}
         </Text>
         <ValueText
-          text={
-            learning
-              ? CONTROL_STRINGS.describeController(controller)
-              : formatValue(parameter, value)
-          }
           variant="value"
           color={getValueColor()}
           width={inline ? INLINE_VALUE_WIDTH : VALUE_WIDTH}
           textAlign={inline ? 'left' : 'center'}
-        />
+        >
+          {learning ? CONTROL_STRINGS.describeController(controller) : <FormattedValue id={id} />}
+        </ValueText>
       </View>
-      <GestureSurface gesture={gesture} />
-    </View>
+    </KnobControl>
   );
 });
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { TEXT_STYLES } from '../../constants/theme';
@@ -7,7 +7,7 @@ import { ISOLATED_LAYOUT_STYLE } from '../renderingHints';
 import { Text } from '../Text';
 
 interface ValueTextProps {
-  readonly text: string;
+  readonly children: ReactNode;
   readonly variant: 'value' | 'title';
   readonly color: string;
   /** Of the longest text, at the normal text size. */
@@ -17,7 +17,7 @@ interface ValueTextProps {
 
 /** A value in a box of fixed size, so that a drag neither moves nor lays out anything around it. */
 export function ValueText({
-  text,
+  children,
   variant,
   color,
   width,
@@ -27,7 +27,7 @@ export function ValueText({
   return (
     <View style={{ width: width * fontScale, height: TEXT_STYLES[variant].lineHeight * fontScale }}>
       <Text variant={variant} color={color} style={[styles.text, { textAlign }]}>
-        {text}
+        {children}
       </Text>
     </View>
   );

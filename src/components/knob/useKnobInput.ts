@@ -12,6 +12,7 @@ import { createSliderProps } from '../sliderProps';
 import { formatValue } from './formatValue';
 import { getDragDistance, getValueAtPosition, stepValue } from './knobValues';
 import { useFocusTimeout } from './useFocusTimeout';
+import { useKnobValue } from './useKnobValue';
 import { useWheelSteps } from './useWheelSteps';
 
 /** Below a scroll view's threshold, so that a drag on a knob never scrolls. */
@@ -24,9 +25,10 @@ interface KnobInput {
   readonly viewProps: ViewProps & { readonly ref: RefObject<View | null> };
 }
 
-/** Every way to turn knob `id`, which shows `value`: drag, double tap, wheel, keys, screen reader. */
-export function useKnobInput(id: NumberParameterId, value: number): KnobInput {
+/** Every way to turn knob `id`: drag, double tap, wheel, keys, screen reader. */
+export function useKnobInput(id: NumberParameterId): KnobInput {
   const parameter = PARAMETER_BY_ID[id];
+  const value = useKnobValue(id);
   const setParam = useSound((state) => state.setParam);
   const resetParam = useSound((state) => state.resetParam);
   const beginGesture = useSound((state) => state.beginGesture);

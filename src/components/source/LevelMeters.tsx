@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import type { Meters } from '../../audio/AudioEngine';
 import { SOURCE_STRINGS } from '../../constants/strings/mainPanel';
@@ -18,6 +18,7 @@ const WARNING_DB = -3;
 const CLIPPING_DB = -0.5;
 const FALL_DB_PER_MS = 0.04;
 const RESOLUTION_DB = 0.25;
+const ACCESSIBLE_VALUE_INTERVAL_MS = 1000 / 6;
 const THICKNESS = 5;
 
 interface MeterBarProps {
@@ -30,7 +31,7 @@ function getLevelColor(levelDb: number): string {
   return levelDb >= WARNING_DB ? COLORS.warning : COLORS.success;
 }
 
-function MeterBar({ signal, vertical = false }: MeterBarProps): ReactElement {
+function useLevelDb(signal: keyof Meters, intervalMs?: number): number {
   const { engine } = useStandaloneServices();
   const readLevel = useMemo(() => {
     let displayedDb = FLOOR_DB;
@@ -40,12 +41,19 @@ function MeterBar({ signal, vertical = false }: MeterBarProps): ReactElement {
       return Math.round(displayedDb / RESOLUTION_DB) * RESOLUTION_DB;
     };
   }, [engine, signal]);
-  const levelDb = usePolledValue(readLevel);
-  const percent = 100 * (1 - levelDb / FLOOR_DB);
-  const fillBounds = vertical
-    ? { y: 100 - percent, width: 100, height: percent }
-    : { width: percent, height: 100 };
+  return usePolledValue(readLevel, intervalMs);
+}
 
+/** Not a `Rect` or a scaled view: Chromium assigns compositor layers again when either changes. */
+function MeterFill({ signal, vertical }: MeterBarProps): ReactElement {
+  const levelDb = useLevelDb(signal);
+  const percent = (100 * (1 - levelDb / FLOOR_DB)).toFixed(1);
+  const path = vertical ? `M0 100v-${percent}H100V100Z` : `M0 0h${percent}V100H0Z`;
+  return <Path testID={`${signal}-meter-fill`} d={path} fill={getLevelColor(levelDb)} />;
+}
+
+function MeterBar({ signal, vertical = false }: MeterBarProps): ReactElement {
+  const levelDb = useLevelDb(signal, ACCESSIBLE_VALUE_INTERVAL_MS);
   return (
     <View
       accessible
@@ -64,7 +72,7 @@ function MeterBar({ signal, vertical = false }: MeterBarProps): ReactElement {
         style={StyleSheet.absoluteFill}
       >
         <FixedPaintBounds />
-        <Rect {...fillBounds} fill={getLevelColor(levelDb)} />
+        <MeterFill signal={signal} vertical={vertical} />
       </Svg>
     </View>
   );
