@@ -30,8 +30,7 @@ export async function restartApp(page: Page): Promise<Page> {
 /** A write holds a Web Lock that is named after its storage key. */
 function waitForStorageWrites(page: Page): Promise<void> {
   return page.evaluate(async () => {
-    const isStorageLock = ({ name }: LockInfo) => name!.endsWith('/v1');
-    while ((await navigator.locks.query()).held!.some(isStorageLock));
+    while ((await navigator.locks.query()).held!.some(({ name }) => name!.endsWith('/v1')));
   });
 }
 
