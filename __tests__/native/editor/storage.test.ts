@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import {
+  chmodSync,
   existsSync,
   mkdirSync,
   readdirSync,
   readFileSync,
+  statSync,
   symlinkSync,
   writeFileSync,
 } from 'node:fs';
@@ -75,6 +77,22 @@ test('a failed write is reported and leaves the stored presets intact', async ()
 
   await expect(storage.update(KEY, () => 'new')).rejects.toThrow('Is a directory');
   expect(await storage.read(KEY)).toBe('old');
+});
+
+test('a read-only preset file is not replaced', async () => {
+  const storage = await openStorageWith('old');
+  chmodSync(getPresetPath(), 0o444);
+
+  await expect(storage.update(KEY, () => 'new')).rejects.toThrow('read-only');
+  expect(await storage.read(KEY)).toBe('old');
+});
+
+test('a private preset file stays private', async () => {
+  const storage = await openStorageWith('old');
+  chmodSync(getPresetPath(), 0o600);
+  await storage.update(KEY, () => 'new');
+
+  expect(statSync(getPresetPath()).mode & 0o777).toBe(0o600);
 });
 
 test('an unreadable file is an error, not an empty list', async () => {

@@ -1,4 +1,5 @@
 import { LATENCY_SAMPLES } from '../../../src/constants/engine';
+import { FACTORY_PRESETS } from '../../../src/constants/factoryPresets';
 import {
   countDifferences,
   findFinalTones,
@@ -21,6 +22,7 @@ import {
   mapChannels,
   measurePeak,
 } from '../../../test/signal';
+import { PLAIN_WET_PARAMS } from '../../../test/sound/plainWetParams';
 
 const MUSIC = generateMusic(2);
 
@@ -126,6 +128,16 @@ describe.each(['clap', 'vst3', 'lv2'] as const)('%s', (format) => {
       (plugin) =>
         plugin.render(generateSilence(1), {
           events: [setValues(0, { bypass: true }), setValues(0.9, { bypass: false })],
+        }),
+    ],
+    [
+      'a change to each factory preset',
+      (plugin) =>
+        plugin.render(generateSilence(8), {
+          events: [
+            ...FACTORY_PRESETS.map(({ params }, index) => setValues(index / 4, params)),
+            setValues(5, PLAIN_WET_PARAMS),
+          ],
         }),
     ],
     ['loading state', async (plugin) => plugin.loadState(await plugin.saveState())],

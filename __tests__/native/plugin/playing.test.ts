@@ -110,6 +110,16 @@ describe.each(['clap', 'lv2'] as const)('%s MIDI', (format) => {
     expect(measureFinalLevelDb(quiet)).toBeLessThan(measureFinalLevelDb(loud) - 2);
   });
 
+  test('a note-off during Bypass ends the note', async () => {
+    const output = await playHold(
+      sendMidi(1, [NOTE_ON, 67, 100]),
+      setValues(1.5, { bypass: true }),
+      sendMidi(2, [NOTE_OFF, 67, 0]),
+      setValues(2.5, { bypass: false }),
+    );
+    expect(findFinalTones(output, [midiNoteToHz(67)])).toEqual([]);
+  });
+
   test('a note ends at its note-off', async () => {
     const output = await playHold(sendMidi(1, [NOTE_ON, 67, 100]), sendMidi(2, [NOTE_OFF, 67, 0]));
     expect(findFinalTones(output, [midiNoteToHz(67)])).toEqual([]);

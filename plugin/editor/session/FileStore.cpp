@@ -3,6 +3,7 @@
 #include <fcntl.h>
 #include <pwd.h>
 #include <sys/file.h>
+#include <sys/stat.h>
 
 #include <array>
 #include <cstdlib>
@@ -37,9 +38,16 @@ FileDescriptor createFile(const fs::path& path) {
 
 /// A reader, or a crash at any point, sees the whole old file or the whole new one.
 void replaceFile(const fs::path& path, std::string_view contents) {
+  // A rename neither respects nor keeps the permissions of the file that it replaces.
+  const fs::file_status status = fs::status(path);
+  if (fs::exists(status) && (status.permissions() & fs::perms::owner_write) == fs::perms::none) {
+    throw std::runtime_error("storage file is read-only");
+  }
   const fs::path temporaryPath = path.string() + ".tmp";
   try {
     const FileDescriptor file = createFile(temporaryPath);
+    // A file system without permissions may refuse this, and can still take the file.
+    if (fs::exists(status)) ::fchmod(file.get(), static_cast<mode_t>(status.permissions()));
     file.writeAll(contents);
     checkSystemCall(::fsync(file.get()), "fsync");
     fs::rename(temporaryPath, path);
