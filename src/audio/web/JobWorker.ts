@@ -51,26 +51,3 @@ export function runInNewWorker<Result>(
   const worker = startAudioWorker(module);
   return worker.runJob(job).finally(() => worker.terminate());
 }
-
-/**
- * Chromium leaks both threads if a worker is terminated while a worker of its own, such as the AAC
- * encoder's, is still shutting down.
- */
-const TERMINATION_DELAY_MS = 1000;
-
-/** Workers that share a job and end together. */
-export class JobWorkerGroup {
-  private readonly workers: Pick<JobWorker, 'terminate'>[] = [];
-
-  constructor(private readonly module: WebAssembly.Module) {}
-
-  addWorker<Jobs>(startWorker: (module: WebAssembly.Module) => JobWorker<Jobs>): JobWorker<Jobs> {
-    const worker = startWorker(this.module);
-    this.workers.push(worker);
-    return worker;
-  }
-
-  terminate(): void {
-    setTimeout(() => this.workers.forEach((worker) => worker.terminate()), TERMINATION_DELAY_MS);
-  }
-}

@@ -1,13 +1,14 @@
-import { proxy } from 'comlink';
-
-import { getPlanDurationSec } from '../player/exportPlan';
 import type { ExportDriver, ExportOutcome, ExportRequest } from '../player/PlayerDriver';
+import { ExportPipeline } from './ExportPipeline';
 import { deleteUnlockedFiles, lockFile, type FileLock } from './files/fileLocks';
 import type { SongFiles } from './files/SongFiles';
 import { createStoredUri } from './files/storedFiles';
-import { JobWorkerGroup, startAudioWorker, startExportWorker } from './JobWorker';
 import type { WebOutput } from './WebOutput';
-import { transferAudio, type RemoteAudio } from './worker/remoteAudio';
+
+async function deleteExport(lock: FileLock): Promise<void> {
+  await lock.release();
+  await deleteUnlockedFiles('exports');
+}
 
 /** A window keeps its last finished export, so that a dismissed sheet can be reopened. */
 export class WebExports implements ExportDriver {
@@ -24,66 +25,38 @@ export class WebExports implements ExportDriver {
   }
 
   async render(
-    request: ExportRequest,
+    { fileName, format, plan, holdKind, songUri }: ExportRequest,
     onProgress: (progress: number) => void,
   ): Promise<ExportOutcome> {
     this.isCancelled = false;
-    const uri = createStoredUri('exports', request.fileName);
+    // Before the first await, so that its workers load while the screen renders.
+    const pipeline = new ExportPipeline(this.module);
+    const uri = createStoredUri('exports', fileName);
     const lock = await lockFile(uri);
     // Choosing another song would otherwise delete this one during the render.
-    const songLock = request.songUri === null ? null : await lockFile(request.songUri);
-    const workers = new JobWorkerGroup(this.module);
+    const songLock = songUri === null ? null : await lockFile(songUri);
     try {
-      const outcome = await this.renderFile(uri, request, workers, onProgress);
+      const hold = await this.output.readHold(holdKind);
+      const songFile = songUri === null ? null : await this.songFiles.getFile(songUri);
+      const job = { uri, format, plan, hold, songFile };
+      const outcome = await pipeline.renderFile(job, async (progress) => {
+        onProgress(progress);
+        return !this.isCancelled;
+      });
       if (this.isCancelled) return { status: 'cancelled' };
       if (outcome.status === 'done') {
-        await this.finishedLock?.release();
+        if (this.finishedLock !== null) await deleteExport(this.finishedLock);
         this.finishedLock = lock;
       }
       return outcome;
     } finally {
-      workers.terminate();
+      pipeline.terminate();
       await songLock?.release();
-      if (lock !== this.finishedLock) await lock.release();
-      await deleteUnlockedFiles('exports');
+      if (lock !== this.finishedLock) await deleteExport(lock);
     }
   }
 
   cancel(): void {
     this.isCancelled = true;
-  }
-
-  /** Decoding, resampling, rendering and writing run at the same time, in a worker each. */
-  private async renderFile(
-    uri: string,
-    { format, plan, holdKind, songUri }: ExportRequest,
-    workers: JobWorkerGroup,
-    onProgress: (progress: number) => void,
-  ): Promise<ExportOutcome> {
-    const renderer = workers.addWorker(startExportWorker);
-    const writer = workers.addWorker(startExportWorker);
-    const [hold, song] = await Promise.all([
-      this.output.readHold(holdKind),
-      songUri === null ? null : this.streamSong(songUri, workers),
-    ]);
-    const audio = await renderer.runJob((jobs) =>
-      jobs.renderExport(plan, hold, song && transferAudio(song)),
-    );
-    const file = { uri, format, durationSec: getPlanDurationSec(plan) };
-    const reportProgress = proxy(async (progress: number) => {
-      onProgress(progress);
-      return !this.isCancelled;
-    });
-    return writer.runJob<ExportOutcome>((jobs) =>
-      jobs.writeExport(file, transferAudio(audio), reportProgress),
-    );
-  }
-
-  private async streamSong(songUri: string, workers: JobWorkerGroup): Promise<RemoteAudio> {
-    const decoder = workers.addWorker(startAudioWorker);
-    const converter = workers.addWorker(startExportWorker);
-    const file = await this.songFiles.getFile(songUri);
-    const song = await decoder.runJob((jobs) => jobs.decodeSong(file));
-    return converter.runJob((jobs) => jobs.convertSong(transferAudio(song)));
   }
 }
