@@ -1,5 +1,5 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
 import type { Preset } from '../../constants/factoryPresets';
@@ -13,6 +13,9 @@ import { Touchable } from '../Touchable';
 import type { PresetDialogRequest } from './PresetDialog';
 import { PresetThumbnail, THUMBNAIL_WIDTH } from './PresetThumbnail';
 import { summarizeParams } from './summarizeParams';
+
+/** At the normal text size. */
+const SWIPE_ACTIONS_WIDTH = 184;
 
 interface PresetRowProps {
   readonly preset: Preset;
@@ -79,17 +82,18 @@ function SwipeableRow(props: PresetRowProps): ReactElement {
   const { preset, onLoad, onOpenDialog } = props;
   const swipeable = useRef<Swipeable>(null);
   const [swiped, setSwiped] = useState(false);
+  const actionsWidth = SWIPE_ACTIONS_WIDTH * Math.max(1, useWindowDimensions().fontScale);
 
   function renderAction(kind: 'rename' | 'delete'): ReactElement {
     return (
       <Button
         label={STRINGS[kind]}
         variant={kind === 'delete' ? 'danger' : 'secondary'}
-        disabled={!swiped}
         onPress={() => {
           swipeable.current?.close();
           onOpenDialog({ kind, preset });
         }}
+        style={styles.swipeAction}
       />
     );
   }
@@ -103,9 +107,10 @@ function SwipeableRow(props: PresetRowProps): ReactElement {
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableClose={() => setSwiped(false)}
       renderRightActions={() => (
-        <View aria-hidden={!swiped} style={styles.swipeActions}>
-          {renderAction('rename')}
-          {renderAction('delete')}
+        // The buttons mount with the swipe, so that a scrolling list does not have to build them.
+        <View style={[styles.swipeActions, { width: actionsWidth }]}>
+          {swiped && renderAction('rename')}
+          {swiped && renderAction('delete')}
         </View>
       )}
     >
@@ -150,4 +155,5 @@ const styles = StyleSheet.create({
   },
   lock: { paddingRight: 14 },
   swipeActions: { flexDirection: 'row', gap: SPACING.xs, paddingLeft: SPACING.xs },
+  swipeAction: { flexGrow: 1 },
 });
