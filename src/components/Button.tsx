@@ -14,6 +14,15 @@ const CONTENT_COLORS = {
   danger: COLORS.danger,
 } as const;
 
+export const BUTTON_FRAME_STYLE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: SPACING.sm,
+  borderRadius: RADIUS.card,
+  borderWidth: 1,
+} as const;
+
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   readonly label: string;
   /** `primary` is a screen's one main action. */
@@ -52,14 +61,9 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
+    ...BUTTON_FRAME_STYLE,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
   },
   primary: { backgroundColor: COLORS.ice, borderColor: COLORS.ice },
   secondary: { borderColor: COLORS.track },

@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADIUS, SPACING } from '../constants/theme';
 import { useAccent } from './AccentContext';
+import { createSwitchProps, type SwitchOptions } from './switchProps';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface SwitchRowProps {
-  readonly label: string;
+interface SwitchRowProps extends SwitchOptions {
   readonly description?: string;
-  readonly value: boolean;
-  readonly onChange: (value: boolean) => void;
   readonly disabled?: boolean;
 }
 
@@ -25,12 +23,9 @@ export function SwitchRow({
   const accent = useAccent();
   return (
     <Touchable
-      role="switch"
-      aria-checked={value}
-      aria-label={label}
+      {...createSwitchProps({ label, value, onChange })}
       accessibilityHint={description}
       disabled={disabled}
-      onPress={() => onChange(!value)}
       style={styles.row}
     >
       <View style={styles.texts}>

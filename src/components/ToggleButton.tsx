@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { addAlpha, COLORS, RADIUS, SPACING } from '../constants/theme';
 import { useAccent } from './AccentContext';
+import { BUTTON_FRAME_STYLE } from './Button';
+import { createSwitchProps, type SwitchOptions } from './switchProps';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ToggleButtonProps extends TouchableProps {
-  readonly label: string;
-  readonly value: boolean;
-  readonly onChange: (value: boolean) => void;
+export interface ToggleButtonProps extends TouchableProps, SwitchOptions {
   /** Smaller text and padding, for narrow rows. */
   readonly compact?: boolean;
 }
@@ -27,10 +26,7 @@ export function ToggleButton({
   const accent = useAccent();
   return (
     <Touchable
-      role="switch"
-      aria-checked={value}
-      aria-label={label}
-      onPress={() => onChange(!value)}
+      {...createSwitchProps({ label, value, onChange })}
       style={[
         styles.button,
         compact && styles.compactButton,
@@ -48,14 +44,9 @@ export function ToggleButton({
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
+    ...BUTTON_FRAME_STYLE,
     paddingHorizontal: SPACING.md,
     borderColor: COLORS.track,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
   },
   compactButton: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.inner },
   light: {
