@@ -121,6 +121,15 @@ describe('MIDI', () => {
     expectNear(measureNoteDbAt(output, C4_HZ, 4.5), TONE_LEVEL_DB, 0.1);
   });
 
+  test('Reset All Controllers lifts the pedal', () => {
+    const { effect } = renderWet({
+      input: generateTone(C4_HZ, 1),
+      params: { momentary: true },
+      events: [sendMidi(0.3, 0xb0, 64, 127), sendMidi(0.6, 0xb0, 121, 0)],
+    });
+    expect(effect.getStatus()).toMatchObject({ frozen: false, captureCount: 1 });
+  });
+
   test('a half-damper pedal on any channel freezes once for each press', () => {
     const events = [30, 70, 100, 127, 80, 0, 127].map((value, index) =>
       sendMidi(0.3 + index / 20, 0xb5, 64, value),

@@ -72,7 +72,7 @@ void Effect::reset() {
   stages.output = {};
   stages.chunkOffset = 0;
   stages.isDetectingOnsets = false;
-  isSustainDown_ = false;
+  sustainPedal_ = {};
 }
 
 void Effect::process(const float* inputLeft, const float* inputRight, float* outputLeft,
@@ -146,12 +146,8 @@ void Effect::handleMidi(std::uint8_t status, std::uint8_t data1, std::uint8_t da
     voices.startNote(data1, static_cast<float>(data2) / 127.0f);
   } else if (type == kMidiNoteOn || type == kMidiNoteOff) {
     voices.stopNote(data1);
-  } else if (type == kMidiControlChange && data1 == kMidiSustainController) {
-    // A half-damper pedal sends a stream of values; only crossing the middle counts.
-    const bool isDown = data2 >= kMidiSwitchOn;
-    if (isDown == isSustainDown_) return;
-    isSustainDown_ = isDown;
-    enqueueGesture(isDown ? GestureKind::pedalPress : GestureKind::release);
+  } else if (sustainPedal_.applyMessage(status, data1, data2)) {
+    enqueueGesture(sustainPedal_.isDown() ? GestureKind::pedalPress : GestureKind::release);
   } else if (type == kMidiControlChange &&
              (data1 == kMidiAllSoundOff || data1 == kMidiAllNotesOff)) {
     voices.stopAllNotes();

@@ -6,6 +6,7 @@
 
 #include "effect/HoldSnapshot.h"
 #include "effect/Parameters.h"
+#include "effect/SustainPedal.h"
 
 namespace nilas {
 
@@ -88,7 +89,7 @@ class Effect {
   std::uint32_t seed_;
   Parameters parameters_;
   bool isDryMuted_ = false;
-  bool isSustainDown_ = false;
+  SustainPedal sustainPedal_;
   std::unique_ptr<Stages> stages_;
 };
 

@@ -12,6 +12,7 @@ inline constexpr std::uint8_t kMidiTypeMask = 0xF0;
 
 inline constexpr std::uint8_t kMidiSustainController = 64;
 inline constexpr std::uint8_t kMidiAllSoundOff = 120;
+inline constexpr std::uint8_t kMidiResetAllControllers = 121;
 inline constexpr std::uint8_t kMidiAllNotesOff = 123;
 
 /// A switch controller is on from this value.

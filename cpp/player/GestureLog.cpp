@@ -1,7 +1,5 @@
 #include "player/GestureLog.h"
 
-#include "effect/Midi.h"
-
 namespace nilas {
 
 void GestureLog::observeCommand(const Command& command) {
@@ -36,13 +34,12 @@ void GestureLog::writeStatus(PlayerStatus& status) const {
 }
 
 void GestureLog::observeMidi(const Command& command) {
-  const bool isSustain =
-      (static_cast<unsigned>(command.first) & kMidiTypeMask) == kMidiControlChange &&
-      command.second == kMidiSustainController;
-  const bool isDown = command.third >= kMidiSwitchOn;
-  if (!isSustain || isDown == isSustainDown_) return;
-  isSustainDown_ = isDown;
-  if (isDown) {
+  if (!sustainPedal_.applyMessage(static_cast<std::uint8_t>(command.first),
+                                  static_cast<std::uint8_t>(command.second),
+                                  static_cast<std::uint8_t>(command.third))) {
+    return;
+  }
+  if (sustainPedal_.isDown()) {
     observePress(FreezeControl::pedal);
   } else {
     observeRelease();

@@ -5,6 +5,7 @@
 #include <optional>
 
 #include "effect/Effect.h"
+#include "effect/SustainPedal.h"
 #include "player/Command.h"
 #include "player/SourceSelector.h"
 
@@ -37,7 +38,7 @@ class GestureLog {
   std::optional<GestureRecord> deferredFreeze_;
   /// A Smear or momentary press that has not been released.
   std::optional<GestureRecord> openPress_;
-  bool isSustainDown_ = false;
+  SustainPedal sustainPedal_;
 };
 
 }  // namespace nilas
