@@ -18,6 +18,16 @@ test('a song URI keeps any file name', () => {
   );
 });
 
+test('no text parses to a directory outside the document directory', () => {
+  const part = fc.oneof(fc.uuid(), anyName, fc.constantFrom('/', '..', '\n'));
+  fc.assert(
+    fc.property(fc.array(part, { maxLength: 4 }), (parts) => {
+      expect(parseSongUri(`nilas-song:${parts.join('')}`)?.directoryName ?? '').not.toMatch(/[./]/);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
 test.each(['nilas-song:../song.wav', 'nilas-song:recordings/a.wav', 'file:///song.wav', ''])(
   '"%s" is not a song URI',
   (uri) => {
