@@ -15,10 +15,13 @@ export async function readView(
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
+export function getBytes(view: DataView): Uint8Array {
+  return new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
+}
+
 /** One character for each byte. The result is short if `view` ends first. */
 export function getTag(view: DataView, offset: number, length = 4): string {
-  const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
-  return String.fromCharCode(...bytes.subarray(offset, offset + length));
+  return String.fromCharCode(...getBytes(view).subarray(offset, offset + length));
 }
 
 /** Big-endian, and exact up to 2^53. */

@@ -1,13 +1,26 @@
-import { createCrcTable, updateCrc } from './crc';
+import { getBytes } from '../ByteSource';
+import { createCrcUpdater } from './crc';
 import { MAX_FLAC_HEADER_SIZE, parseFlacFrameHeader } from './flacFrameHeader';
 import type { FlacMetadata } from './flacMetadata';
 import type { Frame, FrameParser, FramePosition, StreamConfig } from './FrameParser';
 
-const CRC_16_TABLE = createCrcTable(0x8005, 16);
+const updateCrc16 = createCrcUpdater(0x8005, 16);
+
+/** Anything may follow the last frame, so only its checksum shows where it ends. */
+function findLastFrameEnd(view: DataView, start: number, limit: number): number | null {
+  let frameEnd: number | null = null;
+  let crc = 0;
+  for (let end = start + 1; end <= limit; end++) {
+    crc = updateCrc16(crc, view, end - 1, end);
+    if (crc === 0) frameEnd = end;
+  }
+  return frameEnd;
+}
 
 export class FlacFrameParser implements FrameParser {
   readonly dataOffset: number;
   readonly lookaheadSize: number;
+  readonly syncByte = 0xff;
   private readonly config: StreamConfig;
   /** Not 0 in an excerpt that was cut without encoding it again. */
   private originSampleIndex = 0;
@@ -28,7 +41,10 @@ export class FlacFrameParser implements FrameParser {
       sampleCount > 0
         ? firstSampleIndex + blockSize === sampleCount
         : offset + maxFrameSize > view.byteLength;
-    const end = this.findFrameEnd(view, offset, mayBeLast);
+    const limit = Math.min(offset + maxFrameSize, view.byteLength);
+    const end =
+      this.findFrameEnd(view, offset, limit) ??
+      (mayBeLast ? findLastFrameEnd(view, offset, limit) : null);
     if (end === null) return null;
 
     const isFirst = viewOffset + offset === this.dataOffset;
@@ -50,23 +66,14 @@ export class FlacFrameParser implements FrameParser {
     return (sampleIndex - this.originSampleIndex) / this.metadata.sampleRate;
   }
 
-  /**
-   * A frame does not declare its size. It ends where its checksum is correct and a header follows,
-   * except for the last one, which anything may follow.
-   */
-  private findFrameEnd(view: DataView, start: number, mayBeLast: boolean): number | null {
-    const limit = Math.min(start + this.metadata.maxFrameSize, view.byteLength);
-    let lastCandidate: number | null = null;
-    let crc = 0;
-    for (let end = start + 1; end <= limit; end++) {
-      const previousCrc = crc;
-      crc = updateCrc(CRC_16_TABLE, crc, view.getUint8(end - 1));
-      if (crc !== 0) continue;
-      if (end === view.byteLength) return end;
-      if (parseFlacFrameHeader(view, end, this.metadata.maxBlockSize) !== null) return end;
-      // The checksum stays correct through any zeros that follow the frame.
-      if (previousCrc !== 0) lastCandidate = end;
+  /** A frame does not declare its size. It ends where a header follows a correct checksum. */
+  private findFrameEnd(view: DataView, start: number, limit: number): number | null {
+    const bytes = getBytes(view).subarray(0, limit + 1);
+    let end = bytes.indexOf(this.syncByte, start + 1);
+    for (; end !== -1; end = bytes.indexOf(this.syncByte, end + 1)) {
+      const isHeader = parseFlacFrameHeader(view, end, this.metadata.maxBlockSize) !== null;
+      if (isHeader && updateCrc16(0, view, start, end) === 0) return end;
     }
-    return mayBeLast ? lastCandidate : null;
+    return null;
   }
 }

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { readView, type ByteSource } from '../ByteSource';
+import { getBytes, readView, type ByteSource } from '../ByteSource';
 import type { DecodedExtent } from '../DecodedExtent';
 import type { FrameAudio, FrameParser, StreamConfig } from './FrameParser';
 
@@ -104,7 +104,8 @@ export class FrameIndex {
       const skippedByteCount = this.offset - this.frameEndOffset;
       const frame = this.parser.parseFrame({ view, viewOffset, offset, skippedByteCount });
       if (frame === null) {
-        this.offset += 1;
+        const syncOffset = getBytes(view).indexOf(this.parser.syncByte, offset + 1);
+        this.offset = syncOffset === -1 ? windowEnd : viewOffset + syncOffset;
         continue;
       }
       this.frameEndOffset = this.offset + frame.byteCount;

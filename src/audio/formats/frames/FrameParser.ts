@@ -40,6 +40,8 @@ export interface FrameParser {
   readonly dataOffset: number;
   /** The byte count that `parseFrame` needs after its position, unless the file ends first. */
   readonly lookaheadSize: number;
+  /** The first byte of every frame. */
+  readonly syncByte: number;
   /** Returns `null` if no intact frame starts at `position`. */
   parseFrame(position: FramePosition): Frame | null;
 }

@@ -25,6 +25,7 @@ function createConfig({ sampleRate, isMono }: MpegFrameHeader): MpegConfig {
 /** MP3 and ADTS. Their frames have no timestamps, so the audio after damage moves earlier. */
 export class MpegFrameParser implements FrameParser {
   readonly lookaheadSize = SYNC_FRAME_COUNT * MAX_FRAME_SIZE;
+  readonly syncByte = 0xff;
   private config: MpegConfig | null = null;
   /** Negative during the encoder's delay. */
   private nextFrameSec = 0;

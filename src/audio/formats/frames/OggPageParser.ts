@@ -41,6 +41,7 @@ function parseCodec(view: DataView, start: number, page: OggPage): OggCodec | nu
 /** Vorbis and Opus. Of several streams in one link, it follows the first. */
 export class OggPageParser implements FrameParser {
   readonly lookaheadSize = MAX_OGG_PAGE_SIZE;
+  readonly syncByte = 'O'.charCodeAt(0);
   private link: Link | null = null;
   private endSec = 0;
   private hasLostPage = false;

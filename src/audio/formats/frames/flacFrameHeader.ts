@@ -1,6 +1,6 @@
 /** RFC 9639, section 9.1. */
 
-import { createCrcTable, updateCrc } from './crc';
+import { createCrcUpdater } from './crc';
 
 export interface FlacFrameHeader {
   readonly firstSampleIndex: number;
@@ -9,7 +9,7 @@ export interface FlacFrameHeader {
 
 export const MAX_FLAC_HEADER_SIZE = 16;
 const FIXED_FIELDS_SIZE = 4;
-const CRC_8_TABLE = createCrcTable(0x07, 8);
+const updateCrc8 = createCrcUpdater(0x07, 8);
 /** The sizes of the fields that follow the coded number, by the codes that call for them. */
 const BLOCK_SIZE_FIELD_SIZES: Record<number, number | undefined> = { 6: 1, 7: 2 };
 const SAMPLE_RATE_FIELD_SIZES: Record<number, number | undefined> = { 12: 1, 13: 2, 14: 2 };
@@ -49,11 +49,7 @@ export function parseFlacFrameHeader(
     (BLOCK_SIZE_FIELD_SIZES[codes >> 4] ?? 0) + (SAMPLE_RATE_FIELD_SIZES[codes & 15] ?? 0);
   const crcOffset = numberOffset + numberSize + optionalFieldsSize;
   if (crcOffset >= view.byteLength) return null;
-  let crc = 0;
-  for (let offset = start; offset <= crcOffset; offset++) {
-    crc = updateCrc(CRC_8_TABLE, crc, view.getUint8(offset));
-  }
-  if (crc !== 0) return null;
+  if (updateCrc8(0, view, start, crcOffset + 1) !== 0) return null;
 
   const number = getCodedNumber(view, numberOffset, numberSize);
   const hasVariableBlockSize = (view.getUint8(start + 1) & 1) === 1;

@@ -1,6 +1,6 @@
 /** RFC 3533, section 6. */
 
-import { createCrcTable, updateCrc } from './crc';
+import { createCrcUpdater } from './crc';
 
 export interface OggPage {
   readonly headerSize: number;
@@ -22,7 +22,9 @@ const FIXED_FIELDS_SIZE = 27;
 const MAX_SEGMENT_SIZE = 255;
 export const MAX_OGG_PAGE_SIZE = FIXED_FIELDS_SIZE + 255 * (1 + MAX_SEGMENT_SIZE);
 const CRC_OFFSET = 22;
-const CRC_32_TABLE = createCrcTable(0x04c11db7, 32);
+const CRC_SIZE = 4;
+const BLANK_CRC = new DataView(new ArrayBuffer(CRC_SIZE));
+const updateCrc32 = createCrcUpdater(0x04c11db7, 32);
 
 /** Returns `null` unless a whole page header starts at `start`. The body may exceed `view`. */
 export function parseOggPage(view: DataView, start: number): OggPage | null {
@@ -55,10 +57,9 @@ export function parseOggPage(view: DataView, start: number): OggPage | null {
 /** Whether the page at `start` lies wholly in `view` and has a correct checksum. */
 export function isOggPageIntact(view: DataView, start: number, { byteCount }: OggPage): boolean {
   if (start + byteCount > view.byteLength) return false;
-  let crc = 0;
-  for (let offset = 0; offset < byteCount; offset++) {
-    const isCrcField = offset >= CRC_OFFSET && offset < CRC_OFFSET + 4;
-    crc = updateCrc(CRC_32_TABLE, crc, isCrcField ? 0 : view.getUint8(start + offset));
-  }
-  return crc === view.getInt32(start + CRC_OFFSET, true);
+  const crcOffset = start + CRC_OFFSET;
+  let crc = updateCrc32(0, view, start, crcOffset);
+  crc = updateCrc32(crc, BLANK_CRC, 0, CRC_SIZE);
+  crc = updateCrc32(crc, view, crcOffset + CRC_SIZE, start + byteCount);
+  return crc === view.getInt32(crcOffset, true);
 }

@@ -81,7 +81,9 @@ export class SegmentDecoder {
         header instanceof Uint8Array ? header : this.file.slice(header.start, header.end),
         this.file.slice(seekPoint.offset, isBounded ? segment.endOffset : this.file.size),
       ]);
-      const input = new Input({ source: new BlobSource(blob), formats: [this.format] });
+      // A stream would read megabytes ahead for each of a waveform's hundreds of excerpts.
+      const source = new BlobSource(blob, { useStreamReader: false });
+      const input = new Input({ source, formats: [this.format] });
       this.excerpt = { seekPoint, isBounded, input };
     }
     return this.excerpt;
