@@ -11,6 +11,8 @@ namespace nilas {
 namespace {
 
 constexpr std::size_t kCodedNumberOffset = 4;
+/// About as many blocks as a bisection decodes. A shorter distance is decoded through.
+constexpr std::int64_t kBisectionBlockCount = 16;
 constexpr std::size_t kSearchWindowSize = 16384;
 
 FfmpegCodec openFlacCodec(const FlacLayout& layout) {
@@ -65,6 +67,7 @@ class FlacDecoder final : public BlockDecoder {
   }
 
   void seekToFrame(std::int64_t frameIndex) override {
+    if (frameIndex < nextFrameIndex_ + kBisectionBlockCount * layout_.maxBlockSize) return;
     std::int64_t low = layout_.dataOffset;
     for (std::int64_t high = byteCount_; high - low > 1;) {
       const std::int64_t middle = low + (high - low) / 2;

@@ -15,6 +15,8 @@ namespace {
 constexpr int kMaxFailedReadCount = 1000;
 /// 255 of the longest Vorbis packets.
 constexpr int kMaxPageFrameCount = 255 * 4096;
+/// More frames than the longest song has.
+constexpr std::int64_t kMaxSeekStep = std::int64_t{1} << 34;
 
 /// Calls miniaudio directly: react-native-audio-api's wrapper crashes on an undecodable file.
 class MiniaudioDecoder final : public BlockDecoder {
@@ -39,8 +41,10 @@ class MiniaudioDecoder final : public BlockDecoder {
   }
 
   std::int64_t countFrames() override {
-    // The header of a streamed file has no length, and that of a truncated file overstates it.
     const std::int64_t headerFrameCount = getHeaderFrameCount();
+    // An Ogg's length comes from its last page, so it is true of a truncated file too.
+    if (file_.container == "ogg") return headerFrameCount > 0 ? headerFrameCount : findSeekLimit();
+    // The header of a streamed WAV has no length, and that of a truncated one overstates it.
     if (headerFrameCount > 0 && containsFrame(headerFrameCount - 1)) return headerFrameCount;
 
     std::int64_t frameCount = 0;
@@ -94,6 +98,16 @@ class MiniaudioDecoder final : public BlockDecoder {
 
   std::int64_t getBlockFrameCount() const {
     return std::ssize(samples_) / getFormat().channelCount;
+  }
+
+  /// The Vorbis backend reports no length, but refuses to seek past it.
+  std::int64_t findSeekLimit() {
+    std::int64_t frameIndex = 0;
+    for (std::int64_t step = kMaxSeekStep; step > 0; step /= 2) {
+      if (ma_decoder_seek_to_pcm_frame(&decoder_, frameIndex + step) != MA_INVALID_ARGS)
+        frameIndex += step;
+    }
+    return frameIndex;
   }
 
   bool containsFrame(std::int64_t frameIndex) const {
