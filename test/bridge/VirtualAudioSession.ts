@@ -6,6 +6,7 @@ const BUILT_IN_MICROPHONE = {
 
 /** Stands in for the Kotlin and Objective-C half of react-native-audio-api's module. */
 export class VirtualAudioSession {
+  preferredSampleRate = 48000;
   category = '';
   options: string[] = [];
   isActive = false;

@@ -102,7 +102,9 @@ export class VirtualPhone {
 
   private startApp() {
     const { documentDirectory, cacheDirectory } = this.system;
-    const started = this.app.start({ os: this.os, documentDirectory, cacheDirectory });
+    const { preferredSampleRate } = this.system.audio;
+    const settings = { os: this.os, documentDirectory, cacheDirectory, preferredSampleRate };
+    const started = this.app.start(settings);
     return Promise.race([started, this.waitForCleanExit()]);
   }
 

@@ -70,9 +70,9 @@ export async function playMicrophone(...frequenciesHz: number[]) {
   await phone.captureOutput(0.4);
 }
 
-export async function freezeSource() {
-  await phone.engine.freeze();
-  await waitUntil(async () => (await phone.engine.getHoldState()).frozen);
+export async function freezeSource({ engine } = phone) {
+  await engine.freeze();
+  await waitUntil(async () => (await engine.getHoldState()).frozen);
 }
 
 export async function holdTone(frequencyHz: number) {

@@ -10,6 +10,7 @@ export interface PlatformSettings {
   readonly os: 'ios' | 'android';
   readonly documentDirectory: string;
   readonly cacheDirectory: string;
+  readonly preferredSampleRate: number;
 }
 
 export const platformSettings = {} as PlatformSettings;
@@ -22,7 +23,9 @@ function createPlatformModule(remoteModule: object, synchronousMethods: object =
 }
 
 const PLATFORM_MODULES: Record<string, object> = {
-  AudioAPIModule: createPlatformModule(system.audio, { getDevicePreferredSampleRate: () => 48000 }),
+  AudioAPIModule: createPlatformModule(system.audio, {
+    getDevicePreferredSampleRate: () => platformSettings.preferredSampleRate,
+  }),
   NilasPlatform: createPlatformModule(system.audio, {
     getDocumentDirectory: () => platformSettings.documentDirectory,
     getCacheDirectory: () => platformSettings.cacheDirectory,
