@@ -91,6 +91,19 @@ test('the tags between concatenated MP3 files are not a gap', async () => {
   expect(await scanFile(MP3_FILE, ID3V1_TAG, ID3V2_TAG, MP3_FILE)).toEqual(createIntactScan(4));
 });
 
+test('one MP3 header with a wrong sample rate is a gap, not a change of format', async () => {
+  const file = Buffer.from(MP3_FILE);
+  file[file.indexOf('fffb', file.length / 2, 'hex') + 2] ^= 0b100;
+  const { index } = await openIndex(file);
+  expect((await index.readExtent()).gaps).toHaveLength(1);
+  expect(index.hasMixedSampleRates()).toBe(false);
+});
+
+test('an Ogg whose last page is corrupt is truncated', async () => {
+  const file = overwriteSpan(readEncodedFile('tone.opus'), 0.999, Buffer.from('x'));
+  expect(await scanFile(file)).toMatchObject({ isTruncated: true });
+});
+
 test('an MP3 that a gap has shortened is not truncated', async () => {
   const scan = await scanFile(overwriteSpan(MP3_FILE, 0.3, Buffer.alloc(3000)));
   expect(scan).toMatchObject({ durationSec: expect.closeTo(1.25, 1), isTruncated: false });

@@ -1,4 +1,4 @@
-import { getTag, readView, type ByteSource } from './ByteSource';
+import { getBytes, readView, type ByteSource } from './ByteSource';
 import {
   AIFF_HEADER_SIZE,
   CAF_HEADER_SIZE,
@@ -10,15 +10,14 @@ import type { DecodedExtent } from './DecodedExtent';
 import { findChunk, type Chunk, type ChunkHeaderParser } from './findChunk';
 import type { FlacMetadata } from './frames/flacMetadata';
 import { readMp3LengthHeader } from './frames/mp3LengthHeader';
-import { MAX_OGG_PAGE_SIZE, parseOggPage, type OggPage } from './frames/oggPage';
+import { isOggPageIntact, MAX_OGG_PAGE_SIZE, parseOggPage, type OggPage } from './frames/oggPage';
 import { identifyFile } from './identifyFile';
+import { startsWithTag } from './startsWithTag';
 import { findWavData } from './wavChunks';
 
 /** Decoders differ in how much of the encoder's delay and padding they drop. */
 const MP3_TOLERANCE_SEC = 0.3;
 const FLAC_TOLERANCE_SEC = 0.001;
-/** Part of a page header, or the zeros with which an interrupted download was preallocated. */
-const CUT_OGG_PATTERN = /^(O|Og|Ogg|OggS|\0{4})$/;
 
 /** A writer that cannot seek declares a size near the limit of a signed or an unsigned integer. */
 function isPlaceholderSize(size: number): boolean {
@@ -60,9 +59,11 @@ async function isOggTruncated(source: ByteSource): Promise<boolean> {
   let offset = tail.byteLength;
   while (page === null && offset > 0) page = parseOggPage(tail, --offset);
 
-  const pageEnd = offset + (page?.byteCount ?? 0);
-  if (pageEnd > tail.byteLength) return true;
-  return !page?.endsStream && CUT_OGG_PATTERN.test(getTag(tail, pageEnd));
+  // An interrupted download may leave zeros up to the full size.
+  if (page === null) return getBytes(tail).every((byte) => byte === 0);
+  const pageEnd = offset + page.byteCount;
+  const isLast = page.endsStream || pageEnd === tail.byteLength || startsWithTag(tail, pageEnd);
+  return !isLast || !isOggPageIntact(tail, offset, page);
 }
 
 /** Whether a playable file declares more audio than `extent`, which is what its decoder found. */

@@ -1,6 +1,7 @@
 import type { ImportResult } from '../AudioEngine';
 import type { ByteSource } from '../formats/ByteSource';
 import { identifyFile } from '../formats/identifyFile';
+import { isCompressedWav } from '../formats/isCompressedWav';
 import { isTruncated } from '../formats/isTruncated';
 import type { SongScan } from '../player/PlayerDriver';
 import { DAMAGED, getRefusal, UNREADABLE } from '../player/songDamage';
@@ -59,11 +60,17 @@ export async function resolveSongFile(uri: string): Promise<SongFile> {
   return (await getStoredSong(uri)).file;
 }
 
+/** miniaudio decodes some compressed WAV files, and refuses the others as it does corrupt ones. */
+async function explainProbeFailure({ file, source }: StoredSong): Promise<ImportResult> {
+  const isUnsupported = file.container === 'wav' && (await isCompressedWav(source));
+  return isUnsupported ? { status: 'unsupported', formatName: 'Compressed WAV' } : DAMAGED;
+}
+
 export async function describeSong(uri: string): Promise<ImportResult> {
   const lookup = await lookUpSong(uri);
   if (lookup.status !== 'ok') return lookup;
   const probe = await NativeNilasPlayer.probeSong(lookup.file).catch(() => null);
-  if (probe === null) return DAMAGED;
+  if (probe === null) return explainProbeFailure(lookup);
   const { unsupportedFormat, ...format } = probe;
   if (unsupportedFormat !== undefined) {
     const isCodecName = lookup.file.container === 'mp4';

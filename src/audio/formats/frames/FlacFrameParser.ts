@@ -66,7 +66,7 @@ export class FlacFrameParser implements FrameParser {
     return (sampleIndex - this.originSampleIndex) / this.metadata.sampleRate;
   }
 
-  /** A frame does not declare its size. It ends where a header follows a correct checksum. */
+  /** A frame does not declare its size. It ends in a correct checksum, before a header or EOF. */
   private findFrameEnd(view: DataView, start: number, limit: number): number | null {
     const bytes = getBytes(view).subarray(0, limit + 1);
     let end = bytes.indexOf(this.syncByte, start + 1);
@@ -74,6 +74,6 @@ export class FlacFrameParser implements FrameParser {
       const isHeader = parseFlacFrameHeader(view, end, this.metadata.maxBlockSize) !== null;
       if (isHeader && updateCrc16(0, view, start, end) === 0) return end;
     }
-    return null;
+    return limit === view.byteLength && updateCrc16(0, view, start, limit) === 0 ? limit : null;
   }
 }

@@ -1,7 +1,8 @@
-import { getTag } from '../ByteSource';
+import { startsWithTag } from '../startsWithTag';
 import type { Frame, FrameParser, FramePosition, StreamConfig } from './FrameParser';
 import { parseMp3InfoFrame } from './mp3LengthHeader';
 import {
+  hasSameFormat,
   isFrameSequence,
   SYNC_FRAME_COUNT,
   type MpegFrameHeader,
@@ -11,8 +12,6 @@ import {
 const MAX_FRAME_SIZE = 8192;
 /** Fewer skipped bytes than this cannot have held a frame. */
 const MIN_FRAME_SIZE = 8;
-/** Concatenated files have tags between their frames. */
-const TAG_PATTERN = /^(ID3|TAG|APET|LYRI)/;
 
 interface MpegConfig extends StreamConfig {
   readonly isMono: boolean;
@@ -36,31 +35,40 @@ export class MpegFrameParser implements FrameParser {
     private readonly parseHeader: MpegHeaderParser,
   ) {}
 
-  parseFrame({ view, offset, skippedByteCount }: FramePosition): Frame | null {
-    const isInSync = skippedByteCount === 0;
-    if (!isInSync && !isFrameSequence(view, offset, this.parseHeader)) return null;
-    const header = this.parseHeader(view, offset);
-    if (header === null || offset + header.byteCount > view.byteLength) {
-      this.isSkippingTag = TAG_PATTERN.test(getTag(view, offset));
+  parseFrame(position: FramePosition): Frame | null {
+    const { view, offset, skippedByteCount } = position;
+    const header = this.parseConfirmedHeader(position);
+    if (header === null) {
+      // Concatenated files have tags between their frames.
+      if (skippedByteCount === 0) this.isSkippingTag = startsWithTag(view, offset);
       return null;
     }
 
     const { byteCount, sampleCount, sampleRate } = header;
     const isFirst = this.config === null;
-    const info = isFirst || !isInSync ? parseMp3InfoFrame(view, offset, header) : null;
+    const info = isFirst || skippedByteCount > 0 ? parseMp3InfoFrame(view, offset, header) : null;
+    if (this.config === null || !hasSameFormat(header, this.config) || info !== null) {
+      this.config = createConfig(header);
+    }
     if (info !== null) {
       if (isFirst) this.nextFrameSec = -info.delaySampleCount / sampleRate;
-      this.config = createConfig(header);
       return { byteCount };
     }
 
     const originSec = this.nextFrameSec;
     this.nextFrameSec += sampleCount / sampleRate;
-    const followsDamage = !isFirst && skippedByteCount >= MIN_FRAME_SIZE && !this.isSkippingTag;
-    if (this.config?.sampleRate !== sampleRate || this.config.isMono !== header.isMono) {
-      this.config = createConfig(header);
-    }
     const endSec = Math.max(this.nextFrameSec, 0);
+    const followsDamage = !isFirst && skippedByteCount >= MIN_FRAME_SIZE && !this.isSkippingTag;
     return { byteCount, audio: { config: this.config, originSec, endSec, followsDamage } };
+  }
+
+  /** A header that does not continue the stream counts only if more like it follow. */
+  private parseConfirmedHeader(position: FramePosition): MpegFrameHeader | null {
+    const { view, offset, skippedByteCount } = position;
+    const header = this.parseHeader(view, offset);
+    if (header === null || offset + header.byteCount > view.byteLength) return null;
+    const continuesStream =
+      skippedByteCount === 0 && this.config !== null && hasSameFormat(header, this.config);
+    return continuesStream || isFrameSequence(view, offset, this.parseHeader) ? header : null;
   }
 }

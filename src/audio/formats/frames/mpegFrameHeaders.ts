@@ -53,7 +53,13 @@ export function parseAdtsHeader(view: DataView, offset: number): MpegFrameHeader
   return { byteCount, sampleCount, sampleRate, isMono: ((fields >> 22) & 7) === 1 };
 }
 
-/** Whether SYNC_FRAME_COUNT consecutive frames of one sample rate start at `start`. */
+type MpegFormat = Pick<MpegFrameHeader, 'sampleRate' | 'isMono'>;
+
+export function hasSameFormat(first: MpegFormat, second: MpegFormat): boolean {
+  return first.sampleRate === second.sampleRate && first.isMono === second.isMono;
+}
+
+/** Whether SYNC_FRAME_COUNT consecutive frames of one format start at `start`. */
 export function isFrameSequence(
   view: DataView,
   start: number,
@@ -64,7 +70,7 @@ export function isFrameSequence(
   let offset = start + first.byteCount;
   for (let index = 1; index < SYNC_FRAME_COUNT; index++) {
     const header = parseHeader(view, offset);
-    if (header?.sampleRate !== first.sampleRate) return false;
+    if (header === null || !hasSameFormat(header, first)) return false;
     offset += header.byteCount;
   }
   return true;
