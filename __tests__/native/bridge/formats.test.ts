@@ -122,7 +122,7 @@ test('acceptance check 9: the phone refuses a text file named .wav and keeps no 
 test.each([
   ['song.aac', [], 'ADTS AAC'],
   ['song.webm', [], 'WebM'],
-  ['mp3.wav', ['-c:a', 'libmp3lame'], 'Compressed WAV'],
+  ['adpcm.wav', ['-c:a', 'adpcm_yamaha'], 'Compressed WAV'],
   ['film.mp4', ['-c:a', 'ac3'], 'MP4 with AC3'],
 ])('%s is refused with the name of its format', async (fileName, outputArgs, formatName) => {
   const path = synthesizeFile(getScratchPath(fileName), createSineExpression(440), 1, outputArgs);
