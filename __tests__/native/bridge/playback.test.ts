@@ -136,6 +136,18 @@ describe('a JavaScript reload', () => {
     expect(listFileNames(phone.system.cacheDirectory)).toEqual([]);
   });
 
+  test('does not abort if tasks end while the runtime is being destroyed', async () => {
+    const { song } = await phone.pickSong(createToneFile('song.flac', 440, 2));
+
+    // About one reload in twelve meets the race.
+    for (let reloadIndex = 0; reloadIndex < 30; reloadIndex++) {
+      await Promise.race(Array.from({ length: 60 }, () => phone.engine.getWaveform(song, 4)));
+      await phone.reloadJavaScript();
+    }
+
+    expect(await phone.engine.openSong(song.uri)).toEqual({ status: 'ok', song });
+  }, 240_000);
+
   test('closes the microphone, and the new engine can open it again', async () => {
     await holdTone(440);
 

@@ -3,6 +3,7 @@
 #include <ReactCommon/CallInvoker.h>
 #include <react/bridging/Bridging.h>
 
+#include <any>
 #include <chrono>
 #include <functional>
 #include <future>
@@ -44,19 +45,27 @@ class BackgroundTasks {
   /// JavaScript thread. The promise takes the result of `work`, or the message of its exception.
   template <typename... Result, typename Work>
   react::AsyncPromise<Result...> runTask(jsi::Runtime& runtime, Work work) {
-    std::erase_if(tasks_, [](const std::future<void>& task) {
-      return task.wait_for(std::chrono::seconds(0)) == std::future_status::ready;
+    std::erase_if(tasks_, [](const Task& task) {
+      return task.completion.wait_for(std::chrono::seconds(0)) == std::future_status::ready;
     });
     react::AsyncPromise<Result...> promise(runtime, jsInvoker_);
-    tasks_.push_back(
+    auto completion =
         std::async(std::launch::async, [this, promise, work = std::move(work)]() mutable {
           auto settlePromise = runAndBindOutcome(std::move(work), std::move(promise));
           postToJsThread(std::move(settlePromise));
-        }));
+        });
+    tasks_.push_back({promise, std::move(completion)});
     return promise;
   }
 
  private:
+  struct Task {
+    /// Outlives the thread's copies, since the last copy of a promise releases a JavaScript object.
+    std::any promise;
+    /// A future from std::async joins its thread when it is destroyed.
+    std::future<void> completion;
+  };
+
   /// Returns the function that settles `promise`.
   template <typename Work, typename Promise>
   static std::function<void()> runAndBindOutcome(Work work, Promise promise) {
@@ -74,8 +83,7 @@ class BackgroundTasks {
 
   std::shared_ptr<react::CallInvoker> jsInvoker_;
   std::shared_ptr<CancellationFlag> shuttingDown_ = std::make_shared<CancellationFlag>(false);
-  /// A future from std::async joins its thread when it is destroyed.
-  std::vector<std::future<void>> tasks_;
+  std::vector<Task> tasks_;
 };
 
 }  // namespace nilas
