@@ -40,6 +40,13 @@ async function savePreset(app: LaunchedStores, name: string) {
 }
 
 describe('saving', () => {
+  test('a save does not read the other presets again', async () => {
+    const app = await launchWithRecords(buildPresets(1));
+    const [existingPreset] = app.presets.getState().userPresets;
+    await savePreset(app, 'Air Bell');
+    expect(app.presets.getState().userPresets).toContain(existingPreset);
+  });
+
   test('any parameter set survives a restart exactly', async () => {
     const property = fc.asyncProperty(paramsArbitrary, async (params) => {
       const app = await launchStores();

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Preset } from '../../constants/factoryPresets';
-import { parseJson } from '../json';
+import { isJsonObject, parseJson, type JsonObject } from '../json';
 import { parameterSetSchema } from '../parameterSet';
 import { getNameLength, MAX_NAME_LENGTH, normalizeName } from './presetNames';
 
@@ -32,10 +32,19 @@ export function createUserPreset(content: PresetContent): Preset {
   return { id, isFactory: false, ...content };
 }
 
+/** Records are never mutated, so an edit validates only those that it adds or replaces. */
+const presetsByRecord = new WeakMap<JsonObject, Preset | null>();
+
 /** Returns `null` for an unreadable record. */
 export function readPreset(record: unknown): Preset | null {
-  const result = presetSchema.safeParse(record);
-  return result.success ? { ...result.data, isFactory: false } : null;
+  if (!isJsonObject(record)) return null;
+  let preset = presetsByRecord.get(record);
+  if (preset === undefined) {
+    const result = presetSchema.safeParse(record);
+    preset = result.success ? { ...result.data, isFactory: false } : null;
+    presetsByRecord.set(record, preset);
+  }
+  return preset;
 }
 
 export function readPresets(records: PresetRecords): Preset[] {

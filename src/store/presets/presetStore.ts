@@ -14,6 +14,7 @@ import {
   PRESETS_KEY,
   readPresets,
   serializeRecords,
+  type PresetRecords,
 } from './presetRecords';
 
 /** Every change shows in `userPresets` at once, and stays there if it cannot be written. */
@@ -47,27 +48,39 @@ export function getPresetById(userPresets: readonly Preset[], id: string): Prese
   return FACTORY_PRESETS.find(hasId) ?? userPresets.find(hasId) ?? DEFAULT_PRESET;
 }
 
+interface StoredValue {
+  readonly text: string | null;
+  readonly records: PresetRecords;
+}
+
 function getTimestamp(): string {
   return new Date().toISOString();
 }
 
 export function createPresetStore(storage: KeyValueStorage, notices: NoticeStore): PresetStore {
-  let storedText: string | null = null;
+  let stored: StoredValue = { text: null, records: [] };
   /** The serialized records that `userPresets` was read from. */
   let publishedText: string | null = null;
 
+  /** Reuses the records of an unchanged `text`, as they have already been validated. */
+  function parseValue(text: string | null): StoredValue {
+    return text === stored.text ? stored : { text, records: parseRecords(text) };
+  }
+
   const writeQueue = new WriteQueue<edits.PresetEdit>(async (pendingEdits) => {
-    let editedText = storedText;
+    let edited = stored;
     await storage.update(PRESETS_KEY, (text) => {
-      editedText = serializeRecords(edits.applyEdits(parseRecords(text), pendingEdits));
+      const records = edits.applyEdits(parseValue(text).records, pendingEdits);
+      const editedText = serializeRecords(records);
+      edited = { text: editedText, records };
       return editedText;
     });
-    storedText = editedText;
+    stored = edited;
   });
 
   return createStore<PresetState>((set, get) => {
     function publishPresets(): void {
-      const records = edits.applyEdits(parseRecords(storedText), writeQueue.getPendingChanges());
+      const records = edits.applyEdits(stored.records, writeQueue.getPendingChanges());
       const text = serializeRecords(records);
       // Most refreshes change nothing, and must not validate and render every preset again.
       if (text === publishedText) return;
@@ -89,12 +102,12 @@ export function createPresetStore(storage: KeyValueStorage, notices: NoticeStore
       writeFailed: false,
 
       async refreshPresets() {
-        const textBeforeRead = storedText;
+        const textBeforeRead = stored.text;
         try {
           const text = await storage.read(PRESETS_KEY);
           // A write that completed during the read is newer than `text`.
-          if (storedText === textBeforeRead) {
-            storedText = text;
+          if (stored.text === textBeforeRead) {
+            stored = parseValue(text);
           }
           set({ readFailed: false });
           publishPresets();
