@@ -111,8 +111,7 @@ class Lv2Plugin final : public DISTRHO::NilasPlugin {
 
   struct TriggerPort {
     float value = 0.0f;
-    /// A trigger that is on in an instance's first block was restored, even if its state was lost.
-    std::atomic<int> guardFrameCount{1};
+    std::atomic<int> guardFrameCount{0};
   };
 
   TriggerPort& getPort(ParameterId id) { return triggerPorts_[static_cast<int>(id)]; }
