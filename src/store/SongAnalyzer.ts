@@ -21,11 +21,11 @@ export class SongAnalyzer {
     song: ImportedSong,
     onUpdate: (update: Partial<SongAnalysis>) => void,
   ): Promise<void> {
-    const firstWaveform = this.loadWaveform(song).then((waveform) => onUpdate({ waveform }));
+    // One at a time, since each holds a decoder and the song's packet index in memory.
+    onUpdate({ waveform: await this.loadWaveform(song) });
     const checkedSong = await this.checkSong(song);
     if (checkedSong === song) return;
     onUpdate({ song: checkedSong });
-    await firstWaveform;
     onUpdate({ waveform: await this.loadWaveform(checkedSong) });
   }
 

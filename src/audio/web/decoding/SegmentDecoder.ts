@@ -57,10 +57,11 @@ export class SegmentDecoder {
     for await (const block of createWebCodecsDecoder(track)(startSec - originSec)) {
       await this.index.extendTo(originSec + getBlockEndSec(block) + READ_AHEAD_SEC);
       const blockStartSec = originSec + block.startSec;
-      const frameCount = Math.round((segment.endSec - blockStartSec) * block.sampleRate);
+      const remainingFrameCount = Math.round((segment.endSec - blockStartSec) * block.sampleRate);
+      const frameCount = Math.min(block.frameCount, remainingFrameCount);
       if (frameCount <= 0) return;
       const samples = block.samples.subarray(0, frameCount * block.channelCount);
-      yield { ...block, startSec: blockStartSec, samples, isDiscontinuous };
+      yield { ...block, startSec: blockStartSec, frameCount, samples, isDiscontinuous };
       isDiscontinuous = false;
     }
   }

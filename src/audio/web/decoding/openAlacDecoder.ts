@@ -17,7 +17,8 @@ export async function openAlacDecoder(
     try {
       for await (const packet of sink.packets(firstPacket ?? undefined)) {
         const samples = decodeAlacPacket(packet.data, config);
-        yield { startSec: packet.timestamp, samples, sampleRate, channelCount };
+        const frameCount = samples.length / channelCount;
+        yield { startSec: packet.timestamp, frameCount, samples, sampleRate, channelCount };
       }
     } catch (error) {
       throw error instanceof RangeError ? new CorruptPacketError(error) : error;

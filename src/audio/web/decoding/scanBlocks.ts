@@ -10,7 +10,8 @@ export async function scanBlocks(
   const gaps: Gap[] = [];
   let decodedSec = 0;
   let durationSec = trackDurationSec;
-  const blocks = skipCorruptPackets(decodeBlocks, 0, () => {
+  const decodeTimes: BlockDecoder = (startSec) => decodeBlocks(startSec, { omitsSamples: true });
+  const blocks = skipCorruptPackets(decodeTimes, 0, () => {
     durationSec = decodedSec;
   });
   for await (const block of blocks) {
