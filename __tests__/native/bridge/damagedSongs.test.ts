@@ -103,6 +103,22 @@ test.each(TIMESTAMPED_ENCODINGS)(
   },
 );
 
+test.each(['song.ogg', 'song.opus'])(
+  'the sampled waveform of a long %s shows its gap',
+  async (fileName) => {
+    const outputArgs = ['-ar', '8000', '-compression_level', '0'];
+    const path = synthesizeFile(getScratchPath(fileName), 'random(0)/2', 400, outputArgs);
+    const file = readFileSync(path);
+    const song = await phone.loadSong(
+      writeSong(overwriteSpan(file, 0.5, Buffer.alloc(file.length >> 4))),
+    );
+
+    const peaks = await phone.engine.getWaveform(song, 100);
+
+    expect([peaks[47], peaks[53], peaks[59]].map(Math.sign)).toEqual([1, 0, 1]);
+  },
+);
+
 test('the tags between concatenated MP3 files are neither damage nor time', async () => {
   const file = encodeSong('song.mp3');
 

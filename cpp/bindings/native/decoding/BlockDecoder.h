@@ -42,7 +42,7 @@ class BlockDecoder {
   virtual SongFormat getFormat() const = 0;
   /// Scans the file if its header has no reliable length. No block can be decoded afterwards.
   virtual std::int64_t countFrames() = 0;
-  /// Moves forwards to a block that begins at or before `frameIndex`.
+  /// Moves forwards to a block that begins at or before `frameIndex`, or after damage there.
   virtual void seekToFrame(std::int64_t frameIndex) = 0;
   virtual DecodedBlock decodeBlock() = 0;
 

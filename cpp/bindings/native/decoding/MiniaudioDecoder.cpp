@@ -2,6 +2,7 @@
 #include <audioapi/libs/miniaudio/decoders/libvorbis/miniaudio_libvorbis.h>
 #include <audioapi/libs/miniaudio/miniaudio.h>
 
+#include <algorithm>
 #include <array>
 #include <utility>
 #include <vector>
@@ -15,6 +16,8 @@ namespace {
 constexpr int kMaxFailedReadCount = 1000;
 /// 255 of the longest Vorbis packets.
 constexpr int kMaxPageFrameCount = 255 * 4096;
+/// The longest damaged span that a seek passes over.
+constexpr int kMaxSkipSec = 600;
 /// More frames than the longest song has.
 constexpr std::int64_t kMaxSeekStep = std::int64_t{1} << 34;
 
@@ -57,9 +60,17 @@ class MiniaudioDecoder final : public BlockDecoder {
   }
 
   void seekToFrame(std::int64_t frameIndex) override {
-    frameIndex_ = frameIndex;
-    // This fails past the last frame.
-    ended_ = ma_decoder_seek_to_pcm_frame(&decoder_, frameIndex) != MA_SUCCESS;
+    ma_result result = ma_decoder_seek_to_pcm_frame(&decoder_, frameIndex);
+    // A seek into an Ogg's lost pages fails, or ends after them.
+    for (int skipSec = 1; result == MA_ERROR && file_.container == "ogg" && skipSec <= kMaxSkipSec;
+         ++skipSec) {
+      result = ma_decoder_seek_to_pcm_frame(
+          &decoder_, frameIndex + std::int64_t{skipSec} * decoder_.outputSampleRate);
+    }
+    // It also fails past the last frame.
+    ended_ = result != MA_SUCCESS;
+    samples_.clear();
+    frameIndex_ = std::max(frameIndex, getBlockPosition());
   }
 
   DecodedBlock decodeBlock() override {
