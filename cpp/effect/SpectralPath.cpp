@@ -15,6 +15,7 @@ SpectralPath::SpectralPath(double sampleRate, std::uint32_t seed, int lookaheadF
       blur_(sampleRate, seed),
       voiceAllocator_(sampleRate),
       motion_(sampleRate, seed),
+      toneGains_(sampleRate),
       synthesizer_(sampleRate) {}
 
 void SpectralPath::reset() {
@@ -50,11 +51,14 @@ void SpectralPath::renderFrame(const Parameters& parameters) {
   }
   blur_.advance(sources, parameters.get(ParameterId::blur), motion_, tone);
   blur_.writeNoise(synthesizer_.getSpectrum());
+  int voiceIndex = 0;
   for (const auto& [partials, voices] : sources) {
+    if (partials.count == 0) continue;
     motion_.modulate(partials, modulation_);
     for (Voice voice : voices) {
       voice.gain *= blur_.getTonalGain();
-      synthesizer_.addVoice(partials, modulation_, voice, tone);
+      const auto toneGains = toneGains_.getGains(voiceIndex++, partials, voice.ratio, tone);
+      synthesizer_.addVoice(partials, modulation_, voice, toneGains);
     }
   }
   synthesizer_.finishFrame();
@@ -82,6 +86,7 @@ void SpectralPath::sculpt(PartialSet& partials, const Parameters& parameters, co
   sparkle_.apply(partials, parameters.get(ParameterId::sparkle), tone);
   applySpread(partials, parameters.get(ParameterId::spread));
   blur_.markSourcesChanging();
+  toneGains_.invalidate();
 }
 
 void SpectralPath::setHold(const HoldSnapshot& hold, std::int64_t tapPosition, FadeTimes fades) {

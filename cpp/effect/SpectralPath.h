@@ -10,6 +10,7 @@
 #include "effect/sculpt/Warp.h"
 #include "effect/synthesis/Blur.h"
 #include "effect/synthesis/Synthesizer.h"
+#include "effect/synthesis/ToneGainCache.h"
 #include "effect/synthesis/VoiceAllocator.h"
 
 namespace nilas {
@@ -63,6 +64,7 @@ class SpectralPath {
   Blur blur_;
   VoiceAllocator voiceAllocator_;
   Motion motion_;
+  ToneGainCache toneGains_;
   Synthesizer synthesizer_;
 
   /// The layers as sculpted with `sculptedParameters_`. A steady hold is not sculpted again.

@@ -49,6 +49,16 @@ NILAS_INLINE inline V broadcast(float value) {
   }
 }
 
+/// Fills each group of four lanes with `group`.
+template <typename V>
+NILAS_INLINE inline V broadcastGroup(Float4 group) {
+  if constexpr (kLaneCount<V> == 8) {
+    return __builtin_shufflevector(group, group, 0, 1, 2, 3, 4, 5, 6, 7);
+  } else {
+    return group;
+  }
+}
+
 template <typename V>
 NILAS_INLINE inline V min(V first, V second) {
   return second < first ? second : first;
@@ -83,6 +93,10 @@ NILAS_INLINE inline float findMaxLane(V vector) {
 }
 
 #ifdef NILAS_DISPATCH_AVX2
+inline bool hasAvx2() {
+  return __builtin_cpu_supports("avx2") && __builtin_cpu_supports("fma");
+}
+
 template <typename Kernel>
 __attribute__((target("avx2,fma"))) auto runWithAvx2(Kernel kernel) {
   return kernel.template operator()<Float8>();
@@ -94,7 +108,7 @@ __attribute__((target("avx2,fma"))) auto runWithAvx2(Kernel kernel) {
 template <typename Kernel>
 auto vectorize(Kernel kernel) {
 #ifdef NILAS_DISPATCH_AVX2
-  if (__builtin_cpu_supports("avx2") && __builtin_cpu_supports("fma")) return runWithAvx2(kernel);
+  if (hasAvx2()) return runWithAvx2(kernel);
 #endif
   return kernel.template operator()<Float4>();
 }

@@ -5,6 +5,9 @@
 #include <cmath>
 #include <numbers>
 
+// NOLINTNEXTLINE(readability-identifier-naming): CMakeLists.txt derives this name from pffft's.
+extern "C" decltype(pffft_transform_ordered) pffft_transform_ordered_avx2;
+
 namespace nilas {
 namespace {
 
@@ -13,6 +16,14 @@ using simd::Float4;
 constexpr int kBufferCount = 5;
 /// Buffers a multiple of 4 KB apart would stall each other's loads and share their cache sets.
 constexpr int kStaggerLineCount = 13;
+
+/// Both builds of pffft have four lanes, so they share one setup.
+auto* selectTransform() {
+#if defined(NILAS_DISPATCH_AVX2) && defined(NILAS_HAS_PFFFT_AVX2)
+  if (simd::hasAvx2()) return pffft_transform_ordered_avx2;
+#endif
+  return pffft_transform_ordered;
+}
 
 void addWindowed(const float* frame, const float* window, int count, float* sum) {
   // The round trip has a gain of 4, and four overlapping squared Hann windows sum to 1.5.
@@ -53,8 +64,7 @@ const float* StereoFft::transformChannel(const float* input, Buffer output) {
       simd::store(frame + index, simd::load<V>(input + index) * simd::load<V>(window + index));
     }
   });
-  pffft_transform_ordered(setup_.get(), frame, packedBins, getBuffer(Buffer::scratch),
-                          PFFFT_FORWARD);
+  selectTransform()(setup_.get(), frame, packedBins, getBuffer(Buffer::scratch), PFFFT_FORWARD);
   packedBins[1] = 0.0f;  // pffft packs Nyquist into the imaginary part of bin 0.
   return packedBins;
 }
@@ -66,9 +76,9 @@ Float4 StereoFft::getBinScales() const {
 void StereoFft::analyze(const float* left, const float* right, std::span<StereoBin> bins) {
   const float* leftBins = transformChannel(left, Buffer::leftBins);
   const float* rightBins = transformChannel(right, Buffer::rightBins);
-  simd::vectorize([=, scales = getBinScales()]<typename>() NILAS_INLINE {
+  simd::vectorize([=, binCount = bins.size(), scales = getBinScales()]<typename>() NILAS_INLINE {
 #pragma GCC unroll 4
-    for (std::size_t bin = 0; bin < bins.size(); bin += 2) {
+    for (std::size_t bin = 0; bin < binCount; bin += 2) {
       const auto leftPair = simd::load<Float4>(leftBins + 2 * bin);
       const auto rightPair = simd::load<Float4>(rightBins + 2 * bin);
       bins[bin] = scales[0] * __builtin_shufflevector(leftPair, rightPair, 0, 1, 4, 5);
@@ -111,8 +121,7 @@ void StereoFft::overlapAdd(const StereoBin* bins, float* left, float* right, int
       }
     });
     packedBins[1] = 0.0f;
-    pffft_transform_ordered(setup_.get(), packedBins, frame, getBuffer(Buffer::scratch),
-                            PFFFT_BACKWARD);
+    selectTransform()(setup_.get(), packedBins, frame, getBuffer(Buffer::scratch), PFFFT_BACKWARD);
 
     float* ring = channel == 0 ? left : right;
     const int unwrappedCount = size_ - startIndex;

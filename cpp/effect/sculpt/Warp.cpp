@@ -3,6 +3,8 @@
 #include <algorithm>
 #include <cmath>
 
+#include "effect/dsp/ForEachInterleaved.h"
+
 namespace nilas {
 namespace {
 
@@ -43,14 +45,9 @@ void Warp::sumBands(const PartialSet& partials) {
     }
   });
   bandPower_.fill(1e-30f);
-  // Neighbours mostly share a band. Striding over them keeps each sum from waiting for the last.
-  const int stride = partials.count / simd::kMaxLaneCount;
-  for (int first = 0; first < stride; ++first) {
-    for (int part = 0; part < simd::kMaxLaneCount; ++part) {
-      const int index = first + part * stride;
-      bandPower_[bandIndices_[index]] += partialValues_[index];
-    }
-  }
+  forEachInterleaved(partials.count, [this](int index) {
+    bandPower_[bandIndices_[index]] += partialValues_[index];
+  });
 }
 
 /// Joins the peaks that no other peak's slopes cover, so the gaps between harmonics do not count.

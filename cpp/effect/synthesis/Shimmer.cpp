@@ -42,7 +42,8 @@ std::span<const Shimmer::Generation> Shimmer::computeGenerations(const Parameter
   // Without feedback there is nothing to climb through, so Regen 0 is one steady voice.
   const float swellDepth = kMaxSwellDepth * std::min(1.0f, 2.0f * regen);
   const double elapsedSeconds = nowSeconds - startSeconds_;
-  const auto swellTurns = static_cast<float>(std::fmod(elapsedSeconds / kSwellSeconds, 1.0));
+  const double swellCount = elapsedSeconds / kSwellSeconds;
+  const auto swellTurns = static_cast<float>(swellCount - std::floor(swellCount));
 
   int count = 0;
   Generation pass{intervalRatio, kSendGain, 0.0f};

@@ -4,6 +4,7 @@
 #include <cmath>
 
 #include "effect/analysis/HannLobe.h"
+#include "effect/dsp/ForEachInterleaved.h"
 
 namespace nilas {
 namespace {
@@ -26,10 +27,10 @@ Synthesizer::Synthesizer(double sampleRate)
     for (int index = 0; index < kLobeWidth; ++index) {
       const float distance = static_cast<float>(window.firstBin + index) - centerBin;
       const float weight = std::exp(-kLobeSharpness * distance * distance);
-      lobes_[step][index] = weight;
+      lobes_[step][index] = simd::broadcast<simd::Float4>(weight);
       response += weight * window.weights[index];
     }
-    lobes_[step] *= kHannLobePower / response;
+    for (auto& weight : lobes_[step]) weight *= kHannLobePower / response;
   }
 }
 
@@ -41,69 +42,54 @@ void Synthesizer::reset() {
 }
 
 void Synthesizer::addVoice(const PartialSet& partials, const PartialModulation& modulation,
-                           const Voice& voice, const Tone& tone) {
-  for (int beginIndex = 0; beginIndex < partials.count; beginIndex += kBatchSize) {
-    const int count = transposeBatch(partials, modulation, voice, tone, beginIndex);
+                           const Voice& voice, std::span<const float> toneGains) {
+  const auto totalCount = static_cast<int>(toneGains.size());
+  for (int beginIndex = 0; beginIndex < totalCount; beginIndex += kBatchSize) {
+    const int count = std::min(kBatchSize, totalCount - beginIndex);
+    transposeBatch(partials, modulation, voice, beginIndex, toneGains.subspan(beginIndex, count));
     if (partials.holdsBins) {
       addBatchAsBins(count, &partials.bin[beginIndex], voice.ratio);
     } else {
       addBatchAsLobes(count);
     }
-    if (count < kBatchSize) break;
   }
 }
 
-int Synthesizer::transposeBatch(const PartialSet& partials, const PartialModulation& modulation,
-                                const Voice& voice, const Tone& tone, int beginIndex) {
-  return simd::vectorize([&, voice, tone, beginIndex]<typename V>() NILAS_INLINE {
-    const int maxCount = std::min(kBatchSize, partials.count - beginIndex);
-    const float limitHz = highestFrequencyHz_ / std::max(1.0f, voice.ratio);
-    const V limit = simd::broadcast<V>(limitHz);
-    const V octaveShift = simd::log2(simd::broadcast<V>(voice.ratio));
+void Synthesizer::transposeBatch(const PartialSet& partials, const PartialModulation& modulation,
+                                 const Voice& voice, int beginIndex,
+                                 std::span<const float> toneGains) {
+  simd::vectorize([&, voice, beginIndex, toneGains]<typename V>() NILAS_INLINE {
+    const V limitHz = simd::broadcast<V>(getSourceLimitHz(highestFrequencyHz_, voice.ratio));
     const float stepPerHz = stepPerHz_;
     const float positionsPerHz = voice.ratio * binsPerHz_ * kLobeStepCount;
-    const auto loadSourceHz = [&](int index) NILAS_INLINE {
-      return simd::min(simd::load<V>(&partials.frequencyHz[index]), limit);
-    };
-
-    // Two short loops let the processor overlap more iterations than one long one.
-    std::array<float, kBatchSize> gains;
-    int count = 0;
-    for (; count < maxCount; count += simd::kLaneCount<V>) {
-      const int index = beginIndex + count;
-      if (partials.frequencyHz[index] >= limitHz) break;
-      const V sourceHz = loadSourceHz(index);
-      const V shiftedOctave = simd::load<V>(&partials.octave[index]) + octaveShift;
-      const V gain = voice.computeGain(simd::load<V>(&partials.startSeconds[index])) *
-                     simd::load<V>(&modulation.gain[index]) *
-                     simd::sqrt(tone.computePowerGain(sourceHz * voice.ratio, shiftedOctave));
-      simd::store(&gains[count], sourceHz < limit ? gain : V{});
-    }
-    for (int offset = 0; offset < count; offset += simd::kLaneCount<V>) {
+    for (int offset = 0; offset < std::ssize(toneGains); offset += simd::kLaneCount<V>) {
       const int index = beginIndex + offset;
-      const V sourceHz = loadSourceHz(index);
+      const V sourceHz = simd::min(simd::load<V>(&partials.frequencyHz[index]), limitHz);
+      const V gain = voice.computeGain(simd::load<V>(&partials.startSeconds[index])) *
+                     simd::load<V>(&modulation.gain[index]) * simd::load<V>(&toneGains[offset]);
       const V turns = voice.clock.computeTurns(sourceHz * stepPerHz,
                                                simd::load<V>(&modulation.offsetTurns[index]));
-      const auto phasor = simd::computePhasor(turns).scale(simd::load<V>(&gains[offset]));
+      const auto phasor = simd::computePhasor(turns).scale(gain);
       partials.amplitudes.load<V>(index)
           .rotate(phasor, phasor)
           .storeBins(&batchAmplitudes_[offset]);
       simd::store(&batchPositions_[offset], simd::roundToInt(sourceHz * positionsPerHz));
     }
-    return count;
   });
 }
 
 void Synthesizer::addBatchAsLobes(int count) {
-  // The lanes are a StereoBin's components at any width, but AVX2 brings FMA and cheap broadcasts.
-  simd::vectorize([this, count]<typename>() NILAS_INLINE {
-    for (int index = 0; index < count; ++index) {
+  simd::vectorize([this, count]<typename V>() NILAS_INLINE {
+    forEachInterleaved(count, [this](int index) NILAS_INLINE {
+      constexpr int kBinsPerVector = simd::kLaneCount<V> / simd::kLaneCount<StereoBin>;
       const std::uint32_t position = batchPositions_[index];
-      const StereoBin amplitude = batchAmplitudes_[index];
-      const auto* weights = reinterpret_cast<const float*>(&lobes_[position % kLobeStepCount]);
+      const V amplitude = simd::broadcastGroup<V>(batchAmplitudes_[index]);
+      const Lobe& lobe = lobes_[position % kLobeStepCount];
       StereoBin* bins = spectrum_.data() + position / kLobeStepCount - 1;
-      for (int tap = 0; tap < kLobeWidth; ++tap) bins[tap] += weights[tap] * amplitude;
-    }
+      for (int tap = 0; tap < kLobeWidth; tap += kBinsPerVector) {
+        simd::store(bins + tap, simd::load<V>(bins + tap) + simd::load<V>(&lobe[tap]) * amplitude);
+      }
+    });
   });
 }
 

@@ -1,12 +1,12 @@
 #pragma once
 
 #include <array>
+#include <span>
 
 #include "effect/dsp/PaddedBins.h"
 #include "effect/dsp/StereoChunk.h"
 #include "effect/dsp/StereoFft.h"
 #include "effect/sculpt/Motion.h"
-#include "effect/sculpt/Tone.h"
 #include "effect/synthesis/Voice.h"
 
 namespace nilas {
@@ -20,9 +20,9 @@ class Synthesizer {
   /// The frame being built, or between frames the last one.
   PaddedBins<StereoBin>& getSpectrum() { return spectrum_; }
 
-  /// Adds `partials` with their `modulation`, transposed by `voice` and filtered by `tone`.
+  /// Adds as many of `partials` as there are `toneGains`, transposed by `voice`.
   void addVoice(const PartialSet& partials, const PartialModulation& modulation, const Voice& voice,
-                const Tone& tone);
+                std::span<const float> toneGains);
   /// Overlap-adds the spectrum as a frame that begins with the next chunk.
   void finishFrame();
   void readChunk(StereoChunk& chunk);
@@ -34,16 +34,19 @@ class Synthesizer {
   /// Partials are transposed and added in batches that stay in the first-level cache.
   static constexpr int kBatchSize = 128;
 
-  /// Fills the batch from `beginIndex` on, and returns its size. Stops at the top of the spectrum.
-  int transposeBatch(const PartialSet& partials, const PartialModulation& modulation,
-                     const Voice& voice, const Tone& tone, int beginIndex);
+  /// Each bin's weight, repeated for the components of a StereoBin.
+  using Lobe = std::array<simd::Float4, kLobeWidth>;
+
+  /// Fills the batch with one partial for each of `toneGains`, from `beginIndex` on.
+  void transposeBatch(const PartialSet& partials, const PartialModulation& modulation,
+                      const Voice& voice, int beginIndex, std::span<const float> toneGains);
   void addBatchAsLobes(int count);
   void addBatchAsBins(int count, const float* sourceBins, float ratio);
 
   float stepPerHz_;
   float binsPerHz_;
   float highestFrequencyHz_;
-  std::array<simd::Float4, kLobeStepCount> lobes_{};
+  alignas(64) std::array<Lobe, kLobeStepCount> lobes_{};
   std::array<StereoBin, kBatchSize> batchAmplitudes_{};
   /// Frequencies in lobe steps.
   std::array<std::uint32_t, kBatchSize> batchPositions_{};

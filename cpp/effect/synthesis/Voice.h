@@ -49,6 +49,11 @@ inline float getHighestFrequencyHz(double sampleRate) {
   return static_cast<float>(std::min(24000.0, sampleRate * (kUsedBinCount - 3) / kFrameSize));
 }
 
+/// A voice at `ratio` drops the partials from this frequency up.
+inline float getSourceLimitHz(float highestFrequencyHz, float ratio) {
+  return highestFrequencyHz / std::max(1.0f, ratio);
+}
+
 inline float convertSemitonesToRatio(float semitones) {
   return std::exp2(semitones / 12.0f);
 }
