@@ -15,11 +15,17 @@ constexpr std::array<std::array<double, kChannelCount>, Diffuser::kStageCount> k
     {0.01031, 0.00877},
 }};
 
+/// The two ends of an allpass's delay line in the current chunk.
+struct DelayTaps {
+  const float* output;
+  float* input;
+};
+
 template <typename V>
-NILAS_INLINE inline V runAllpass(const float* input, const float* delayOutput, float* delayInput) {
-  const V delayed = simd::load<V>(delayOutput);
-  const V recirculated = simd::load<V>(input) + kFeedback * delayed;
-  simd::store(delayInput, recirculated);
+NILAS_INLINE inline V runAllpass(V input, const DelayTaps& taps, int frame) {
+  const V delayed = simd::load<V>(taps.output + frame);
+  const V recirculated = input + kFeedback * delayed;
+  simd::store(taps.input + frame, recirculated);
   return delayed - kFeedback * recirculated;
 }
 
@@ -44,23 +50,29 @@ void Diffuser::reset() {
 
 void Diffuser::process(StereoChunk& chunk) {
   simd::vectorize([&]<typename V>() NILAS_INLINE {
-    float* left = chunk.left.data();
-    float* right = chunk.right.data();
-    for (auto& [leftAllpass, rightAllpass] : stages_) {
-      const float* leftRead = leftAllpass.line.getReadPointer(leftAllpass.delayFrames);
-      const float* rightRead = rightAllpass.line.getReadPointer(rightAllpass.delayFrames);
-      float* leftWrite = leftAllpass.line.getWritePointer();
-      float* rightWrite = rightAllpass.line.getWritePointer();
-      for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
-        const V first = runAllpass<V>(left + frame, leftRead + frame, leftWrite + frame);
-        const V second = runAllpass<V>(right + frame, rightRead + frame, rightWrite + frame);
-        simd::store(left + frame, first + second);
-        simd::store(right + frame, first - second);
+    std::array<std::array<DelayTaps, kChannelCount>, kStageCount> taps;
+    for (int stage = 0; stage < kStageCount; ++stage) {
+      for (int channel = 0; channel < kChannelCount; ++channel) {
+        auto& [line, delayFrames] = stages_[stage][channel];
+        taps[stage][channel] = {line.getReadPointer(delayFrames), line.getWritePointer()};
       }
-      leftAllpass.line.advance();
-      rightAllpass.line.advance();
+    }
+    for (int frame = 0; frame < kChunkSize; frame += simd::kLaneCount<V>) {
+      V left = simd::load<V>(&chunk.left[frame]);
+      V right = simd::load<V>(&chunk.right[frame]);
+      for (const auto& [leftTaps, rightTaps] : taps) {
+        const V first = runAllpass(left, leftTaps, frame);
+        const V second = runAllpass(right, rightTaps, frame);
+        left = first + second;
+        right = first - second;
+      }
+      simd::store(&chunk.left[frame], left);
+      simd::store(&chunk.right[frame], right);
     }
   });
+  for (auto& stage : stages_) {
+    for (Allpass& allpass : stage) allpass.line.advance();
+  }
 }
 
 }  // namespace nilas
