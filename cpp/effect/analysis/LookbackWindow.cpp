@@ -15,15 +15,20 @@ int scaleCount(int count, float factor) {
   return static_cast<int>(static_cast<float>(count) * factor);
 }
 
-/// The sums of four consecutive groups of `groupSize` samples, which is a power of two above 1.
-simd::Float4 sumGroups(const float* input, int groupSize) {
-  const auto sumHalves = [groupSize](const float* start) {
-    return groupSize == 2 ? simd::load<simd::Float4>(start) : sumGroups(start, groupSize / 2);
-  };
-  const simd::Float4 low = sumHalves(input);
-  const simd::Float4 high = sumHalves(input + 2 * groupSize);
+simd::Float4 addPairs(simd::Float4 low, simd::Float4 high) {
   return __builtin_shufflevector(low, high, 0, 2, 4, 6) +
          __builtin_shufflevector(low, high, 1, 3, 5, 7);
+}
+
+/// The sums of four consecutive groups of `groupSize` samples, which is a power of two above 1.
+simd::Float4 sumGroups(const float* input, int groupSize) {
+  const auto loadFrom = [input](int index) { return simd::load<simd::Float4>(input + index); };
+  if (groupSize == 2) return addPairs(loadFrom(0), loadFrom(4));
+  std::array<simd::Float4, 4> sums{};
+  for (int offset = 0; offset < groupSize; offset += 4) {
+    for (int group = 0; group < 4; ++group) sums[group] += loadFrom(group * groupSize + offset);
+  }
+  return addPairs(addPairs(sums[0], sums[1]), addPairs(sums[2], sums[3]));
 }
 
 /// Averaging is filter enough: its nulls lie on the ultrasonic bands that fold onto the bass.
