@@ -12,6 +12,7 @@ import { expectNear } from '../../test/sound/expectNear';
 import {
   ABSENT_DB,
   computeSpectrumBetween,
+  createMidiEvent,
   createTaps,
   generateProgression,
   measureNoteDbAt,
@@ -77,10 +78,6 @@ test.each([-24, -7.5, 0.1, 12, 24])('Pitch %f transposes a low chord exactly', (
 
 describe('MIDI', () => {
   const C4_HZ = midiNoteToHz(60);
-  const sendMidi = (atSec, ...bytes) => ({
-    atSec,
-    action: (effect) => effect.handleMidi(...bytes),
-  });
   const playMidi = (events) =>
     renderWet({
       input: generateTone(C4_HZ, 1),
@@ -90,7 +87,7 @@ describe('MIDI', () => {
 
   test('eight notes play the hold at once, with C4 at the captured pitch', () => {
     const notes = [36, 48, 55, 60, 64, 67, 71, 86];
-    const output = playMidi(notes.map((note) => sendMidi(1, 0x90, note, 127)));
+    const output = playMidi(notes.map((note) => createMidiEvent(1, 0x90, note, 127)));
     const spectrum = computeSpectrumBetween(output, 2, 4);
     for (const note of notes) {
       expectNear(measureNote(spectrum, midiNoteToHz(note)).errorCents, 0, 0.1);
@@ -100,7 +97,7 @@ describe('MIDI', () => {
 
   test('velocity sets the level of a note', () => {
     expectNear(
-      measureNoteDbAt(playMidi([sendMidi(1, 0x90, 60, 32)]), C4_HZ, 2),
+      measureNoteDbAt(playMidi([createMidiEvent(1, 0x90, 60, 32)]), C4_HZ, 2),
       TONE_LEVEL_DB - 12,
       0.1,
     );
@@ -111,12 +108,12 @@ describe('MIDI', () => {
     ['Note On with velocity 0', [0x90, 72, 0]],
     ['All Notes Off', [0xb0, 123, 0]],
   ])('%s ends a note', (_name, bytes) => {
-    const output = playMidi([sendMidi(1, 0x90, 72, 127), sendMidi(2, ...bytes)]);
+    const output = playMidi([createMidiEvent(1, 0x90, 72, 127), createMidiEvent(2, ...bytes)]);
     expect(measureNoteDbAt(output, 2 * C4_HZ, 2.4)).toBeLessThan(ABSENT_DB);
   });
 
   test('the drone gives way to notes and returns after the last one', () => {
-    const output = playMidi([sendMidi(1, 0x90, 72, 127), sendMidi(2, 0x80, 72, 0)]);
+    const output = playMidi([createMidiEvent(1, 0x90, 72, 127), createMidiEvent(2, 0x80, 72, 0)]);
     expect(measureNoteDbAt(output, C4_HZ, 1.5)).toBeLessThan(ABSENT_DB);
     expectNear(measureNoteDbAt(output, C4_HZ, 4.5), TONE_LEVEL_DB, 0.1);
   });
@@ -125,14 +122,14 @@ describe('MIDI', () => {
     const { effect } = renderWet({
       input: generateTone(C4_HZ, 1),
       params: { momentary: true },
-      events: [sendMidi(0.3, 0xb0, 64, 127), sendMidi(0.6, 0xb0, 121, 0)],
+      events: [createMidiEvent(0.3, 0xb0, 64, 127), createMidiEvent(0.6, 0xb0, 121, 0)],
     });
     expect(effect.getStatus()).toMatchObject({ frozen: false, captureCount: 1 });
   });
 
   test('a half-damper pedal on any channel freezes once for each press', () => {
     const events = [30, 70, 100, 127, 80, 0, 127].map((value, index) =>
-      sendMidi(0.3 + index / 20, 0xb5, 64, value),
+      createMidiEvent(0.3 + index / 20, 0xb5, 64, value),
     );
     const { effect } = renderWet({ input: generateTone(C4_HZ, 1), events });
     expect(effect.getStatus()).toMatchObject({ frozen: true, captureCount: 2 });

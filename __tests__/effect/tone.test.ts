@@ -1,6 +1,13 @@
 import { generateTone, measureRmsDb } from '../../test/signal';
 import { expectNear } from '../../test/sound/expectNear';
-import { renderHold } from '../../test/sound/renderWet';
+import {
+  createMidiEvent,
+  createTaps,
+  measureNoteDbAt,
+  renderHold,
+  renderWet,
+  TONE_LEVEL_DB,
+} from '../../test/sound/renderWet';
 
 function measureGainDb(frequencyHz, params) {
   const input = generateTone(frequencyHz, 0.6);
@@ -36,4 +43,31 @@ test.each([
 test('a Low Cut above High Cut pushes High Cut to 100 Hz over it', () => {
   const pushedDb = measureGainDb(3000, { lowCutHz: 1500, highCutHz: 1000 });
   expect(pushedDb).toBe(measureGainDb(3000, { lowCutHz: 1500, highCutHz: 1600 }));
+});
+
+test('a cut that moves under a steady hold takes effect', () => {
+  const output = renderWet({
+    input: generateTone(400, 0.6),
+    events: [
+      ...createTaps(0.5),
+      { atSec: 1.5, action: (effect) => effect.setParams({ lowCutHz: 400 }) },
+    ],
+    lengthSec: 2.5,
+  });
+  expectNear(measureNoteDbAt(output, 400, 2), TONE_LEVEL_DB - 3, 0.1);
+});
+
+test('each played note is filtered at its own pitch', () => {
+  const output = renderWet({
+    input: generateTone(500, 0.6),
+    params: { highCutHz: 1000 },
+    events: [
+      ...createTaps(0.5),
+      createMidiEvent(1, 0x90, 72, 127),
+      createMidiEvent(1.5, 0x90, 84, 127),
+    ],
+    lengthSec: 2.5,
+  });
+  expectNear(measureNoteDbAt(output, 1000, 2), TONE_LEVEL_DB - 3, 0.1);
+  expectNear(measureNoteDbAt(output, 2000, 2), TONE_LEVEL_DB - 12.3, 0.1);
 });

@@ -36,6 +36,10 @@ export function createTaps(...timesSec: number[]): RenderEvent[] {
   return timesSec.map((atSec) => ({ atSec, action: 'freeze' }));
 }
 
+export function createMidiEvent(atSec: number, ...bytes: [number, number, number]): RenderEvent {
+  return { atSec, action: (effect) => effect.handleMidi(...bytes) };
+}
+
 /** Freezes `input` at 0.5 s and returns `durationSec` of the hold, from half a second later. */
 export function renderHold(
   input: Float32Array | StereoSignal,
