@@ -18,8 +18,20 @@ export type ArdourFormat = 'vst3' | 'lv2';
 const ARDOUR_LIBRARY_DIRECTORY = '/usr/lib/ardour7';
 const TIMEOUT_SEC = 90;
 const EXPORT_RETRY_COUNT = 2;
+/** glibc's message, directly after the last progress report. */
+const HEAP_ERROR_AT_END_PATTERN =
+  /Exporting Audio [\d.]+%\s*(free\(\)|munmap_chunk\(\)|double free)/;
 /** Empty addresses keep Ardour from looking for updates. */
 const OFFLINE_OPTIONS = ['linux-pingback-url', 'updates-url', 'resource-index-url'];
+
+/**
+ * Ardour 7.3 has two intermittent faults that also occur without Nilas: a deadlock as an export
+ * starts, and a heap error in `~PortExportChannel` as it ends.
+ */
+function isKnownExportFault(output: string): boolean {
+  const isTimeoutAtStart = output.includes('status 124') && !output.includes('Exporting Audio');
+  return isTimeoutAtStart || HEAP_ERROR_AT_END_PATTERN.test(output);
+}
 
 /** A temporary home directory with a copy of one built plugin format and room for one session. */
 export class ArdourHome {
@@ -75,14 +87,11 @@ export class ArdourHome {
     rmSync(this.directory, { recursive: true });
   }
 
-  /** On a busy machine Ardour 7.3 can deadlock as an export starts, even without any plugin of ours. */
   private exportSession(wavPath: string, retryCount = EXPORT_RETRY_COUNT): void {
     try {
       this.run('ardour7-export', ['-b', 'float', '-o', wavPath, this.sessionDirectory, 'session']);
     } catch (error) {
-      const output = String(error);
-      const isTimeoutAtStart = output.includes('status 124') && !output.includes('Exporting Audio');
-      if (!isTimeoutAtStart || retryCount === 0) throw error;
+      if (!isKnownExportFault(String(error)) || retryCount === 0) throw error;
       this.exportSession(wavPath, retryCount - 1);
     }
   }
