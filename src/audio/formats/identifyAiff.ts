@@ -1,7 +1,6 @@
 import { getTag, readView, type ByteSource } from './ByteSource';
-import { AIFF_HEADER_SIZE, parseAiffChunkHeader } from './chunkHeaders';
+import { findAiffChunk } from './chunkHeaders';
 import { createPcmIdentity, DAMAGED_FILE, type FileIdentity } from './FileIdentity';
-import { findChunk } from './findChunk';
 import type { PcmSampleFormat } from './PcmLayout';
 
 const COMMON_CHUNK_SIZE = 22;
@@ -28,9 +27,8 @@ function getFloat80(view: DataView, offset: number): number {
 }
 
 export async function identifyAiff(source: ByteSource, isAifc: boolean): Promise<FileIdentity> {
-  const form = { start: AIFF_HEADER_SIZE, end: source.byteCount };
-  const commonChunk = await findChunk(source, form, 'COMM', parseAiffChunkHeader);
-  const soundChunk = await findChunk(source, form, 'SSND', parseAiffChunkHeader);
+  const commonChunk = await findAiffChunk(source, 'COMM');
+  const soundChunk = await findAiffChunk(source, 'SSND');
   if (commonChunk === null || soundChunk === null) return DAMAGED_FILE;
 
   const common = await readView(source, commonChunk.start, COMMON_CHUNK_SIZE);

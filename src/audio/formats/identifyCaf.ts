@@ -1,7 +1,6 @@
 import { getTag, readView, type ByteSource } from './ByteSource';
-import { CAF_HEADER_SIZE, parseCafChunkHeader } from './chunkHeaders';
+import { findCafChunk } from './chunkHeaders';
 import { createPcmIdentity, DAMAGED_FILE, type FileIdentity } from './FileIdentity';
-import { findChunk } from './findChunk';
 
 const DESCRIPTION_SIZE = 32;
 const EDIT_COUNT_SIZE = 4;
@@ -9,9 +8,8 @@ const FLOAT_FLAG = 1;
 const LITTLE_ENDIAN_FLAG = 2;
 
 export async function identifyCaf(source: ByteSource): Promise<FileIdentity> {
-  const chunks = { start: CAF_HEADER_SIZE, end: source.byteCount };
-  const descriptionChunk = await findChunk(source, chunks, 'desc', parseCafChunkHeader);
-  const dataChunk = await findChunk(source, chunks, 'data', parseCafChunkHeader);
+  const descriptionChunk = await findCafChunk(source, 'desc');
+  const dataChunk = await findCafChunk(source, 'data');
   if (descriptionChunk === null || dataChunk === null) return DAMAGED_FILE;
 
   const description = await readView(source, descriptionChunk.start, DESCRIPTION_SIZE);

@@ -1,13 +1,7 @@
 import { getBytes, readView, type ByteSource } from './ByteSource';
-import {
-  AIFF_HEADER_SIZE,
-  CAF_HEADER_SIZE,
-  parseAiffChunkHeader,
-  parseCafChunkHeader,
-  parseMp4BoxHeader,
-} from './chunkHeaders';
+import { findAiffChunk, findCafChunk, findMp4Box } from './chunkHeaders';
 import type { DecodedExtent } from './DecodedExtent';
-import { findChunk, type Chunk, type ChunkHeaderParser } from './findChunk';
+import type { Chunk } from './findChunk';
 import type { FlacMetadata } from './frames/flacMetadata';
 import { readMp3LengthHeader } from './frames/mp3LengthHeader';
 import { isOggPageIntact, MAX_OGG_PAGE_SIZE, parseOggPage, type OggPage } from './frames/oggPage';
@@ -29,15 +23,6 @@ function isChunkTruncated(chunk: Chunk | null): boolean {
   if (chunk === null || isPlaceholderSize(chunk.declaredSize)) return false;
   // Some writers count a padding byte that they do not write.
   return chunk.declaredSize > chunk.end - chunk.start + 1;
-}
-
-function findTopLevelChunk(
-  source: ByteSource,
-  start: number,
-  tag: string,
-  parseHeader: ChunkHeaderParser,
-): Promise<Chunk | null> {
-  return findChunk(source, { start, end: source.byteCount }, tag, parseHeader);
 }
 
 function isFlacTruncated(metadata: FlacMetadata, extent: DecodedExtent): boolean {
@@ -73,15 +58,11 @@ export async function isTruncated(source: ByteSource, extent: DecodedExtent): Pr
     case 'wav':
       return isChunkTruncated(await findWavData(source));
     case 'aiff':
-      return isChunkTruncated(
-        await findTopLevelChunk(source, AIFF_HEADER_SIZE, 'SSND', parseAiffChunkHeader),
-      );
+      return isChunkTruncated(await findAiffChunk(source, 'SSND'));
     case 'caf':
-      return isChunkTruncated(
-        await findTopLevelChunk(source, CAF_HEADER_SIZE, 'data', parseCafChunkHeader),
-      );
+      return isChunkTruncated(await findCafChunk(source, 'data'));
     case 'mp4':
-      return isChunkTruncated(await findTopLevelChunk(source, 0, 'mdat', parseMp4BoxHeader));
+      return isChunkTruncated(await findMp4Box(source, 'mdat'));
     case 'flac':
       return isFlacTruncated(identity.flac, extent);
     case 'mp3':

@@ -1,6 +1,6 @@
 import { getTag, readView, type ByteSource } from './ByteSource';
-import { parseRiffChunkHeader, RIFF_HEADER_SIZE } from './chunkHeaders';
-import { findChunk, type Chunk } from './findChunk';
+import { findWavChunk, RIFF_HEADER_SIZE } from './chunkHeaders';
+import type { Chunk } from './findChunk';
 
 export interface WavFormat {
   /** For an extensible file, that of its subformat. */
@@ -13,11 +13,6 @@ export interface WavFormat {
 const FORMAT_CHUNK_SIZE = 26;
 const EXTENSIBLE_FORMAT_TAG = 0xfffe;
 const DS64_CHUNK_SIZE = 24;
-
-function findWavChunk(source: ByteSource, tag: string): Promise<Chunk | null> {
-  const chunks = { start: RIFF_HEADER_SIZE, end: source.byteCount };
-  return findChunk(source, chunks, tag, parseRiffChunkHeader);
-}
 
 /** Rejects with a RangeError if the chunk is cut short. */
 export async function readWavFormat(source: ByteSource): Promise<WavFormat | null> {

@@ -1,5 +1,5 @@
 import { getTag, readView, type ByteSource } from '../ByteSource';
-import { parseMp4BoxHeader } from '../chunkHeaders';
+import { findMp4Box, parseMp4BoxHeader } from '../chunkHeaders';
 import { findChunk, type ByteRange } from '../findChunk';
 
 /** The `ALACSpecificConfig` of an Apple Lossless track. */
@@ -55,8 +55,7 @@ async function readTrackConfig(source: ByteSource, track: ByteRange): Promise<Al
 
 /** Reads the first Apple Lossless track of an MP4 file. Rejects with a RangeError if it is corrupt. */
 export async function readAlacConfig(source: ByteSource): Promise<AlacConfig> {
-  const file = { start: 0, end: source.byteCount };
-  let boxes: ByteRange | null = await findChunk(source, file, 'moov', parseMp4BoxHeader);
+  let boxes: ByteRange | null = await findMp4Box(source, 'moov');
   while (boxes !== null) {
     const track: ByteRange | null = await findChunk(source, boxes, 'trak', parseMp4BoxHeader);
     if (track === null) break;
