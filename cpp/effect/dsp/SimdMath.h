@@ -47,7 +47,7 @@ NILAS_INLINE inline V round(V vector) {
   return (vector + kRoundingOffset) - kRoundingOffset;
 }
 
-/// The nearest integer, for magnitudes under 2^22. In wasm a conversion costs three times as much.
+/// The nearest integer, for magnitudes under 2^22. It avoids wasm's saturating conversion.
 template <typename V>
 NILAS_INLINE inline IntOf<V> roundToInt(V vector) {
   return reinterpret_cast<IntOf<V>>(vector + kRoundingOffset) - std::bit_cast<int>(kRoundingOffset);
